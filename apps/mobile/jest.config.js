@@ -1,0 +1,27 @@
+const nodeConfig = require('../../jest.node.config');
+
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@noble',
+  '@scure',
+  '@?nanostores',
+];
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    { ...nodeConfig, displayName: 'core', testMatch: ['<rootDir>/src/**/*.test.ts'] },
+    {
+      displayName: 'ios',
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/src/**/*.test.tsx'],
+      resolver: 'react-native-worklets/jest/resolver',
+      moduleNameMapper: nodeConfig.moduleNameMapper,
+      transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+      setupFilesAfterEnv: ['<rootDir>/test-support/setupComponentTests.ts'],
+    },
+  ],
+};

@@ -1,0 +1,19 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  PairChoice: undefined;
+  ShowCode: undefined;
+  EnterCode: undefined;
+  SharedSecret: undefined;
+  PairingSuccess: undefined;
+  PairingFailure: undefined;
+  Chat: undefined;
+  Settings: undefined;
+  Fingerprint: undefined;
+};
+
+export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;

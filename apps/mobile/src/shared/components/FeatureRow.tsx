@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile, type IconTone } from './IconTile';
+import { styles } from './styles/FeatureRow.styles';
+
+interface FeatureRowProps {
+  icon: IconName;
+  title: string;
+  description: string;
+  tone?: IconTone;
+  hasChevron?: boolean;
+}
+
+export function FeatureRow({
+  icon,
+  title,
+  description,
+  tone,
+  hasChevron = false,
+}: FeatureRowProps) {
+  return (
+    <View style={styles.container}>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="secondary" color="textMuted">
+          {description}
+        </AppText>
+      </View>
+      {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
+    </View>
+  );
+}

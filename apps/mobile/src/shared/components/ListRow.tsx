@@ -1,0 +1,59 @@
+import { Pressable, Switch, View } from 'react-native';
+
+import { useTheme } from '@/theme';
+
+import { useStyles } from '../hooks/useStyles';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { buildStyles } from './styles/ListRow.styles';
+
+type ListRowProps = { icon: IconName; label: string } & (
+  | { value?: string; onPress?: () => void; isOn?: never; onToggle?: never }
+  | { isOn: boolean; onToggle: (isOn: boolean) => void; value?: never; onPress?: never }
+);
+
+/** A link with `onPress`, a switch with `onToggle`, and otherwise read-only. */
+export function ListRow({ icon, label, value, onPress, isOn, onToggle }: ListRowProps) {
+  const { colors } = useTheme();
+  const styles = useStyles(buildStyles);
+
+  const content = (
+    <>
+      <IconTile icon={icon} size="small" />
+      <View style={styles.text}>
+        <AppText>{label}</AppText>
+        {value !== undefined && <AppText color="textMuted">{value}</AppText>}
+      </View>
+    </>
+  );
+
+  if (onPress) {
+    return (
+      <Pressable
+        role="button"
+        aria-label={value === undefined ? label : `${label}, ${value}`}
+        onPress={onPress}
+        style={({ pressed }) => [styles.container, pressed && styles.pressed]}
+      >
+        {content}
+        <Icon name="chevron-forward" size={18} color="textMuted" />
+      </Pressable>
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      {content}
+      {onToggle && (
+        <Switch
+          aria-label={label}
+          value={isOn}
+          onValueChange={onToggle}
+          thumbColor={colors.onPrimary}
+          trackColor={{ false: colors.outline, true: colors.accentDark }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+
+import { useTheme } from '@/theme';
+
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { styles } from './styles/Notice.styles';
+
+const TONES = {
+  info: {
+    color: 'secondary',
+    background: 'secondaryContainer',
+    defaultIcon: 'shield-checkmark-outline',
+  },
+  warning: {
+    color: 'warning',
+    background: 'warningContainer',
+    defaultIcon: 'alert-circle-outline',
+  },
+  danger: { color: 'danger', background: 'dangerContainer', defaultIcon: 'warning-outline' },
+} as const;
+
+interface NoticeProps {
+  tone: keyof typeof TONES;
+  message: string;
+  /** A bold first sentence, on the same line as `message`. */
+  title?: string;
+  icon?: IconName;
+}
+
+export function Notice({ tone, message, title, icon }: NoticeProps) {
+  const { colors } = useTheme();
+  const { color, background, defaultIcon } = TONES[tone];
+  const isAlert = tone !== 'info';
+  const titlePrefix = title === undefined ? '' : `${title} `;
+  useAnnouncement(isAlert ? titlePrefix + message : undefined);
+
+  return (
+    <View
+      accessible
+      role={isAlert ? 'alert' : undefined}
+      style={[styles.container, { backgroundColor: colors[background] }]}
+    >
+      <Icon name={icon ?? defaultIcon} size={20} color={color} />
+      <AppText variant="secondary" color={color} style={styles.text}>
+        {title !== undefined && (
+          <AppText variant="secondaryStrong" color={color}>
+            {titlePrefix}
+          </AppText>
+        )}
+        {message}
+      </AppText>
+    </View>
+  );
+}

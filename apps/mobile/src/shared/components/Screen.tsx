@@ -1,0 +1,64 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { gutters, spacing, useTheme } from '@/theme';
+
+import { useStyles } from '../hooks/useStyles';
+import { buildStyles } from './styles/Screen.styles';
+import { TopBar, type TopBarProps } from './TopBar';
+
+/** Space kept visible below the focused input, for its error message. */
+const FOCUSED_INPUT_MARGIN = spacing.xxxl;
+
+interface ScreenProps extends TopBarProps {
+  children: ReactNode;
+  /** Stays at the bottom, and above the keyboard while it is open. */
+  footer?: ReactNode;
+  gutter?: keyof typeof gutters;
+  /** Centres the content vertically when it is shorter than the screen. */
+  isCentered?: boolean;
+}
+
+export function Screen({
+  children,
+  footer,
+  title,
+  onBack,
+  backLabel,
+  gutter = 'form',
+  isCentered = false,
+}: ScreenProps) {
+  const { colorScheme } = useTheme();
+  const styles = useStyles(buildStyles);
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const hasTopBar = title !== undefined || onBack !== undefined;
+  const gutterStyle = { paddingHorizontal: gutters[gutter] };
+
+  return (
+    <View style={[styles.container, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      {hasTopBar && <TopBar title={title} onBack={onBack} backLabel={backLabel} />}
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, gutterStyle, isCentered && styles.centered]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, gutterStyle]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { styles } from './styles/TopBar.styles';
+
+export interface TopBarProps {
+  title?: string;
+  onBack?: () => void;
+  backLabel?: string;
+}
+
+export function TopBar({ title, onBack, backLabel = 'Back' }: TopBarProps) {
+  return (
+    <View style={styles.container}>
+      <View style={styles.side}>
+        {onBack && <IconButton icon="chevron-back" label={backLabel} onPress={onBack} />}
+      </View>
+      {title !== undefined && (
+        <AppText role="heading" variant="headline" align="center" style={styles.title}>
+          {title}
+        </AppText>
+      )}
+      <View style={styles.side} />
+    </View>
+  );
+}

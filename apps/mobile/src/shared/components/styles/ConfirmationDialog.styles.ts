@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+
+import { gutters, radii, spacing, type Theme } from '@/theme';
+
+export const buildStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    backdrop: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: gutters.form,
+      backgroundColor: colors.scrim,
+    },
+    dialog: {
+      width: '100%',
+      maxWidth: 360,
+      maxHeight: '90%',
+      borderRadius: radii.sheet,
+      overflow: 'hidden',
+      backgroundColor: colors.surface,
+    },
+    content: { gap: spacing.sm, padding: spacing.xl },
+    message: { marginBottom: spacing.lg },
+  });

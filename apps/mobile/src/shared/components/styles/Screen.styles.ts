@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing, type Theme } from '@/theme';
+
+export const buildStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    container: { flex: 1, backgroundColor: colors.background },
+    content: { flexGrow: 1, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+    centered: { justifyContent: 'center' },
+    footer: {
+      gap: spacing.xs,
+      paddingTop: spacing.sm,
+      paddingBottom: spacing.md,
+      backgroundColor: colors.background,
+    },
+  });

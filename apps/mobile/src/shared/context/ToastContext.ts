@@ -1,0 +1,7 @@
+import { createContext } from 'react';
+
+export interface ToastActions {
+  showErrorToast: (message: string) => void;
+}
+
+export const ToastContext = createContext<ToastActions | null>(null);

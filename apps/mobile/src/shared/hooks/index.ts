@@ -1,0 +1,4 @@
+export { useAnnouncement } from './useAnnouncement';
+export { useLoopProgress } from './useLoopProgress';
+export { useStyles } from './useStyles';
+export { useToast } from './useToast';

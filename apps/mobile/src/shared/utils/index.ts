@@ -1,0 +1,2 @@
+export { formatFingerprint } from './formatFingerprint';
+export { triggerErrorHaptic, triggerSelectionHaptic, triggerSuccessHaptic } from './haptics';

@@ -1,0 +1,16 @@
+// The package root requires all 18 font files, so each weight is imported by its own path.
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { fontFamilies } from './typography';
+
+export const fontAssets = {
+  [fontFamilies.regular]: Inter_400Regular,
+  [fontFamilies.medium]: Inter_500Medium,
+  [fontFamilies.semiBold]: Inter_600SemiBold,
+  [fontFamilies.bold]: Inter_700Bold,
+  ...Ionicons.font,
+};

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { idSchema } from './common.js';
+
+export const accessTokenSchema = z.string().regex(/^[0-9a-f]{64}$/);
+
+export const deviceParamsSchema = z.object({ deviceId: idSchema });
+
+const pushTokenSchema = z
+  .object({
+    platform: z.enum(['ios', 'android']),
+    // Printable ASCII covers APNs and FCM tokens, and excludes NUL, which PostgreSQL cannot store.
+    value: z
+      .string()
+      .max(4096)
+      .regex(/^[!-~]+$/),
+  })
+  .meta({ id: 'PushToken' });
+
+export const deviceRegistrationSchema = z
+  .object({ pushToken: z.union([pushTokenSchema, z.null()]) })
+  .meta({ id: 'DeviceRegistration' });
+
+export const healthSchema = z.object({ status: z.literal('ok') }).meta({ id: 'Health' });
+
+export const httpErrorSchema = z
+  .object({
+    error: z.enum(['invalid_payload', 'unauthorized', 'not_found', 'unavailable']),
+    message: z.string(),
+  })
+  .meta({ id: 'HttpError' });
+
+export type PushToken = z.infer<typeof pushTokenSchema>;
+export type HttpErrorCode = z.infer<typeof httpErrorSchema>['error'];

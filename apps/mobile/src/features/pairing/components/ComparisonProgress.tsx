@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+
+import { Screen } from '@/shared/components';
+import { useAnnouncement } from '@/shared/hooks';
+
+import { useLayoutSize } from '../hooks/useLayoutSize';
+import { ConnectionNotice } from './ConnectionNotice';
+import { CountdownBadge } from './CountdownBadge';
+import { RingPair } from './RingPair';
+import { StepHeader } from './StepHeader';
+import { styles } from './styles/ComparisonProgress.styles';
+
+interface ComparisonProgressProps {
+  /** When the wait for the peer's secret times out; null once both secrets are submitted. */
+  peerSecretExpiresAt: number | null;
+  onBack: () => void;
+}
+
+export function ComparisonProgress({ peerSecretExpiresAt, onBack }: ComparisonProgressProps) {
+  const { isNarrow } = useLayoutSize();
+  const isPeerPending = peerSecretExpiresAt !== null;
+  const description = isPeerPending
+    ? 'Waiting for your person to type the shared secret. Keep Sotto open.'
+    : 'Both phones are checking for a match, without revealing either secret.';
+  useAnnouncement(description);
+
+  return (
+    <Screen onBack={onBack} footer={<ConnectionNotice />}>
+      <StepHeader step={3} title="Comparing…" description={description} />
+      <View style={styles.illustration}>
+        <RingPair
+          ringSize={isNarrow ? 104 : 128}
+          position={isPeerPending ? 'apart' : 'touching'}
+          isPeerPending={isPeerPending}
+          isDrifting
+        />
+        <View style={styles.countdown}>
+          {isPeerPending && <CountdownBadge expiresAt={peerSecretExpiresAt} />}
+        </View>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+
+import { AppText, Button, Flame, Halo, Screen } from '@/shared/components';
+import { triggerErrorHaptic } from '@/shared/utils';
+import { ThemeProvider } from '@/theme';
+
+import { FadeInView } from '../components/FadeInView';
+import { useLayoutSize } from '../hooks/useLayoutSize';
+import { usePairing } from '../hooks/usePairing';
+import { styles } from './styles/PairingResult.styles';
+
+const TEXT_FADE_DELAY_MS = 250;
+
+const FAILURE_MESSAGES = {
+  mismatch: {
+    title: "Secrets didn't match",
+    description:
+      'This attempt is gone and nothing was kept. Check your secret together, then start again with a new code.',
+  },
+  timeout: {
+    title: 'Time ran out',
+    description:
+      'Nothing happened for two minutes, so this attempt is gone. Agree on your secret first, then start again with a new code.',
+  },
+  cancelled: {
+    title: 'Pairing was cancelled',
+    description:
+      "Your person stopped this attempt and nothing was kept. Start again with a new code when you're both ready.",
+  },
+  interrupted: {
+    title: 'Pairing was interrupted',
+    description:
+      'The two phones lost touch before they could finish, and nothing was kept. Keep Sotto open on both, then start again with a new code.',
+  },
+};
+
+export function PairingFailureScreen() {
+  const { pairing, state } = usePairing();
+  const { isShort } = useLayoutSize();
+  useEffect(() => triggerErrorHaptic(), []);
+  if (state.status !== 'failed') return null;
+
+  const { title, description } = FAILURE_MESSAGES[state.reason];
+  const haloSize = isShort ? 190 : 260;
+
+  return (
+    <ThemeProvider colorScheme="dark">
+      <Screen
+        isCentered
+        footer={<Button label="Start over" onPress={() => pairing.dismissResult()} />}
+      >
+        <FadeInView style={styles.illustration}>
+          <Halo size={haloSize} hasRipple>
+            <Flame size={haloSize / 2} />
+          </Halo>
+        </FadeInView>
+        <FadeInView delayMs={TEXT_FADE_DELAY_MS} style={styles.summary}>
+          <AppText role="heading" variant="title" align="center">
+            {title}
+          </AppText>
+          <AppText color="textMuted" align="center" style={styles.description}>
+            {description}
+          </AppText>
+        </FadeInView>
+      </Screen>
+    </ThemeProvider>
+  );
+}

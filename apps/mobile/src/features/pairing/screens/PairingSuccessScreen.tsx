@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+
+import { AppText, Button, FingerprintCard, Screen } from '@/shared/components';
+
+import { FadeInView } from '../components/FadeInView';
+import { SuccessAnimation } from '../components/SuccessAnimation';
+import { useLayoutSize } from '../hooks/useLayoutSize';
+import { usePairing } from '../hooks/usePairing';
+import { styles } from './styles/PairingResult.styles';
+
+const TEXT_FADE_DELAY_MS = 650;
+
+export function PairingSuccessScreen() {
+  const { pairing, state } = usePairing();
+  const { isShort } = useLayoutSize();
+  if (state.status !== 'succeeded') return null;
+
+  return (
+    <Screen isCentered footer={<Button label="Continue" onPress={() => pairing.dismissResult()} />}>
+      <View style={styles.illustration}>
+        <SuccessAnimation size={isShort ? 170 : 260} />
+      </View>
+      <FadeInView delayMs={TEXT_FADE_DELAY_MS} style={styles.summary}>
+        <AppText role="heading" variant={isShort ? 'title' : 'display'} align="center">
+          Sealed
+        </AppText>
+        <AppText color="textMuted" align="center" style={styles.description}>
+          This space now belongs to the two of you.
+        </AppText>
+        <FingerprintCard fingerprint={state.pairing.fingerprint} />
+      </FadeInView>
+    </Screen>
+  );
+}

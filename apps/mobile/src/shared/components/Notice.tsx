@@ -24,7 +24,6 @@ const TONES = {
 interface NoticeProps {
   tone: keyof typeof TONES;
   message: string;
-  /** A bold first sentence, on the same line as `message`. */
   title?: string;
   icon?: IconName;
 }
@@ -33,8 +32,8 @@ export function Notice({ tone, message, title, icon }: NoticeProps) {
   const { colors } = useTheme();
   const { color, background, defaultIcon } = TONES[tone];
   const isAlert = tone !== 'info';
-  const titlePrefix = title === undefined ? '' : `${title} `;
-  useAnnouncement(isAlert ? titlePrefix + message : undefined);
+  const announcement = title === undefined ? message : `${title}. ${message}`;
+  useAnnouncement(isAlert ? announcement : undefined);
 
   return (
     <View
@@ -43,14 +42,16 @@ export function Notice({ tone, message, title, icon }: NoticeProps) {
       style={[styles.container, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon ?? defaultIcon} size={20} color={color} />
-      <AppText variant="secondary" color={color} style={styles.text}>
+      <View style={styles.text}>
         {title !== undefined && (
           <AppText variant="secondaryStrong" color={color}>
-            {titlePrefix}
+            {title}
           </AppText>
         )}
-        {message}
-      </AppText>
+        <AppText variant="secondary" color={color}>
+          {message}
+        </AppText>
+      </View>
     </View>
   );
 }

@@ -1,0 +1,118 @@
+import { atom } from 'nanostores';
+
+import type { AppVisibility, PlatformAdapters, SqlDatabase, SqlValue } from '@/platform';
+
+import { FakeClock } from './FakeClock';
+import { FakeProcess } from './FakeProcess';
+import { FakeSecureStorage } from './FakeSecureStorage';
+import { FakeSqlDatabase, type FakeDatabaseOptions } from './FakeSqlDatabase';
+import { createFaults } from './faults';
+import type { KeyValueStore, StorageEntry } from './keyValueStore';
+import { deriveArgon2id } from './sodiumCrypto';
+
+/** A simulated phone. Its storage, clock, network and faults outlive each launch of the app. */
+export class FakeDevice {
+  readonly isConnected = atom(true);
+  readonly visibility = atom<AppVisibility>('active');
+  /** True from `createAdapters()` until the next kill. */
+  readonly isRunning = atom(false);
+  readonly clock = new FakeClock();
+  readonly faults = createFaults();
+
+  private readonly store: KeyValueStore;
+  private readonly secureStorage: FakeSecureStorage;
+  private readonly database: FakeSqlDatabase;
+  private process: FakeProcess | null = null;
+  private durableWriteCount = 0;
+  private killAtWriteCount: number | null = null;
+
+  constructor(options: FakeDatabaseOptions) {
+    const onDurableWrite = () => this.countDurableWrite();
+    this.store = options.store;
+    this.secureStorage = new FakeSecureStorage(options.store, this.faults, onDurableWrite);
+    this.database = new FakeSqlDatabase(options, this.faults, onDurableWrite);
+  }
+
+  /** Secure-storage writes, commits that wrote, and database deletions, over all launches. */
+  get writeCount(): number {
+    return this.durableWriteCount;
+  }
+
+  /** Starts a process and returns its adapters. A process that is still running is killed. */
+  createAdapters(): PlatformAdapters {
+    this.kill();
+    const process = new FakeProcess();
+    this.process = process;
+    this.isRunning.set(true);
+    return {
+      secureStorage: {
+        getItem: process.bindFunction((key) => this.secureStorage.getItem(key)),
+        setItem: process.bindFunction((key, value) => this.secureStorage.setItem(key, value)),
+        deleteItem: process.bindFunction((key) => this.secureStorage.deleteItem(key)),
+      },
+      sqlDatabase: bindSqlDatabase(process, this.database),
+      nativeCrypto: { deriveArgon2id: process.bindFunction(deriveArgon2id) },
+      networkMonitor: { isConnected: process.bindNetwork(this.isConnected) },
+      appStateMonitor: { visibility: process.bindAtom(this.visibility) },
+      clock: process.bindClock(this.clock),
+    };
+  }
+
+  /**
+   * Ends the process without notice: calls to its adapters never settle or take effect, its timers
+   * are cancelled, its network atom turns false, and its open transaction is rolled back.
+   */
+  kill(): void {
+    if (!this.process) return;
+    this.process.kill();
+    this.process = null;
+    this.killAtWriteCount = null;
+    void this.database.closeConnection();
+    this.isRunning.set(false);
+  }
+
+  /** Kills the process once `count` more writes are durable, before the last one resolves. */
+  killAfterWrites(count: number): void {
+    if (count === 0) this.kill();
+    else this.killAtWriteCount = this.durableWriteCount + count;
+  }
+
+  queryDatabase(sql: string, parameters: SqlValue[] = []): SqlValue[][] {
+    return this.database.queryOpenConnection(sql, parameters);
+  }
+
+  /** Everything at rest: the encrypted `database`, and a `secure-storage/<key>` for each item. */
+  async readStorage(): Promise<StorageEntry[]> {
+    await this.database.flushFile();
+    return this.store.entries();
+  }
+
+  /** Kills the process and replaces everything at rest. An empty list is a factory reset. */
+  async replaceStorage(entries: StorageEntry[]): Promise<void> {
+    this.kill();
+    for (const [key] of await this.store.entries()) await this.store.delete(key);
+    for (const [key, value] of entries) await this.store.set(key, value);
+  }
+
+  private countDurableWrite(): void {
+    this.durableWriteCount += 1;
+    if (this.durableWriteCount === this.killAtWriteCount) this.kill();
+  }
+}
+
+function bindSqlDatabase(process: FakeProcess, database: SqlDatabase): SqlDatabase {
+  return {
+    exists: process.bindFunction(() => database.exists()),
+    delete: process.bindFunction(() => database.delete()),
+    open: process.bindFunction(async (storeKey) => {
+      const connection = await database.open(storeKey);
+      return {
+        executeScript: process.bindFunction((sql: string) => connection.executeScript(sql)),
+        executeQuery: process.bindFunction((sql: string, parameters: SqlValue[]) =>
+          connection.executeQuery(sql, parameters),
+        ),
+        close: process.bindFunction(() => connection.close()),
+      };
+    }),
+  };
+}

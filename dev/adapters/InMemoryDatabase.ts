@@ -1,0 +1,60 @@
+import { atom } from 'nanostores';
+import type { Database } from 'sql.js';
+
+import type { SqlValue } from '@/platform';
+
+const TRANSACTION_KEYWORD = /\b(begin|commit|end|rollback|savepoint|release)\b/i;
+
+/** A sql.js database that knows whether a transaction is open. */
+export class InMemoryDatabase {
+  private readonly transactionState = atom<'open' | 'closed'>('closed');
+
+  constructor(private readonly database: Database) {
+    // Avoids emulated file locking on every transaction.
+    database.run('PRAGMA locking_mode = EXCLUSIVE');
+  }
+
+  get isInTransaction(): boolean {
+    return this.transactionState.get() === 'open';
+  }
+
+  executeSql(sql: string, parameters?: SqlValue[]): SqlValue[][] {
+    try {
+      const [result] = this.database.exec(sql, parameters);
+      // The app's schema has no BLOB column.
+      return (result?.values ?? []) as SqlValue[][];
+    } finally {
+      if (TRANSACTION_KEYWORD.test(sql)) this.transactionState.set(this.probeTransactionState());
+    }
+  }
+
+  waitForTransactionChange(): Promise<void> {
+    return new Promise((resolve) => {
+      const unsubscribe = this.transactionState.listen(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
+  /** Rolls back an open transaction, since sql.js cannot export during one. */
+  exportFile(): Uint8Array {
+    if (this.isInTransaction) this.executeSql('ROLLBACK');
+    return this.database.export();
+  }
+
+  close(): void {
+    this.database.close();
+    this.transactionState.set('closed');
+  }
+
+  /** sql.js does not expose `sqlite3_get_autocommit`, but BEGIN fails inside a transaction. */
+  private probeTransactionState(): 'open' | 'closed' {
+    try {
+      this.database.run('BEGIN; ROLLBACK');
+      return 'closed';
+    } catch {
+      return 'open';
+    }
+  }
+}

@@ -1,0 +1,3 @@
+export { FakeDevice } from './FakeDevice';
+export type { Faults } from './faults';
+export type { StorageEntry } from './keyValueStore';

@@ -6,5 +6,5 @@ module.exports = {
   moduleNameMapper: { '^@/(.*)$': path.join(__dirname, 'apps/mobile/src/$1') },
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   // These packages publish ES modules only.
-  transformIgnorePatterns: ['/node_modules/(?!(@noble|@scure|nanostores)/)'],
+  transformIgnorePatterns: ['/node_modules/(?!(@noble|@scure|nanostores|nanoevents)/)'],
 };

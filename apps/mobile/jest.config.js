@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@noble',
   '@scure',
   '@?nanostores',
+  'nanoevents',
 ];
 
 module.exports = {

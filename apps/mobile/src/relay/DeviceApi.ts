@@ -1,0 +1,32 @@
+import { assertSuccess, createHttpClient, type HttpClient } from './httpClient';
+
+export interface DeviceCredentials {
+  deviceId: string;
+  accessToken: string;
+}
+
+/** The relay's device routes. Each method rejects on a network failure or an error status. */
+export class DeviceApi {
+  private readonly client: HttpClient;
+  private readonly params: { path: { deviceId: string } };
+
+  constructor(relayUrl: string, { deviceId, accessToken }: DeviceCredentials) {
+    this.client = createHttpClient(relayUrl, accessToken);
+    this.params = { path: { deviceId } };
+  }
+
+  async registerDevice(): Promise<void> {
+    const { response } = await this.client.PUT('/v1/devices/{deviceId}', {
+      params: this.params,
+      body: { pushToken: null },
+    });
+    assertSuccess(response);
+  }
+
+  async deleteDevice(): Promise<void> {
+    const { response } = await this.client.DELETE('/v1/devices/{deviceId}', {
+      params: this.params,
+    });
+    assertSuccess(response);
+  }
+}

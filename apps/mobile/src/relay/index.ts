@@ -1,0 +1,5 @@
+export { DeviceApi, type DeviceCredentials } from './DeviceApi';
+export * from './events';
+export { HttpStatusError } from './httpClient';
+export { RelayConnection, REQUEST_TIMEOUT_MS, type ConnectionStatus } from './RelayConnection';
+export { computeRetryDelayMs } from './retryDelay';

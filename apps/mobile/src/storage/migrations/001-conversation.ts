@@ -1,0 +1,39 @@
+export const createConversationTables = `
+  CREATE TABLE pairing (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    room_id TEXT NOT NULL,
+    peer_device_id TEXT NOT NULL,
+    peer_public_key TEXT NOT NULL,
+    role TEXT NOT NULL,
+    fingerprint TEXT NOT NULL,
+    sealed_at INTEGER,
+    ratchet_state TEXT NOT NULL
+  );
+
+  CREATE TABLE messages (
+    sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    is_outgoing INTEGER NOT NULL,
+    kind TEXT NOT NULL,
+    status TEXT NOT NULL,
+    created_at INTEGER NOT NULL,
+    delivered_at INTEGER,
+    read_at INTEGER,
+    body TEXT
+  );
+  CREATE INDEX messages_unread ON messages (sequence) WHERE read_at IS NULL;
+
+  CREATE TABLE outbox (
+    sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+    envelope_id TEXT NOT NULL UNIQUE,
+    message_id TEXT NOT NULL,
+    accepted_at INTEGER,
+    payload TEXT NOT NULL,
+    encrypted_payload TEXT
+  );
+  CREATE INDEX outbox_unaccepted ON outbox (sequence) WHERE accepted_at IS NULL;
+
+  CREATE TABLE received_envelopes (id TEXT PRIMARY KEY) WITHOUT ROWID;
+
+  CREATE TABLE preferences (name TEXT PRIMARY KEY, value TEXT NOT NULL);
+`;

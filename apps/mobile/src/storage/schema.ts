@@ -1,0 +1,73 @@
+import { base64 } from '@scure/base';
+import { customType, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import {
+  parseRatchetState,
+  serializeRatchetState,
+  type PairingRole,
+  type RatchetState,
+} from '@/crypto';
+
+// The current shape of the tables that ./migrations creates. Times are epoch milliseconds.
+
+const bytes = customType<{ data: Uint8Array; driverData: string }>({
+  dataType: () => 'text',
+  toDriver: (value) => base64.encode(value),
+  fromDriver: (value) => base64.decode(value),
+});
+
+const ratchetState = customType<{ data: RatchetState; driverData: string }>({
+  dataType: () => 'text',
+  toDriver: serializeRatchetState,
+  fromDriver: parseRatchetState,
+});
+
+/** Holds at most one row. */
+export const pairing = sqliteTable('pairing', {
+  id: integer().primaryKey(),
+  roomId: text().notNull(),
+  peerDeviceId: text().notNull(),
+  peerPublicKey: bytes().notNull(),
+  role: text().$type<PairingRole>().notNull(),
+  fingerprint: text().notNull(),
+  /** Null while the pairing is provisional. */
+  sealedAt: integer(),
+  ratchetState: ratchetState().notNull(),
+});
+
+export const messages = sqliteTable('messages', {
+  /** Local arrival order, which is the display order. */
+  sequence: integer().primaryKey({ autoIncrement: true }),
+  id: text().notNull(),
+  isOutgoing: integer({ mode: 'boolean' }).notNull(),
+  kind: text({ enum: ['text', 'unsupported'] }).notNull(),
+  status: text({ enum: ['queued', 'sent', 'delivered', 'failed'] }).notNull(),
+  /** By the sender's clock. */
+  createdAt: integer().notNull(),
+  deliveredAt: integer(),
+  /** When this phone first displayed the message. Never sent to the peer. */
+  readAt: integer(),
+  /** The text, or the verbatim payload of an unsupported message. */
+  body: text(),
+});
+
+/** A row lives from the moment of sending until its receipt arrives. */
+export const outbox = sqliteTable('outbox', {
+  sequence: integer().primaryKey({ autoIncrement: true }),
+  envelopeId: text().notNull(),
+  messageId: text().notNull(),
+  acceptedAt: integer(),
+  payload: text().notNull(),
+  /** Null until the first transmission. Every later one repeats these bytes. */
+  encryptedPayload: text({ mode: 'json' }).$type<{ ciphertext: string; nonce: string }>(),
+});
+
+export const receivedEnvelopes = sqliteTable('received_envelopes', {
+  id: text().primaryKey(),
+});
+
+export const preferences = sqliteTable('preferences', {
+  name: text().primaryKey(),
+  /** JSON. */
+  value: text().notNull(),
+});

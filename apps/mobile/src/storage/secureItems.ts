@@ -1,0 +1,57 @@
+import { base64 } from '@scure/base';
+import { z } from 'zod';
+
+import type { SecureStorage } from '@/platform';
+
+const bytesSchema = z.codec(z.base64(), z.custom<Uint8Array>(), {
+  decode: (text) => base64.decode(text),
+  encode: (bytes) => base64.encode(bytes),
+});
+
+const credentialsSchema = z.object({ deviceId: z.uuid(), accessToken: z.hex() });
+
+const storeKeyRecordSchema = z.object({ protection: z.literal('none'), storeKey: bytesSchema });
+
+export class SecureStorageUnreadableError extends Error {
+  constructor(key: string, cause: unknown) {
+    super(`secure storage item ${key} is unreadable`, { cause });
+  }
+}
+
+/** One typed value in secure storage, stored as JSON and replaced in a single write. */
+export class SecureItem<Value> {
+  constructor(
+    private readonly secureStorage: SecureStorage,
+    private readonly key: string,
+    private readonly schema: z.ZodType<Value>,
+  ) {}
+
+  async read(): Promise<Value | null> {
+    const json = await this.secureStorage.getItem(this.key).catch((error: unknown) => {
+      throw new SecureStorageUnreadableError(this.key, error);
+    });
+    return json === null ? null : this.schema.parse(JSON.parse(json));
+  }
+
+  write(value: Value): Promise<void> {
+    return this.secureStorage.setItem(this.key, JSON.stringify(this.schema.encode(value)));
+  }
+
+  delete(): Promise<void> {
+    return this.secureStorage.deleteItem(this.key);
+  }
+}
+
+/** Every item that the app keeps in secure storage. */
+export function createSecureItems(storage: SecureStorage) {
+  return {
+    credentials: new SecureItem(storage, 'credentials', credentialsSchema),
+    storeKeyRecord: new SecureItem(storage, 'storeKeyRecord', storeKeyRecordSchema),
+    encryptedDeviceKeyPair: new SecureItem(storage, 'deviceKeyPair', bytesSchema),
+    encryptedSessionKey: new SecureItem(storage, 'sessionKey', bytesSchema),
+    /** Devices that were erased locally and that the relay has yet to delete. */
+    erasedDevices: new SecureItem(storage, 'erasedDevices', z.array(credentialsSchema)),
+  };
+}
+
+export type SecureItems = ReturnType<typeof createSecureItems>;

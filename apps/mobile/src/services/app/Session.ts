@@ -1,0 +1,113 @@
+import { atom, type ReadableAtom } from 'nanostores';
+
+import type { PlatformAdapters } from '@/platform';
+import { RelayConnection, type ConnectionStatus } from '@/relay';
+import { KeyStore, LocalDatabase, type SecureItems } from '@/storage';
+
+import { Conversation } from '../messaging/Conversation';
+import { EnvelopeQueue } from '../messaging/EnvelopeQueue';
+import { PairingService, type SealedPairing } from '../pairing';
+import type { Identity } from './identity';
+
+const OUTBOX_FLUSH_TIMEOUT_MS = 3_000;
+
+interface SessionOptions {
+  adapters: PlatformAdapters;
+  relayUrl: string;
+  secureItems: SecureItems;
+  identity: Identity;
+  resetDevice: () => Promise<void>;
+}
+
+/** Everything that exists only while the local store is open. */
+export class Session {
+  readonly connectionStatus: ReadableAtom<ConnectionStatus>;
+  readonly pairing: PairingService;
+  /** Non-null from the moment that the pairing succeeds. */
+  readonly conversation = atom<Conversation | null>(null);
+
+  private readonly relay: RelayConnection;
+  private readonly envelopeQueue: EnvelopeQueue;
+  private unsubscribeFunctions: (() => void)[] = [];
+
+  private constructor(
+    private readonly options: SessionOptions,
+    private readonly database: LocalDatabase,
+  ) {
+    const { adapters, relayUrl, secureItems, identity, resetDevice } = options;
+    const { clock, networkMonitor, nativeCrypto } = adapters;
+    const { credentials, storeKey } = identity;
+
+    this.relay = new RelayConnection({ relayUrl, credentials, networkMonitor, clock });
+    this.connectionStatus = this.relay.status;
+    this.envelopeQueue = new EnvelopeQueue(this.relay);
+    this.pairing = new PairingService({
+      relay: this.relay,
+      database,
+      keyStore: new KeyStore(secureItems, storeKey),
+      deviceId: credentials.deviceId,
+      nativeCrypto,
+      clock,
+      resetDevice,
+    });
+  }
+
+  static async open(options: SessionOptions): Promise<Session> {
+    const { adapters, identity } = options;
+    const database = await LocalDatabase.open(adapters.sqlDatabase, identity.storeKey);
+    const session = new Session(options, database);
+    try {
+      await session.start();
+    } catch (error) {
+      await session.close();
+      throw error;
+    }
+    return session;
+  }
+
+  async close(): Promise<void> {
+    for (const unsubscribe of this.unsubscribeFunctions) unsubscribe();
+    this.pairing.stop();
+    this.conversation.get()?.stop();
+    this.relay.stop();
+    await this.database.close();
+  }
+
+  private async start(): Promise<void> {
+    await this.pairing.start();
+    this.unsubscribeFunctions = [
+      this.pairing.state.subscribe((state) => {
+        if ('pairing' in state) this.openConversation(state.pairing);
+      }),
+      this.options.adapters.appStateMonitor.visibility.subscribe((visibility) => {
+        if (visibility === 'background') void this.disconnectAfterFlush();
+        else this.relay.start();
+      }),
+    ];
+  }
+
+  private openConversation(pairing: SealedPairing): void {
+    if (this.conversation.get()) return;
+    const { clock, appStateMonitor } = this.options.adapters;
+    const context = { pairing, database: this.database, relay: this.relay, clock, appStateMonitor };
+    this.conversation.set(new Conversation(context, this.envelopeQueue));
+  }
+
+  /** The relay pushes at once to a disconnected phone, so the socket closes in the background. */
+  private async disconnectAfterFlush(): Promise<void> {
+    await this.flushOutbox();
+    if (this.options.adapters.appStateMonitor.visibility.get() === 'background') this.relay.stop();
+  }
+
+  private async flushOutbox(): Promise<void> {
+    const conversation = this.conversation.get();
+    if (!conversation) return;
+    await new Promise<void>((resolve) => {
+      const cancelTimeout = this.options.adapters.clock.startTimer(
+        resolve,
+        OUTBOX_FLUSH_TIMEOUT_MS,
+      );
+      void conversation.waitForOutbox().then(cancelTimeout).then(resolve);
+    });
+  }
+}

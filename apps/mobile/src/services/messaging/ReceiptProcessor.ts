@@ -1,0 +1,42 @@
+import { BackgroundWorker } from '../shared/BackgroundWorker';
+import type { ConversationContext } from './context';
+import { recordReceipt, type Receipt } from './deliveryStatus';
+
+const BATCH_SIZE = 100;
+
+/** Commits each receipt before it lets the relay delete it. */
+export class ReceiptProcessor {
+  private readonly receipts: Receipt[] = [];
+  private readonly worker: BackgroundWorker;
+
+  constructor(private readonly context: ConversationContext) {
+    this.worker = new BackgroundWorker(context.clock, () => this.processBatch());
+  }
+
+  /** Returns the function that stops processing. */
+  start(): () => void {
+    const unsubscribeFunctions = (['delivered', 'failed'] as const).map((status) =>
+      this.context.relay.on(`envelope:${status}`, ({ envelopeId }) => {
+        this.receipts.push({ envelopeId, status });
+        this.worker.schedule();
+      }),
+    );
+    return () => {
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+      this.worker.stop();
+    };
+  }
+
+  private async processBatch(): Promise<boolean> {
+    const { database, relay, clock } = this.context;
+    const batch = this.receipts.slice(0, BATCH_SIZE);
+    if (batch.length === 0) return false;
+
+    await database.runTransaction(async (repositories) => {
+      for (const receipt of batch) await recordReceipt(repositories, receipt, clock.now());
+    });
+    this.receipts.splice(0, batch.length);
+    for (const { envelopeId } of batch) void relay.acknowledge('receipt:ack', { envelopeId });
+    return true;
+  }
+}

@@ -1,0 +1,156 @@
+import { atom } from 'nanostores';
+
+import type { Message, MessageChange, Repositories } from '@/storage';
+
+import { BackgroundWorker } from '../shared/BackgroundWorker';
+import type { ConversationContext } from './context';
+
+export const PAGE_SIZE = 50;
+const END_OF_HISTORY = Number.MAX_SAFE_INTEGER;
+
+export interface TimelineState {
+  isLoaded: boolean;
+  /** Oldest first. A message that has not changed keeps its object identity. */
+  messages: Message[];
+  hasOlder: boolean;
+  hasNewer: boolean;
+  /** Where the unread marker goes. It outlasts reading, and an outgoing message removes it. */
+  firstUnreadId: string | null;
+  unreadCount: number;
+}
+
+async function readOlderPage({ messages }: Repositories, beforeSequence: number) {
+  const rows = await messages.listBefore(beforeSequence, PAGE_SIZE + 1);
+  return { olderMessages: rows.slice(-PAGE_SIZE), hasOlder: rows.length > PAGE_SIZE };
+}
+
+async function readNewerPage({ messages }: Repositories, afterSequence: number) {
+  const rows = await messages.listAfter(afterSequence, PAGE_SIZE + 1);
+  return { newerMessages: rows.slice(0, PAGE_SIZE), hasNewer: rows.length > PAGE_SIZE };
+}
+
+async function readWindowAround(repositories: Repositories, sequence: number) {
+  const { olderMessages, hasOlder } = await readOlderPage(repositories, sequence);
+  const { newerMessages, hasNewer } = await readNewerPage(repositories, sequence - 1);
+  return { messages: [...olderMessages, ...newerMessages], hasOlder, hasNewer, isLoaded: true };
+}
+
+/** A contiguous window onto the history that follows every committed change. */
+export class Timeline {
+  readonly state = atom<TimelineState>({
+    isLoaded: false,
+    messages: [],
+    hasOlder: false,
+    hasNewer: false,
+    firstUnreadId: null,
+    unreadCount: 0,
+  });
+
+  private readonly unreadCounter: BackgroundWorker;
+  /** When the reader last came back to the app, until the next message is inserted. */
+  private returnedAt: number | null = null;
+
+  constructor(private readonly context: ConversationContext) {
+    this.unreadCounter = new BackgroundWorker(context.clock, async () => {
+      await this.loadState(async ({ messages }) => ({ unreadCount: await messages.countUnread() }));
+      return false;
+    });
+  }
+
+  /** Returns the function that stops following changes. */
+  start(): () => void {
+    const { database, appStateMonitor, clock } = this.context;
+    const unsubscribeFunctions = [
+      database.onMessagesChanged((changes) => this.applyChanges(changes)),
+      appStateMonitor.visibility.subscribe((visibility) => {
+        if (visibility !== 'background') this.returnedAt = clock.now();
+      }),
+    ];
+    return () => {
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+      this.unreadCounter.stop();
+    };
+  }
+
+  /** Loads the window around the first unread message, or the newest page when all are read. */
+  open(): Promise<void> {
+    return this.loadState(async (repositories) => {
+      const firstUnread = await repositories.messages.findFirstUnread();
+      return {
+        ...(await readWindowAround(repositories, firstUnread?.sequence ?? END_OF_HISTORY)),
+        firstUnreadId: firstUnread?.id ?? null,
+        unreadCount: await repositories.messages.countUnread(),
+      };
+    });
+  }
+
+  showLatest(): Promise<void> {
+    return this.loadState(async (repositories, { hasNewer }) =>
+      hasNewer ? readWindowAround(repositories, END_OF_HISTORY) : {},
+    );
+  }
+
+  loadOlder(): Promise<void> {
+    return this.loadState(async (repositories, { messages }) => {
+      const oldestSequence = messages[0]?.sequence ?? END_OF_HISTORY;
+      const { olderMessages, hasOlder } = await readOlderPage(repositories, oldestSequence);
+      if (olderMessages.length === 0) return { hasOlder };
+      return { messages: [...olderMessages, ...messages], hasOlder };
+    });
+  }
+
+  loadNewer(): Promise<void> {
+    return this.loadState(async (repositories, { messages }) => {
+      const newestSequence = messages.at(-1)?.sequence ?? 0;
+      const { newerMessages, hasNewer } = await readNewerPage(repositories, newestSequence);
+      if (newerMessages.length === 0) return { hasNewer };
+      return { messages: [...messages, ...newerMessages], hasNewer };
+    });
+  }
+
+  markRead(throughSequence: number): Promise<void> {
+    const { database, clock } = this.context;
+    return database.runTransaction(({ messages }) =>
+      messages.markRead(throughSequence, clock.now()),
+    );
+  }
+
+  /** Sets the state inside the transaction, so that no commit falls between reading and setting. */
+  private loadState(
+    readValues: (
+      repositories: Repositories,
+      state: TimelineState,
+    ) => Promise<Partial<TimelineState>>,
+  ): Promise<void> {
+    return this.context.database.runTransaction(async (repositories) => {
+      const state = this.state.get();
+      this.state.set({ ...state, ...(await readValues(repositories, state)) });
+    });
+  }
+
+  private applyChanges(changes: MessageChange[]): void {
+    const state = this.state.get();
+    if (!state.isLoaded) return;
+
+    const messagesById = new Map(state.messages.map((message) => [message.id, message]));
+    for (const { type, message } of changes) {
+      const isInWindow = type === 'inserted' ? !state.hasNewer : messagesById.has(message.id);
+      if (isInWindow) messagesById.set(message.id, message);
+      if (!message.isOutgoing) this.unreadCounter.schedule();
+    }
+    const firstUnreadId = this.moveUnreadMarker(state.firstUnreadId, changes);
+    this.state.set({ ...state, messages: [...messagesById.values()], firstUnreadId });
+  }
+
+  /** Messages written during the reader's absence arrive only after the window has loaded. */
+  private moveUnreadMarker(currentId: string | null, changes: MessageChange[]): string | null {
+    let firstUnreadId = currentId;
+    for (const { message } of changes.filter((change) => change.type === 'inserted')) {
+      const wasWrittenDuringAbsence = message.createdAt < (this.returnedAt ?? 0);
+      this.returnedAt = null;
+      if (message.isOutgoing) firstUnreadId = null;
+      else if (wasWrittenDuringAbsence) firstUnreadId = message.id;
+    }
+    return firstUnreadId;
+  }
+}

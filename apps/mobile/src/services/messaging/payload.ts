@@ -1,0 +1,56 @@
+import { attempt } from 'es-toolkit';
+import { z } from 'zod';
+
+import { MalformedDataError } from '@/crypto';
+
+import { countCharacters, MAX_TEXT_LENGTH } from './text';
+
+export const PAYLOAD_VERSION = 1;
+/** The largest time that `Date` can represent. */
+const MAX_TIME_MS = 8.64e15;
+
+const headerSchema = z.object({
+  version: z.int().positive(),
+  type: z.string(),
+  id: z.uuid(),
+  sentAt: z.int().min(0).max(MAX_TIME_MS),
+});
+
+const textSchema = z.string().refine((text) => countCharacters(text) <= MAX_TEXT_LENGTH);
+
+const payloadSchema = z.discriminatedUnion('type', [
+  headerSchema.extend({ type: z.literal('text'), text: textSchema.min(1) }),
+]);
+
+const KNOWN_TYPES: string[] = payloadSchema.options.map((option) => option.shape.type.value);
+
+/** The plaintext of an envelope. */
+export type Payload = z.infer<typeof payloadSchema>;
+
+/** A payload from a newer release, kept verbatim in `json`. */
+interface UnsupportedPayload {
+  type: 'unsupported';
+  id: string;
+  sentAt: number;
+  json: string;
+}
+
+export type ReceivedPayload = Payload | UnsupportedPayload;
+
+export function parsePayload(json: string): ReceivedPayload {
+  const [syntaxError, value] = attempt((): unknown => JSON.parse(json));
+  if (syntaxError) throw new MalformedDataError('payload is not JSON');
+
+  const { version, type, id, sentAt } = validateValue(headerSchema, value);
+  if (version !== PAYLOAD_VERSION || !KNOWN_TYPES.includes(type)) {
+    return { type: 'unsupported', id, sentAt, json };
+  }
+  return validateValue(payloadSchema, value);
+}
+
+function validateValue<Output>(schema: z.ZodType<Output>, value: unknown): Output {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const fieldPaths = result.error.issues.map((issue) => issue.path.join('.'));
+  throw new MalformedDataError(`payload has invalid fields: ${fieldPaths.join(', ')}`);
+}

@@ -1,0 +1,28 @@
+import { createRelay, type Relay } from '../src/relay.js';
+import { parseEnvironment } from '../src/shared/config/environment.js';
+import { systemClock } from '../src/shared/utils/clock.js';
+import { createLogger } from '../src/shared/utils/logger.js';
+import { registerShutdownHandler, runEntryPoint } from '../src/shared/utils/process.js';
+import { AdjustableClock } from './AdjustableClock.js';
+import { DEFAULT_DATABASE_URL, prepareDatabase } from './database.js';
+import { createDevRouter } from './routes.js';
+
+await runEntryPoint(async () => {
+  const { DATABASE_URL, HOST, PORT, LOG_LEVEL } = parseEnvironment({
+    DATABASE_URL: DEFAULT_DATABASE_URL,
+    ...process.env,
+  });
+  await prepareDatabase(DATABASE_URL);
+
+  const logger = createLogger(LOG_LEVEL);
+  const clock = new AdjustableClock(systemClock);
+  const devRouter = createDevRouter(clock, () => relay.runExpiryJobs());
+  const relay: Relay = createRelay({
+    databaseUrl: DATABASE_URL,
+    clock,
+    logger,
+    middleware: [devRouter],
+  });
+  registerShutdownHandler(() => relay.close(), logger);
+  await relay.listen(PORT, HOST);
+});

@@ -1,0 +1,38 @@
+import cors from 'cors';
+import { json, Router, type RequestHandler } from 'express';
+import { z } from 'zod';
+
+import { HttpError } from '../src/shared/utils/errors.js';
+import type { AdjustableClock } from './AdjustableClock.js';
+
+const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
+const MAX_DURATION_MS = 10 * 365 * 24 * 60 * 60 * 1000;
+
+const clockAdvanceSchema = z.object({ durationMs: z.int().min(0).max(MAX_DURATION_MS) });
+
+// The dev server listens on every interface, so that a phone on the same network can reach it.
+const requireLoopbackClient: RequestHandler = (request, _response, next) => {
+  if (!LOOPBACK_ADDRESSES.includes(request.socket.remoteAddress ?? '')) {
+    throw new HttpError('not_found', '/dev routes answer loopback clients only');
+  }
+  next();
+};
+
+export function createDevRouter(
+  clock: AdjustableClock,
+  runExpiryJobs: () => Promise<void>,
+): Router {
+  const router = Router();
+  router.use(cors({ origin: PREVIEW_ORIGIN_PATTERN }));
+  router.use('/dev', requireLoopbackClient, json());
+
+  router.post('/dev/clock/advance', async (request, response) => {
+    const { durationMs } = clockAdvanceSchema.parse(request.body);
+    clock.advanceBy(durationMs);
+    await runExpiryJobs();
+    response.json({ serverTime: clock.now().toISOString() });
+  });
+
+  return router;
+}

@@ -1,0 +1,86 @@
+import { createHash } from 'node:crypto';
+
+import { subMilliseconds } from 'date-fns/subMilliseconds';
+
+import type { PushToken } from '../../contract/http.js';
+import type { ConnectionRegistry } from '../../realtime/ConnectionRegistry.js';
+import { INACTIVE_DEVICE_RETENTION_MS } from '../../shared/config/timeouts.js';
+import { runTransaction, type PooledDatabase } from '../../shared/database/client.js';
+import type { Clock } from '../../shared/utils/clock.js';
+import { HttpError } from '../../shared/utils/errors.js';
+import { failEnvelopesForRecipient } from '../envelopes/receiptRepository.js';
+import { lockMembership, removeDeletedMember } from '../rooms/membership.js';
+import * as repository from './repository.js';
+
+const EXPIRY_BATCH_SIZE = 100;
+
+function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('hex');
+}
+
+export class DeviceService {
+  constructor(
+    private readonly database: PooledDatabase,
+    private readonly connections: ConnectionRegistry,
+    private readonly clock: Clock,
+  ) {}
+
+  async registerDevice(
+    deviceId: string,
+    token: string,
+    pushToken: PushToken | null,
+  ): Promise<void> {
+    const isStored = await repository.upsertDevice(this.database, {
+      id: deviceId,
+      tokenHash: hashToken(token),
+      pushToken,
+      lastSeenAt: this.clock.now(),
+    });
+    if (!isStored) throw new HttpError('unauthorized', 'The token does not match deviceId');
+  }
+
+  /** Returns the id of the device that owns `token`, if any, and restarts its retention period. */
+  authenticateConnection(token: string): Promise<string | undefined> {
+    return repository.updateLastSeen(this.database, hashToken(token), this.clock.now());
+  }
+
+  /** Succeeds for an unknown device, so that a client can repeat the request. */
+  async unregisterDevice(deviceId: string, token: string): Promise<void> {
+    const device = await repository.findDevice(this.database, deviceId);
+    if (!device) return;
+    if (device.tokenHash !== hashToken(token)) {
+      throw new HttpError('unauthorized', 'The token does not match deviceId');
+    }
+    await this.deleteDevice(deviceId);
+  }
+
+  async expireDevices(): Promise<void> {
+    const now = this.clock.now();
+    const cutoff = subMilliseconds(now, INACTIVE_DEVICE_RETENTION_MS);
+    const devices = await repository.listInactiveDevices(this.database, cutoff, EXPIRY_BATCH_SIZE);
+    for (const device of devices) {
+      if (this.connections.isConnected(device.id)) {
+        await repository.updateLastSeen(this.database, device.tokenHash, now);
+      } else {
+        await this.deleteDevice(device.id);
+      }
+    }
+  }
+
+  private async deleteDevice(deviceId: string): Promise<void> {
+    const { peer, receipts } = await runTransaction(this.database, async (transaction) => {
+      // Locking the room first prevents a deadlock when both members are deleted at once.
+      const membership = await lockMembership(transaction, deviceId, this.clock.now());
+      await repository.lockDevice(transaction, deviceId);
+
+      if (membership) await removeDeletedMember(transaction, membership, this.clock.now());
+      const failedReceipts = await failEnvelopesForRecipient(transaction, deviceId);
+      await repository.deleteDevice(transaction, deviceId);
+      return { peer: membership?.peer, receipts: failedReceipts };
+    });
+
+    this.connections.disconnectDevice(deviceId);
+    if (peer) this.connections.syncRoomState([peer.deviceId]);
+    this.connections.deliverReceipts(receipts);
+  }
+}

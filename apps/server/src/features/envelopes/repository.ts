@@ -1,0 +1,75 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+
+import type { Database } from '../../shared/database/client.js';
+import { envelopes } from '../../shared/database/schema.js';
+
+export type StoredEnvelope = typeof envelopes.$inferSelect;
+export type EnvelopeEventName = StoredEnvelope['eventName'];
+
+/**
+ * Authorizes, deduplicates and inserts in one statement. Returns the new row's sequence, or
+ * undefined if the id has a row or a receipt, or the two devices are not paired in `roomId`.
+ */
+export async function insertEnvelope(
+  database: Database,
+  envelope: Omit<StoredEnvelope, 'sequence'>,
+): Promise<number | undefined> {
+  const { rows } = await database.execute<{ sequence: string }>(sql`
+    insert into envelopes (
+      id, event_name, room_id, sender_device_id, recipient_device_id,
+      ciphertext, nonce, attachment_id, is_silent, created_at
+    )
+    select
+      ${envelope.id}, ${envelope.eventName}, rooms.id, sender.device_id, recipient.device_id,
+      ${envelope.ciphertext}, ${envelope.nonce}, ${envelope.attachmentId}, ${envelope.isSilent},
+      ${envelope.createdAt}
+    from rooms
+    join room_members sender on sender.room_id = rooms.id
+    join room_members recipient on recipient.room_id = rooms.id and recipient.role <> sender.role
+    where rooms.id = ${envelope.roomId}
+      and rooms.state = 'paired'
+      and sender.device_id = ${envelope.senderDeviceId}
+      and recipient.device_id = ${envelope.recipientDeviceId}
+      and not exists (
+        select from receipts
+        where sender_device_id = sender.device_id and envelope_id = ${envelope.id}
+      )
+    on conflict do nothing
+    returning sequence
+  `);
+  return rows[0] && Number(rows[0].sequence);
+}
+
+export async function hasEnvelope(
+  database: Database,
+  key: Pick<StoredEnvelope, 'id' | 'senderDeviceId' | 'recipientDeviceId'>,
+): Promise<boolean> {
+  const rowCount = await database.$count(
+    envelopes,
+    and(
+      eq(envelopes.recipientDeviceId, key.recipientDeviceId),
+      eq(envelopes.id, key.id),
+      eq(envelopes.senderDeviceId, key.senderDeviceId),
+    ),
+  );
+  return rowCount > 0;
+}
+
+export function listEnvelopes(
+  database: Database,
+  recipientDeviceId: string,
+  afterSequence: number,
+  limit: number,
+): Promise<StoredEnvelope[]> {
+  return database
+    .select()
+    .from(envelopes)
+    .where(
+      and(
+        eq(envelopes.recipientDeviceId, recipientDeviceId),
+        gt(envelopes.sequence, afterSequence),
+      ),
+    )
+    .orderBy(envelopes.sequence)
+    .limit(limit);
+}

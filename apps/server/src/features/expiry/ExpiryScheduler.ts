@@ -1,0 +1,39 @@
+import { Mutex } from 'async-mutex';
+import type { Logger } from 'pino';
+
+const EXPIRY_INTERVAL_MS = 5_000;
+
+/** Runs the expiry jobs at a fixed interval. Runs never overlap. */
+export class ExpiryScheduler {
+  private readonly mutex = new Mutex();
+  private timer?: NodeJS.Timeout;
+
+  constructor(
+    private readonly jobs: Record<string, () => Promise<void>>,
+    private readonly logger: Logger,
+  ) {}
+
+  start(): void {
+    this.timer = setInterval(() => {
+      if (!this.mutex.isLocked()) void this.runJobs();
+    }, EXPIRY_INTERVAL_MS);
+  }
+
+  /** A job that fails is logged and retried by the next run; it does not stop the others. */
+  runJobs(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      for (const [jobName, runJob] of Object.entries(this.jobs)) {
+        try {
+          await runJob();
+        } catch (error) {
+          this.logger.error({ err: error, jobName }, 'expiry job failed');
+        }
+      }
+    });
+  }
+
+  async stop(): Promise<void> {
+    clearInterval(this.timer);
+    await this.mutex.waitForUnlock();
+  }
+}

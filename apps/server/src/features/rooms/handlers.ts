@@ -1,0 +1,26 @@
+import type { EventHandlers } from '../../realtime/EventDispatcher.js';
+import type { PairingService } from './PairingService.js';
+import type { RoomService } from './RoomService.js';
+
+export function createRoomHandlers(rooms: RoomService, pairing: PairingService) {
+  return {
+    'room:create': async ({ deviceId }, { codeHash }) => {
+      return { ok: true, ...(await rooms.createRoom(deviceId, codeHash)) };
+    },
+    'room:join': async ({ deviceId }, { codeHash }) => {
+      return { ok: true, ...(await rooms.joinRoom(deviceId, codeHash)) };
+    },
+    'room:leave': async ({ deviceId }, { roomId, reason }) => {
+      await pairing.leaveRoom(deviceId, roomId, reason);
+      return { ok: true };
+    },
+    'pair:msg': async ({ deviceId }, message) => {
+      await pairing.relayMessage(deviceId, message);
+      return { ok: true };
+    },
+    'pair:commit': async ({ deviceId }, { roomId }) => {
+      await pairing.commitPairing(deviceId, roomId);
+      return { ok: true };
+    },
+  } satisfies Partial<EventHandlers>;
+}

@@ -1,0 +1,34 @@
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { Logger } from 'pino';
+
+import type { DeviceService } from './features/devices/DeviceService.js';
+import { createDeviceRouter } from './features/devices/routes.js';
+import { createHealthRouter } from './features/health/routes.js';
+import type { Database } from './shared/database/client.js';
+import { createErrorResponder } from './shared/middleware/errorResponder.js';
+import { HttpError } from './shared/utils/errors.js';
+
+interface HttpAppDependencies {
+  database: Database;
+  devices: DeviceService;
+  middleware: RequestHandler[];
+  logger: Logger;
+}
+
+export function buildHttpApp({
+  database,
+  devices,
+  middleware,
+  logger,
+}: HttpAppDependencies): Express {
+  const app = express();
+  app.use(helmet(), ...middleware);
+  app.use('/health', createHealthRouter(database));
+  app.use('/v1/devices', createDeviceRouter(devices));
+  app.use((request) => {
+    throw new HttpError('not_found', `No route matches ${request.method} ${request.path}`);
+  });
+  app.use(createErrorResponder(logger));
+  return app;
+}

@@ -1,0 +1,17 @@
+import { createRelay } from './relay.js';
+import { parseEnvironment } from './shared/config/environment.js';
+import { runWithClient } from './shared/database/client.js';
+import { systemClock } from './shared/utils/clock.js';
+import { createLogger } from './shared/utils/logger.js';
+import { registerShutdownHandler, runEntryPoint } from './shared/utils/process.js';
+
+await runEntryPoint(async () => {
+  const { DATABASE_URL, HOST, PORT, LOG_LEVEL } = parseEnvironment(process.env);
+  // Reports a wrong DATABASE_URL at start-up instead of at the first request.
+  await runWithClient(DATABASE_URL, (client) => client.query('select 1'));
+
+  const logger = createLogger(LOG_LEVEL);
+  const relay = createRelay({ databaseUrl: DATABASE_URL, clock: systemClock, logger });
+  registerShutdownHandler(() => relay.close(), logger);
+  await relay.listen(PORT, HOST);
+});

@@ -1,0 +1,56 @@
+import type { Server as HttpServer } from 'node:http';
+
+import type { Logger } from 'pino';
+import { Server, type DefaultEventsMap } from 'socket.io';
+
+import { accessTokenSchema } from '../contract/http.js';
+import type { DeviceService } from '../features/devices/DeviceService.js';
+import { SendOrderGuard } from '../features/envelopes/SendOrderGuard.js';
+import type { ConnectionRegistry } from './ConnectionRegistry.js';
+import type { EventDispatcher, Session } from './EventDispatcher.js';
+
+// Incoming events are untyped until EventDispatcher has validated them.
+type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Session>;
+
+interface SocketServerDependencies {
+  devices: DeviceService;
+  connections: ConnectionRegistry;
+  dispatcher: EventDispatcher;
+  logger: Logger;
+}
+
+export function attachSocketServer(
+  httpServer: HttpServer,
+  { devices, connections, dispatcher, logger }: SocketServerDependencies,
+): SocketServer {
+  const socketServer: SocketServer = new Server(httpServer, {
+    transports: ['websocket'],
+    serveClient: false,
+  });
+
+  socketServer.use((socket, next) => {
+    const token = accessTokenSchema.safeParse(socket.handshake.auth.token);
+    if (!token.success) return next(new Error('unauthorized'));
+
+    devices.authenticateConnection(token.data).then(
+      (deviceId) => {
+        if (!deviceId) return next(new Error('unauthorized'));
+        socket.data = { deviceId, sendOrderGuard: new SendOrderGuard() };
+        next();
+      },
+      (error: unknown) => {
+        logger.error({ err: error }, 'authentication query failed');
+        next(new Error('unavailable'));
+      },
+    );
+  });
+
+  socketServer.on('connection', (socket) => {
+    socket.onAny((eventName: unknown, ...args: unknown[]) => {
+      void dispatcher.dispatchEvent(socket.data, eventName, args);
+    });
+    connections.addConnection(socket.data.deviceId, socket);
+  });
+
+  return socketServer;
+}

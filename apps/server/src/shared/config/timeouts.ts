@@ -1,0 +1,15 @@
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+/** From `room:create` to `room:join`. */
+export const JOIN_TIMEOUT_MS = 10 * MINUTE_MS;
+/** From `room:join` to the first `pair:msg`, while both users type the secret. */
+export const FIRST_STEP_TIMEOUT_MS = 10 * MINUTE_MS;
+/** Between two steps of a comparison that has started. */
+export const COMPARISON_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
+
+export const CODE_HASH_RETENTION_MS = HOUR_MS;
+export const FAILED_ROOM_RETENTION_MS = HOUR_MS;
+export const ENVELOPE_RETENTION_MS = 30 * DAY_MS;
+export const INACTIVE_DEVICE_RETENTION_MS = 365 * DAY_MS;

@@ -1,0 +1,66 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+import { StartupError } from '../utils/errors.js';
+
+const CONNECTION_TIMEOUT_MS = 5_000;
+const STATEMENT_TIMEOUT_MS = 10_000;
+
+/** The connection pool or a transaction; repository functions accept either. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+export type PooledDatabase = Database & { $client: pg.Pool };
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  const logConnectionError = (error: Error) => {
+    logger.warn({ err: error }, 'database connection lost');
+  };
+  // An `error` event without a listener ends the process, and the pool only covers idle clients.
+  pool.on('error', logConnectionError);
+  pool.on('acquire', (client) => client.on('error', logConnectionError));
+  pool.on('release', (_error, client) => client.off('error', logConnectionError));
+  return pool;
+}
+
+/** Use this instead of `database.transaction`, which leaks its pool client if `begin` fails. */
+export async function runTransaction<Result>(
+  database: PooledDatabase,
+  task: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle(client).transaction(task);
+  } finally {
+    client.release();
+  }
+}
+
+/** Runs a start-up task on a connection of its own, and closes that connection. */
+export async function runWithClient<Result>(
+  databaseUrl: string,
+  task: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    const { host } = new URL(databaseUrl);
+    const cause = error.message || error.code;
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at ${host} (${cause}). Start it, or set DATABASE_URL.`,
+    );
+  });
+  try {
+    return await task(client);
+  } finally {
+    await client.end();
+  }
+}

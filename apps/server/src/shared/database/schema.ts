@@ -1,0 +1,130 @@
+import { isNotNull } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  timestamp,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { CONTROL_EVENT_NAMES } from '../../contract/envelopes.js';
+import type { PushToken } from '../../contract/http.js';
+import { failureReasonSchema } from '../../contract/rooms.js';
+
+export const roomState = pgEnum('room_state', [
+  'waiting',
+  'comparing',
+  'paired',
+  'failed',
+  'peerDeleted',
+]);
+export const failureReason = pgEnum('failure_reason', failureReasonSchema.enum);
+export const memberRole = pgEnum('member_role', ['initiator', 'joiner']);
+export const envelopeEvent = pgEnum('envelope_event', ['envelope:new', ...CONTROL_EVENT_NAMES]);
+export const receiptStatus = pgEnum('receipt_status', ['delivered', 'failed']);
+
+export const devices = pgTable(
+  'devices',
+  {
+    id: uuid('id').primaryKey(),
+    tokenHash: text('token_hash').notNull().unique(),
+    pushToken: jsonb('push_token').$type<PushToken>(),
+    lastSeenAt: timestamp('last_seen_at', { withTimezone: true }).notNull(),
+  },
+  (table) => [index().on(table.lastSeenAt)],
+);
+
+export const rooms = pgTable(
+  'rooms',
+  {
+    id: uuid('id').primaryKey(),
+    codeHash: text('code_hash').unique(),
+    state: roomState('state').notNull(),
+    failureReason: failureReason('failure_reason'),
+    createdAt: timestamp('created_at', { withTimezone: true }).notNull(),
+    /** When a waiting or comparing room fails, or a failed one is deleted. Unused once paired. */
+    expiresAt: timestamp('expires_at', { withTimezone: true }).notNull(),
+  },
+  (table) => [
+    index().on(table.state, table.expiresAt),
+    index().on(table.createdAt).where(isNotNull(table.codeHash)),
+  ],
+);
+
+/** The primary key limits a device to one room, and the unique role a room to two devices. */
+export const roomMembers = pgTable(
+  'room_members',
+  {
+    deviceId: uuid('device_id')
+      .primaryKey()
+      .references(() => devices.id, { onDelete: 'cascade' }),
+    roomId: uuid('room_id')
+      .notNull()
+      .references(() => rooms.id, { onDelete: 'cascade' }),
+    role: memberRole('role').notNull(),
+    hasCommitted: boolean('has_committed').notNull().default(false),
+  },
+  (table) => [unique().on(table.roomId, table.role)],
+);
+
+export const pairingMessages = pgTable(
+  'pairing_messages',
+  {
+    roomId: uuid('room_id')
+      .notNull()
+      .references(() => rooms.id, { onDelete: 'cascade' }),
+    senderRole: memberRole('sender_role').notNull(),
+    stepIndex: smallint('step_index').notNull(),
+    payload: text('payload').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.roomId, table.senderRole, table.stepIndex] })],
+);
+
+/** Keyed by recipient and id, so that an id chosen by one pair cannot affect another pair. */
+export const envelopes = pgTable(
+  'envelopes',
+  {
+    id: uuid('id').notNull(),
+    sequence: bigint('sequence', { mode: 'number' }).generatedAlwaysAsIdentity(),
+    eventName: envelopeEvent('event_name').notNull(),
+    // roomId and senderDeviceId are not foreign keys, because an envelope outlives its sender.
+    roomId: uuid('room_id').notNull(),
+    senderDeviceId: uuid('sender_device_id').notNull(),
+    recipientDeviceId: uuid('recipient_device_id')
+      .notNull()
+      .references(() => devices.id),
+    ciphertext: text('ciphertext').notNull(),
+    nonce: text('nonce').notNull(),
+    attachmentId: uuid('attachment_id'),
+    isSilent: boolean('is_silent'),
+    createdAt: timestamp('created_at', { withTimezone: true }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.recipientDeviceId, table.id] }),
+    index().on(table.recipientDeviceId, table.sequence),
+    index().on(table.eventName, table.createdAt),
+  ],
+);
+
+export const receipts = pgTable(
+  'receipts',
+  {
+    envelopeId: uuid('envelope_id').notNull(),
+    sequence: bigint('sequence', { mode: 'number' }).generatedAlwaysAsIdentity(),
+    senderDeviceId: uuid('sender_device_id')
+      .notNull()
+      .references(() => devices.id, { onDelete: 'cascade' }),
+    status: receiptStatus('status').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.senderDeviceId, table.envelopeId] }),
+    index().on(table.senderDeviceId, table.sequence),
+  ],
+);

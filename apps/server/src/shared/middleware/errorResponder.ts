@@ -1,0 +1,34 @@
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { z, ZodError } from 'zod';
+
+import type { HttpErrorCode } from '../../contract/http.js';
+import { formatIssues, HttpError } from '../utils/errors.js';
+
+const STATUS_BY_CODE: Record<HttpErrorCode, number> = {
+  invalid_payload: 400,
+  unauthorized: 401,
+  not_found: 404,
+  unavailable: 503,
+};
+
+/** Express and its body parser give a 4xx `status` to errors that the request caused. */
+const requestErrorSchema = z.object({ status: z.int().min(400).max(499), message: z.string() });
+
+function toHttpError(error: unknown): HttpError {
+  if (error instanceof HttpError) return error;
+  if (error instanceof ZodError) return new HttpError('invalid_payload', formatIssues(error));
+
+  const requestError = requestErrorSchema.safeParse(error);
+  return requestError.success
+    ? new HttpError('invalid_payload', requestError.data.message)
+    : new HttpError('unavailable', 'The request could not be completed; retry later');
+}
+
+export function createErrorResponder(logger: Logger): ErrorRequestHandler {
+  return (error: unknown, _request, response, _next) => {
+    const { code, message } = toHttpError(error);
+    if (code === 'unavailable') logger.error({ err: error }, 'request failed');
+    response.status(STATUS_BY_CODE[code]).json({ error: code, message });
+  };
+}

@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+
+import { AppText, Icon } from '@/shared/components';
+import { useStyles } from '@/shared/hooks';
+
+import { useConnectionWarning } from '../hooks/useConnectionWarning';
+import { buildStyles } from './styles/ConnectionBanner.styles';
+
+export function ConnectionBanner() {
+  const styles = useStyles(buildStyles);
+  const warning = useConnectionWarning();
+  if (!warning) return null;
+
+  return (
+    <View accessible role="alert" style={styles.banner}>
+      <Icon name={warning.icon} size={18} color="warning" />
+      <AppText color="warning" maxFontSizeMultiplier={1.6} style={styles.message}>
+        {warning.message}
+      </AppText>
+    </View>
+  );
+}

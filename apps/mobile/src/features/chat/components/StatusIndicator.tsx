@@ -1,0 +1,38 @@
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import type { Message } from '@/services';
+import { Icon } from '@/shared/components';
+
+import { useStatusCrossFade } from '../hooks/useStatusCrossFade';
+import { STATUS_ICON_SIZE, styles } from './styles/StatusIndicator.styles';
+
+const STATUS_LABELS: Record<Message['status'], string> = {
+  queued: 'Queued',
+  sent: 'Sent',
+  delivered: 'Delivered',
+  failed: 'Failed',
+};
+
+const STATUS_ICONS: Record<Message['status'], ComponentProps<typeof Icon>> = {
+  queued: { name: 'time-outline', color: 'textMuted', size: STATUS_ICON_SIZE - 2 },
+  sent: { name: 'checkmark', color: 'textMuted', size: STATUS_ICON_SIZE },
+  delivered: { name: 'checkmark-done', color: 'secondary', size: STATUS_ICON_SIZE },
+  failed: { name: 'alert-circle', color: 'danger', size: STATUS_ICON_SIZE },
+};
+
+export function StatusIndicator({ message }: { message: Message }) {
+  const { previousStatus, fadeInStyle, fadeOutStyle } = useStatusCrossFade(message);
+
+  return (
+    <View role="img" aria-label={STATUS_LABELS[message.status]} style={styles.container}>
+      <Animated.View style={[styles.layer, fadeOutStyle]}>
+        {previousStatus && <Icon {...STATUS_ICONS[previousStatus]} />}
+      </Animated.View>
+      <Animated.View style={[styles.layer, fadeInStyle]}>
+        <Icon {...STATUS_ICONS[message.status]} />
+      </Animated.View>
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { findUnreadMarkerIndex, type ListItem } from '../utils/listItems';
+import { useKeyboardOverlapRef } from './useKeyboardOverlapRef';
+
+/** Within this distance of the end, the list counts as scrolled to the end. */
+const END_THRESHOLD = 32;
+
+interface AutoScrollOptions {
+  items: ListItem[];
+  hasNewer: boolean;
+  unreadCount: number;
+}
+
+function getEndOffset(list: FlashListRef<ListItem>): number {
+  return list.getChildContainerDimensions().height - list.getWindowSize().height;
+}
+
+/** The unread marker's offset, if scrolling to the end would move the marker out of view. */
+function findMarkerStopOffset(list: FlashListRef<ListItem>, items: ListItem[]): number | null {
+  const markerLayout = list.getLayout(findUnreadMarkerIndex(items) ?? -1);
+  if (!markerLayout) return null;
+  const isAhead = markerLayout.y + markerLayout.height > list.getAbsoluteLastScrollOffset();
+  return isAhead && markerLayout.y < getEndOffset(list) ? markerLayout.y : null;
+}
+
+/**
+ * Keeps the newest message in view until the reader scrolls up. FlashList's own
+ * `autoscrollToBottomThreshold` loses the end during a burst and cannot stop at the unread marker.
+ */
+export function useAutoScroll({ items, hasNewer, unreadCount }: AutoScrollOptions) {
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const keyboardOverlapRef = useKeyboardOverlapRef();
+  const previousOffsetRef = useRef(0);
+  const [isEnabled, setIsEnabled] = useState(() => findUnreadMarkerIndex(items) === undefined);
+
+  function scrollToEnd() {
+    setIsEnabled(true);
+    listRef.current?.scrollToEnd({ animated: true });
+  }
+
+  function applyAutoScroll() {
+    const list = listRef.current;
+    if (!list || !isEnabled || hasNewer) return;
+    // Several unread messages are a backlog, which is read from its start.
+    const stopOffset = unreadCount > 1 ? findMarkerStopOffset(list, items) : null;
+    if (stopOffset === null) {
+      scrollToEnd();
+    } else {
+      setIsEnabled(false);
+      list.scrollToOffset({ offset: stopOffset, animated: false });
+    }
+  }
+
+  function handleScroll() {
+    const list = listRef.current;
+    if (!list) return;
+    const offset = list.getAbsoluteLastScrollOffset();
+    const distanceToEnd = getEndOffset(list) + keyboardOverlapRef.current - offset;
+    const isAtEnd = !hasNewer && distanceToEnd <= END_THRESHOLD;
+    const isScrollingUp = offset < previousOffsetRef.current;
+    previousOffsetRef.current = offset;
+    if (isAtEnd || isScrollingUp) setIsEnabled(isAtEnd);
+  }
+
+  const handleItemsChange = useEffectEvent(applyAutoScroll);
+  useEffect(() => {
+    // FlashList has measured the new rows by the next frame.
+    const frameId = requestAnimationFrame(() => handleItemsChange());
+    return () => cancelAnimationFrame(frameId);
+  }, [items]);
+
+  return {
+    listRef,
+    isAtLatest: isEnabled && !hasNewer,
+    handleScroll,
+    applyAutoScroll,
+    scrollToEnd,
+  };
+}

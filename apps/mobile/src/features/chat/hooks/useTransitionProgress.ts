@@ -1,0 +1,19 @@
+import { useCallback } from 'react';
+import { ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+
+// Fades stay on under Reduce Motion; callers leave out the movement.
+const TIMING = { duration: 180, reduceMotion: ReduceMotion.Never };
+
+/** A progress value that is 1 at rest, and that `startTransition` animates from 0 to 1. */
+export function useTransitionProgress() {
+  const progress = useSharedValue(1);
+
+  const startTransition = useCallback(() => {
+    progress.set(0);
+    progress.set(withTiming(1, TIMING));
+  }, [progress]);
+
+  const skipTransition = useCallback(() => progress.set(1), [progress]);
+
+  return { progress, startTransition, skipTransition };
+}

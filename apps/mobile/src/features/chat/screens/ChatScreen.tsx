@@ -1,0 +1,32 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useRef } from 'react';
+import { View } from 'react-native';
+
+import { useStyles } from '@/shared/hooks';
+
+import { ComposerBar } from '../components/ComposerBar';
+import { ConnectionBanner } from '../components/ConnectionBanner';
+import { ConversationHeader } from '../components/ConversationHeader';
+import { MessageHistory } from '../components/MessageHistory';
+import type { MessageListHandle } from '../components/MessageList';
+import { buildStyles } from './styles/ChatScreen.styles';
+
+export function ChatScreen() {
+  const styles = useStyles(buildStyles);
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const listRef = useRef<MessageListHandle>(null);
+
+  return (
+    <View style={styles.screen}>
+      {isFocused && <StatusBar style="light" />}
+      <ConversationHeader onOpenSettings={() => navigation.navigate('Settings')} />
+      <ConnectionBanner />
+      <View style={styles.history}>
+        <MessageHistory listRef={listRef} />
+      </View>
+      <ComposerBar onSent={() => listRef.current?.scrollToLatest()} />
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import type { Message } from '@/services';
+
+export const NOON = new Date(2027, 0, 9, 12).getTime();
+
+export function buildMessage(sequence: number, overrides: Partial<Message> = {}): Message {
+  return {
+    id: `message-${sequence}`,
+    sequence,
+    isOutgoing: false,
+    kind: 'text',
+    body: `Text ${sequence}`,
+    status: 'delivered',
+    createdAt: NOON,
+    deliveredAt: null,
+    readAt: null,
+    ...overrides,
+  };
+}

@@ -1,0 +1,63 @@
+import { useStore } from '@nanostores/react';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { LaunchFailureScreen } from '@/features/onboarding';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import type { PlatformAdapters } from '@/platform';
+import { AppService } from '@/services';
+import { ToastProvider } from '@/shared/components';
+import { AppServiceContext } from '@/shared/context/AppServiceContext';
+import { fontAssets, ThemeProvider } from '@/theme';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Both props are read once, on mount. */
+interface AppProps {
+  adapters: PlatformAdapters;
+  relayUrl: string;
+}
+
+export function App({ adapters, relayUrl }: AppProps) {
+  const [appService] = useState(() => new AppService({ adapters, relayUrl }));
+  const { status } = useStore(appService.state);
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  // After a font error the app is still usable with the system font.
+  const canRender = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    void appService.launch();
+    return () => void appService.stop();
+  }, [appService]);
+
+  useEffect(() => {
+    if (canRender && status !== 'launching') SplashScreen.hide();
+  }, [canRender, status]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ThemeProvider>
+            <ToastProvider>
+              <AppServiceContext value={appService}>
+                <ErrorBoundary FallbackComponent={RenderErrorFallback}>
+                  {canRender && <RootNavigator />}
+                </ErrorBoundary>
+              </AppServiceContext>
+            </ToastProvider>
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function RenderErrorFallback({ resetErrorBoundary }: FallbackProps) {
+  return <LaunchFailureScreen reason="unexpected" onRetry={resetErrorBoundary} />;
+}

@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+
+import { Screen, SealLogo } from '@/shared/components';
+
+import { styles } from './styles/LaunchScreen.styles';
+
+/** Matches the native splash screen, which covers it on a cold start but not on a retry. */
+export function LaunchScreen() {
+  return (
+    <Screen isCentered>
+      <View style={styles.logo}>
+        <SealLogo size={128} />
+      </View>
+    </Screen>
+  );
+}

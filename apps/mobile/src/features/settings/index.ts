@@ -1,0 +1,2 @@
+export { FingerprintScreen } from './screens/FingerprintScreen';
+export { SettingsScreen } from './screens/SettingsScreen';

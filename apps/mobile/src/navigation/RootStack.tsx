@@ -1,0 +1,60 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { ChatScreen } from '@/features/chat';
+import { WelcomeScreen } from '@/features/onboarding';
+import {
+  EnterCodeScreen,
+  PairChoiceScreen,
+  PairingFailureScreen,
+  PairingSuccessScreen,
+  SharedSecretScreen,
+  ShowCodeScreen,
+} from '@/features/pairing';
+import { FingerprintScreen, SettingsScreen } from '@/features/settings';
+
+import type { RootStackParamList } from './routes';
+import type { RouteGroup } from './useRouteGroup';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const FADE = { animation: 'fade' } as const;
+
+/**
+ * Registers only the routes of `routeGroup`, so no gesture or stale call can reach the others.
+ * When the group changes, the history is discarded and the group's first route is displayed.
+ */
+export function RootStack({ routeGroup }: { routeGroup: RouteGroup }) {
+  const animation = useReducedMotion() ? 'fade' : 'default';
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      {routeGroup === 'onboarding' && (
+        <Stack.Screen name="Welcome" component={WelcomeScreen} options={FADE} />
+      )}
+      {routeGroup === 'pairingCode' && (
+        <>
+          <Stack.Screen name="PairChoice" component={PairChoiceScreen} options={FADE} />
+          <Stack.Screen name="ShowCode" component={ShowCodeScreen} />
+          <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
+        </>
+      )}
+      {routeGroup === 'sharedSecret' && (
+        <Stack.Screen name="SharedSecret" component={SharedSecretScreen} />
+      )}
+      {routeGroup === 'pairingSuccess' && (
+        <Stack.Screen name="PairingSuccess" component={PairingSuccessScreen} options={FADE} />
+      )}
+      {routeGroup === 'pairingFailure' && (
+        <Stack.Screen name="PairingFailure" component={PairingFailureScreen} options={FADE} />
+      )}
+      {routeGroup === 'conversation' && (
+        <>
+          <Stack.Screen name="Chat" component={ChatScreen} options={FADE} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Fingerprint" component={FingerprintScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

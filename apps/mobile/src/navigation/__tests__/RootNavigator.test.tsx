@@ -1,0 +1,110 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { atom } from 'nanostores';
+
+import type { AppService, AppState, PairingState, SealedPairing, Session } from '@/services';
+import { Button } from '@/shared/components';
+
+import { renderWithProviders } from '../../../test-support/renderWithProviders';
+import { RootNavigator } from '../RootNavigator';
+import type { RootScreenProps } from '../routes';
+
+jest.mock('@/features/chat', () => ({ ChatScreen: MockChatScreen }));
+
+function MockChatScreen({ navigation }: RootScreenProps<'Chat'>) {
+  return <Button label="Open settings" onPress={() => navigation.navigate('Settings')} />;
+}
+
+const PAIRING: SealedPairing = {
+  roomId: 'room-id',
+  peerDeviceId: 'peer-device-id',
+  role: 'initiator',
+  fingerprint: '7KQ4M2XD',
+  sealedAt: new Date(2027, 0, 9).getTime(),
+  sessionKey: new Uint8Array(32),
+};
+
+function renderNavigator(appState: AppState) {
+  const appService = { state: atom(appState), launch: jest.fn(), createIdentity: jest.fn() };
+  renderWithProviders(<RootNavigator />, { appService: appService as unknown as AppService });
+  return appService;
+}
+
+function renderWithPairingState(initialState: PairingState) {
+  const pairingState = atom(initialState);
+  const session = {
+    connectionStatus: atom('connected'),
+    pairing: { state: pairingState },
+    conversation: atom({ pairing: PAIRING }),
+  };
+  renderNavigator({ status: 'ready', session: session as unknown as Session });
+  return pairingState;
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(screen.getByRole('button', { name }));
+}
+
+describe('without an identity', () => {
+  it('creates the identity when Begin is pressed', async () => {
+    const appService = renderNavigator({ status: 'noIdentity' });
+
+    await pressButton('Begin');
+
+    expect(appService.createIdentity).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports a storage error and leaves Begin enabled', async () => {
+    const appService = renderNavigator({ status: 'noIdentity' });
+    appService.createIdentity.mockRejectedValue(new Error('disk is full'));
+
+    await pressButton('Begin');
+
+    expect(await screen.findByRole('alert', { name: /couldn't save your keys/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Begin' })).toBeEnabled();
+  });
+});
+
+describe('after a failed launch', () => {
+  it('launches again when Try again is pressed', async () => {
+    const appService = renderNavigator({ status: 'launchFailed', reason: 'storageUnreadable' });
+
+    await pressButton('Try again');
+
+    expect(appService.launch).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('without a pairing', () => {
+  it('starts at Pair Choice', () => {
+    renderWithPairingState({ status: 'idle' });
+
+    expect(screen.getByText('Create code')).toBeOnTheScreen();
+  });
+
+  it('removes Pair Choice from the stack once the pairing is sealed', () => {
+    const pairingState = renderWithPairingState({ status: 'idle' });
+
+    act(() => pairingState.set({ status: 'sealed', pairing: PAIRING }));
+
+    expect(screen.queryByText('Create code', { includeHiddenElements: true })).toBeNull();
+  });
+});
+
+describe('with a sealed pairing', () => {
+  it('displays the pairing date in Settings', async () => {
+    renderWithPairingState({ status: 'sealed', pairing: PAIRING });
+
+    await pressButton('Open settings');
+
+    expect(screen.getByText('Sealed on 9 January 2027')).toBeOnTheScreen();
+  });
+
+  it('opens the fingerprint from Settings', async () => {
+    renderWithPairingState({ status: 'sealed', pairing: PAIRING });
+    await pressButton('Open settings');
+
+    await pressButton(/^Safety fingerprint/);
+
+    expect(screen.getByTestId('fingerprint')).toHaveTextContent('7KQ4 M2XD');
+  });
+});

@@ -1,0 +1,139 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { Duplex } from 'node:stream';
+
+import { isMatch } from 'es-toolkit/compat';
+import { WebSocket, WebSocketServer } from 'ws';
+
+import { SocketTunnel, type Packet, type PacketHandler, type Payload } from './SocketTunnel';
+
+/** Matches a packet that has all of the given fields. `payload` is matched as a subset. */
+export type PacketFilter = Partial<Packet>;
+
+interface HeldPacket extends Packet {
+  /** Forwards the packet, with `payload` in place of its own if given. */
+  release: (payload?: Payload) => void;
+}
+
+/** A loopback proxy between one client and the relay: an unreliable network or a dishonest relay. */
+export class RelayProxy {
+  /** Every packet that reached the proxy, as its sender wrote it. */
+  private readonly packets: Packet[] = [];
+  private readonly rules = new Set<{ filter: PacketFilter; handler: PacketHandler }>();
+  private readonly tunnels = new Set<SocketTunnel>();
+  private readonly socketServer = new WebSocketServer({ noServer: true });
+  private readonly httpServer = http
+    .createServer((request, response) => this.forwardHttpRequest(request, response))
+    .on('upgrade', (request, socket, head) => this.openTunnel(request, socket, head));
+
+  constructor(private readonly relayUrl: string) {}
+
+  /** Resolves to the URL that the client uses in place of the relay's. */
+  async start(): Promise<string> {
+    await once(this.httpServer.listen(0, '127.0.0.1'), 'listening');
+    return `http://127.0.0.1:${(this.httpServer.address() as AddressInfo).port}`;
+  }
+
+  async stop(): Promise<void> {
+    this.httpServer.close();
+    this.httpServer.closeAllConnections();
+    this.disconnect();
+    await once(this.httpServer, 'close');
+  }
+
+  findPackets(filter: PacketFilter = {}): Packet[] {
+    return this.packets.filter((packet) => isMatch(packet, filter));
+  }
+
+  /** Passes matching packets to `handler` until the returned function is called. The oldest rule wins. */
+  intercept(filter: PacketFilter, handler: PacketHandler): () => void {
+    const rule = { filter, handler };
+    this.rules.add(rule);
+    return () => void this.rules.delete(rule);
+  }
+
+  /** Drops matching packets until the returned function is called. */
+  dropAll(filter: PacketFilter): () => void {
+    return this.intercept(filter, () => undefined);
+  }
+
+  /** Resolves to the next matching packet, which is lost unless released. Later packets overtake it. */
+  holdNext(filter: PacketFilter): Promise<HeldPacket> {
+    return new Promise((resolve) => {
+      this.interceptNext(filter, (packet, release) => resolve({ ...packet, release }));
+    });
+  }
+
+  alterNext(filter: PacketFilter, transform: (payload: Payload) => Payload): void {
+    this.interceptNext(filter, (packet, forward) => forward(transform(packet.payload)));
+  }
+
+  /** Drops the next matching packet and closes the connection. */
+  disconnectAtNext(filter: PacketFilter): Promise<void> {
+    return new Promise((resolve) => {
+      this.interceptNext(filter, () => {
+        this.disconnect();
+        resolve();
+      });
+    });
+  }
+
+  /** Sends the client an event that the relay did not send. */
+  injectEvent(event: string, payload: Payload): void {
+    this.tunnels.forEach((tunnel) => tunnel.injectEvent(event, payload));
+  }
+
+  /** Closes the open connection. The client can reconnect. */
+  disconnect(): void {
+    this.tunnels.forEach((tunnel) => tunnel.close());
+    this.tunnels.clear();
+  }
+
+  /** Discards all traffic of the open connection without closing it. A new connection works. */
+  simulateHalfOpen(): void {
+    this.tunnels.forEach((tunnel) => tunnel.simulateHalfOpen());
+  }
+
+  private interceptNext(filter: PacketFilter, handler: PacketHandler): void {
+    const removeRule = this.intercept(filter, (packet, forward) => {
+      removeRule();
+      handler(packet, forward);
+    });
+  }
+
+  private readonly handlePacket: PacketHandler = (packet, forward) => {
+    this.packets.push(packet);
+    const rule = [...this.rules].find(({ filter }) => isMatch(packet, filter));
+    if (rule) rule.handler(packet, forward);
+    else forward();
+  };
+
+  private forwardHttpRequest(request: http.IncomingMessage, response: http.ServerResponse): void {
+    const { method, headers, url: path } = request;
+    const relayRequest = http.request(this.relayUrl, { method, headers, path, agent: false });
+    relayRequest.on('response', (relayResponse) => {
+      relayResponse.pipe(
+        response.writeHead(relayResponse.statusCode ?? 502, relayResponse.headers),
+      );
+    });
+    relayRequest.on('error', () => response.destroy());
+    request.pipe(relayRequest);
+  }
+
+  private openTunnel(request: http.IncomingMessage, socket: Duplex, head: Buffer): void {
+    const relaySocket = new WebSocket(`${this.relayUrl}${request.url}`);
+    relaySocket.on('error', () => socket.destroy());
+    socket.on('error', () => relaySocket.terminate());
+    relaySocket.on('open', () => {
+      if (!this.httpServer.listening || !socket.readable) {
+        relaySocket.terminate();
+        socket.destroy();
+        return;
+      }
+      this.socketServer.handleUpgrade(request, socket, head, (clientSocket) => {
+        this.tunnels.add(new SocketTunnel(clientSocket, relaySocket, this.handlePacket));
+      });
+    });
+  }
+}

@@ -1,0 +1,28 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { createBrowserDevice } from './adapters/createBrowserDevice';
+import { DeviceApp } from './device/DeviceApp';
+import { DeviceControls } from './device/DeviceControls';
+import { keepFocusOnSubmit } from './device/keepFocusOnSubmit';
+import { PreviewPage } from './page/PreviewPage';
+
+const DEFAULT_RELAY_PORT = 3000;
+
+const query = new URLSearchParams(location.search);
+const deviceName = query.get('device');
+const relayUrl =
+  query.get('relay') ?? `${location.protocol}//${location.hostname}:${DEFAULT_RELAY_PORT}`;
+
+if (deviceName) {
+  const controls = new DeviceControls(() => createBrowserDevice(deviceName));
+  window.deviceControls = controls;
+  window.addEventListener('keydown', keepFocusOnSubmit, { capture: true });
+  // `launch=manual` lets a test prepare the storage first.
+  if (query.get('launch') !== 'manual') controls.launchApp();
+  registerRootComponent(() => createElement(DeviceApp, { controls, relayUrl }));
+} else {
+  registerRootComponent(() => createElement(PreviewPage, { relayUrl }));
+}

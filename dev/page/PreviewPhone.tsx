@@ -1,0 +1,35 @@
+import { useState } from 'react';
+
+import type { DeviceControls } from '../device/DeviceControls';
+import { ControlPanel } from './ControlPanel';
+import { PhoneFrame } from './PhoneFrame';
+import { SystemOverlay } from './SystemOverlay';
+
+interface PreviewPhoneProps {
+  deviceName: string;
+  title: string;
+  relayUrl: string;
+  scale: number;
+}
+
+export function PreviewPhone({ deviceName, title, relayUrl, scale }: PreviewPhoneProps) {
+  const [controls, setControls] = useState<DeviceControls>();
+  const query = new URLSearchParams({ device: deviceName, relay: relayUrl });
+
+  return (
+    <section className="preview-phone" aria-label={title}>
+      <div className="preview-sidebar">
+        <h2>{title}</h2>
+        {controls && <ControlPanel controls={controls} />}
+      </div>
+      <PhoneFrame scale={scale}>
+        <iframe
+          title={title}
+          src={`/?${query.toString()}`}
+          onLoad={(event) => setControls(event.currentTarget.contentWindow?.deviceControls)}
+        />
+        {controls && <SystemOverlay device={controls.device} />}
+      </PhoneFrame>
+    </section>
+  );
+}

@@ -16,6 +16,7 @@ import { RoomService } from './features/rooms/RoomService.js';
 import { buildHttpApp } from './httpApp.js';
 import { ConnectionRegistry } from './realtime/ConnectionRegistry.js';
 import { EventDispatcher } from './realtime/EventDispatcher.js';
+import { prepareGracefulClose } from './realtime/gracefulClose.js';
 import { attachSocketServer } from './realtime/socketServer.js';
 import { createPool } from './shared/database/client.js';
 import type { Clock } from './shared/utils/clock.js';
@@ -59,6 +60,7 @@ export function createRelay({ databaseUrl, clock, logger, middleware = [] }: Rel
   const dispatcher = new EventDispatcher(handlers, logger);
   const httpServer = createServer(buildHttpApp({ database, devices, middleware, logger }));
   const socketServer = attachSocketServer(httpServer, { devices, connections, dispatcher, logger });
+  const closeServers = prepareGracefulClose(httpServer, socketServer);
 
   return {
     async listen(port, host) {
@@ -76,7 +78,7 @@ export function createRelay({ databaseUrl, clock, logger, middleware = [] }: Rel
 
     async close() {
       await Promise.all([dispatcher.stop(), scheduler.stop()]);
-      await socketServer.close();
+      await closeServers();
       await pool.end();
       logger.info('closed');
     },

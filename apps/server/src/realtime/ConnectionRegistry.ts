@@ -19,7 +19,7 @@ export class ConnectionRegistry {
     private readonly logger: Logger,
   ) {}
 
-  /** Replaces the device's previous connection, which is usually half-open, and starts the replay. */
+  /** Replaces the device's previous connection, usually a half-open one, and starts the replay. */
   addConnection(deviceId: string, socket: Socket): void {
     this.disconnectDevice(deviceId);
 

@@ -47,7 +47,7 @@ export class DeviceConnection {
   /** Reads the state when it is emitted, so that concurrent changes cannot arrive out of order. */
   syncRoomState(): void {
     this.enqueueDelivery(async () => {
-      this.emitRoomState(await findMembership(this.database, this.deviceId));
+      this.emitRoomChange(await findMembership(this.database, this.deviceId));
     });
   }
 
@@ -124,17 +124,20 @@ export class DeviceConnection {
   }
 
   private emitRoomState(membership: Membership | undefined): void {
-    const previousState = this.lastRoomState;
     const roomState = toRoomState(membership);
-    if (isDeepStrictEqual(roomState, previousState)) return;
-
     this.lastRoomState = roomState;
     this.emitEvent('room:state', roomState);
+  }
 
-    const { roomId, peerDeviceId } = roomState;
-    const wasWaiting = previousState?.state === 'waiting' && previousState.roomId === roomId;
-    if (wasWaiting && roomId && peerDeviceId)
-      this.emitEvent('peer:joined', { roomId, peerDeviceId });
+  private emitRoomChange(membership: Membership | undefined): void {
+    if (isDeepStrictEqual(toRoomState(membership), this.lastRoomState)) return;
+    this.emitRoomState(membership);
+    if (!membership?.peer) return;
+
+    const { room, member, peer } = membership;
+    if (room.state === 'comparing' && member.role === 'initiator') {
+      this.emitEvent('peer:joined', { roomId: room.id, peerDeviceId: peer.deviceId });
+    }
   }
 
   private emitEnvelope(envelope: StoredEnvelope): void {

@@ -43,7 +43,7 @@ export class EnvelopeService {
     const sequence = await insertEnvelope(this.database, envelope);
     if (sequence === undefined) {
       await this.assertDuplicate(envelope);
-      // The first insert may have committed on a database connection that was lost before its reply.
+      // The first insert may have committed without delivery, if the database's reply was lost.
       this.connections.syncEnvelopes(envelope.recipientDeviceId);
     } else {
       this.connections.deliverEnvelope({ ...envelope, sequence });

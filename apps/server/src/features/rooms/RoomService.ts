@@ -101,7 +101,9 @@ export class RoomService {
     });
     this.connections.syncRoomState(affectedDeviceIds);
 
-    await repository.deleteExpiredFailedRooms(this.database, now);
+    const detachedDeviceIds = await repository.deleteExpiredFailedRooms(this.database, now);
+    this.connections.syncRoomState(detachedDeviceIds);
+
     await repository.clearCodeHashes(this.database, subMilliseconds(now, CODE_HASH_RETENTION_MS));
   }
 }

@@ -96,8 +96,16 @@ export async function deleteRoom(database: Database, roomId: string): Promise<vo
   await database.delete(rooms).where(eq(rooms.id, roomId));
 }
 
-export async function deleteExpiredFailedRooms(database: Database, now: Date): Promise<void> {
-  await database.delete(rooms).where(and(eq(rooms.state, 'failed'), lte(rooms.expiresAt, now)));
+/** Returns the ids of the devices that were members of the deleted rooms. */
+export async function deleteExpiredFailedRooms(database: Database, now: Date): Promise<string[]> {
+  const isExpired = and(eq(rooms.state, 'failed'), lte(rooms.expiresAt, now));
+  const deleted = database.$with('deleted').as(database.delete(rooms).where(isExpired).returning());
+  const members = await database
+    .with(deleted)
+    .select({ deviceId: roomMembers.deviceId })
+    .from(roomMembers)
+    .innerJoin(deleted, eq(deleted.id, roomMembers.roomId));
+  return members.map((member) => member.deviceId);
 }
 
 export async function clearCodeHashes(database: Database, cutoff: Date): Promise<void> {

@@ -1,0 +1,154 @@
+import { createHash } from 'node:crypto';
+
+import {
+  connectClient,
+  createCredentials,
+  createJoinedRoom,
+  createPairedRoom,
+  sendEnvelope,
+} from './support/fixtures.js';
+import { setUpRelay } from './support/TestRelay.js';
+
+const relay = setUpRelay();
+
+describe('PUT /v1/devices/:deviceId', () => {
+  it('stores the SHA-256 of the token instead of the token', async () => {
+    const credentials = createCredentials();
+
+    await relay.putDevice(credentials).expect(204);
+
+    const expectedHash = createHash('sha256').update(credentials.token).digest('hex');
+    expect(await relay.database.queryRows('select token_hash from devices')).toEqual([
+      { token_hash: expectedHash },
+    ]);
+  });
+
+  it.each([{ platform: 'android', value: 'fcm:token-2' }, null])(
+    'replaces the push token with %j',
+    async (pushToken) => {
+      const credentials = createCredentials();
+      await relay.putDevice(credentials, { pushToken: { platform: 'ios', value: 'token-1' } });
+
+      await relay.putDevice(credentials, { pushToken }).expect(204);
+
+      expect(await relay.database.queryRows('select push_token from devices')).toEqual([
+        { push_token: pushToken },
+      ]);
+    },
+  );
+
+  it.each(['deviceId', 'token'] as const)('rejects the %s of another device', async (field) => {
+    const registered = createCredentials();
+    await relay.putDevice(registered);
+
+    const response = await relay.putDevice({ ...createCredentials(), [field]: registered[field] });
+
+    expect(response).toMatchObject({ status: 401, body: { error: 'unauthorized' } });
+  });
+
+  it('rejects a request without a token', async () => {
+    const response = await relay.http.put(`/v1/devices/${createCredentials().deviceId}`);
+
+    expect(response).toMatchObject({ status: 401, body: { error: 'unauthorized' } });
+  });
+
+  it.each([
+    ['invalid JSON', '{"pushToken":'],
+    ['a missing field', {}],
+    ['an unknown platform', { pushToken: { platform: 'web', value: 'token' } }],
+    ['a NUL byte', { pushToken: { platform: 'ios', value: 'to\0ken' } }],
+    ['an oversized body', { pushToken: null, padding: 'a'.repeat(10_000) }],
+  ])('rejects %s with invalid_payload', async (_description, body) => {
+    const response = await relay.putDevice(createCredentials(), body);
+
+    expect(response).toMatchObject({ status: 400, body: { error: 'invalid_payload' } });
+    expect(await relay.database.countRows('devices')).toBe(0);
+  });
+
+  it.each(['not-a-uuid', '%00', '%E0%A4%A'])('rejects the device id %s', async (deviceId) => {
+    const response = await relay.putDevice({ ...createCredentials(), deviceId });
+
+    expect(response).toMatchObject({ status: 400, body: { error: 'invalid_payload' } });
+  });
+});
+
+describe('DELETE /v1/devices/:deviceId', () => {
+  it("rejects the token of the device's peer", async () => {
+    const { initiator, joiner } = await createPairedRoom(relay);
+
+    const response = await relay.deleteDevice({
+      deviceId: joiner.deviceId,
+      token: initiator.token,
+    });
+
+    expect(response.status).toBe(401);
+    expect(await relay.database.countRows('devices')).toBe(2);
+  });
+
+  it('succeeds when repeated', async () => {
+    const client = await connectClient(relay);
+    await relay.deleteDevice(client);
+
+    const response = await relay.deleteDevice(client);
+
+    expect(response.status).toBe(204);
+  });
+
+  it('disconnects the device', async () => {
+    const client = await connectClient(relay);
+
+    await relay.deleteDevice(client);
+
+    expect(await client.disconnectReason).toBe('io server disconnect');
+  });
+
+  it('reports peerDeleted to a paired peer', async () => {
+    const { initiator, joiner, roomId } = await createPairedRoom(relay);
+
+    await relay.deleteDevice(joiner);
+
+    expect(await initiator.waitForRoomState('peerDeleted')).toEqual({
+      state: 'peerDeleted',
+      roomId,
+    });
+  });
+
+  it('cancels a comparison in progress', async () => {
+    const { initiator, joiner } = await createJoinedRoom(relay);
+
+    await relay.deleteDevice(joiner);
+
+    expect(await initiator.waitForRoomState('failed')).toMatchObject({ reason: 'cancelled' });
+  });
+
+  it('fails the envelopes addressed to the device', async () => {
+    const room = await createPairedRoom(relay);
+    const { id } = await sendEnvelope(room);
+
+    await relay.deleteDevice(room.joiner);
+
+    expect(await room.initiator.waitForPayloads('envelope:failed')).toEqual([{ envelopeId: id }]);
+  });
+
+  it('keeps the envelopes that the device sent', async () => {
+    const room = await createPairedRoom(relay);
+    const envelope = await sendEnvelope(room);
+
+    await relay.deleteDevice(room.initiator);
+
+    const joiner = await relay.connectDevice(room.joiner);
+    expect(await joiner.waitForPayloads('envelope:new')).toMatchObject([envelope]);
+  });
+
+  it('leaves no rows after both members are deleted concurrently', async () => {
+    const room = await createPairedRoom(relay);
+    await sendEnvelope(room);
+    await sendEnvelope({ ...room, initiator: room.joiner, joiner: room.initiator });
+
+    await Promise.all([relay.deleteDevice(room.initiator), relay.deleteDevice(room.joiner)]);
+
+    for (const tableName of ['devices', 'rooms', 'room_members', 'envelopes', 'receipts']) {
+      expect(await relay.database.countRows(tableName)).toBe(0);
+    }
+  });
+});

@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+
+import type pg from 'pg';
+
+import { DEFAULT_DATABASE_URL, replaceDatabaseName } from '../../dev/database.js';
+import { runWithClient } from '../../src/shared/database/client.js';
+
+const SERVER_URL = process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
+
+async function runAdminQuery(statement: string): Promise<void> {
+  await runWithClient(replaceDatabaseName(SERVER_URL, 'postgres'), (client) =>
+    client.query(statement),
+  );
+}
+
+/** A uniquely named database on the PostgreSQL server of DATABASE_URL, with fault injection. */
+export class TestDatabase {
+  private readonly name = `sotto_test_${randomUUID().replaceAll('-', '')}`;
+  readonly url = replaceDatabaseName(SERVER_URL, this.name);
+
+  async queryRows<Row extends pg.QueryResultRow>(statement: string): Promise<Row[]> {
+    const { rows } = await runWithClient(this.url, (client) => client.query<Row>(statement));
+    return rows;
+  }
+
+  async countRows(tableName: string): Promise<number> {
+    const rows = await this.queryRows(`select from ${tableName}`);
+    return rows.length;
+  }
+
+  /** Makes each insert into `tableName` fail during `task`, with an error that quotes the row. */
+  async runWithFailingInserts<Result>(tableName: string, task: () => Promise<Result>) {
+    await this.queryRows(`alter table ${tableName} add constraint fault check (false) not valid`);
+    return task().finally(() => this.queryRows(`alter table ${tableName} drop constraint fault`));
+  }
+
+  async runWithMissingTable<Result>(tableName: string, task: () => Promise<Result>) {
+    await this.queryRows(`alter table ${tableName} rename to missing`);
+    return task().finally(() => this.queryRows(`alter table missing rename to ${tableName}`));
+  }
+
+  /** Blocks every statement on `tableName` during `task`. */
+  runWithLockedTable(tableName: string, task: () => Promise<void>): Promise<void> {
+    return runWithClient(this.url, async (client) => {
+      await client.query(`begin; lock table ${tableName}`);
+      await task();
+    });
+  }
+
+  /** Resolves with the PostgreSQL process id of a statement that waits for a lock. */
+  async waitForBlockedStatement(): Promise<number> {
+    const [backend] = await this.queryRows<{ pid: number }>(
+      `select pid from pg_stat_activity where datname = '${this.name}' and wait_event_type = 'Lock'`,
+    );
+    return backend?.pid ?? this.waitForBlockedStatement();
+  }
+
+  /** Terminates every connection, and refuses new ones during `task`. */
+  async runDuringOutage<Result>(task: () => Promise<Result>): Promise<Result> {
+    await runAdminQuery(`alter database ${this.name} allow_connections false`);
+    await runAdminQuery(
+      `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${this.name}'`,
+    );
+    try {
+      return await task();
+    } finally {
+      await runAdminQuery(`alter database ${this.name} allow_connections true`);
+    }
+  }
+
+  drop(): Promise<void> {
+    return runAdminQuery(`drop database if exists ${this.name} with (force)`);
+  }
+}

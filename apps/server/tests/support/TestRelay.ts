@@ -1,0 +1,84 @@
+import supertest from 'supertest';
+
+import { AdjustableClock } from '../../dev/AdjustableClock.js';
+import { prepareDatabase } from '../../dev/database.js';
+import { createRelay, type Relay } from '../../src/relay.js';
+import { createLogger } from '../../src/shared/utils/logger.js';
+import { TestClient, type Credentials } from './TestClient.js';
+import { TestDatabase } from './TestDatabase.js';
+
+const START_TIME = new Date('2030-01-01T00:00:00.000Z');
+
+/** An in-process relay whose clock moves only when a test advances it. */
+export class TestRelay {
+  readonly database = new TestDatabase();
+  clock = new AdjustableClock({ now: () => START_TIME });
+  logLines: string[] = [];
+  url = '';
+  private relay?: Relay;
+
+  get http() {
+    return supertest(this.url);
+  }
+
+  async start(): Promise<void> {
+    const logger = createLogger('trace', { write: (line) => this.logLines.push(line) });
+    this.relay = createRelay({ databaseUrl: this.database.url, clock: this.clock, logger });
+    this.url = `http://127.0.0.1:${await this.relay.listen(0, '127.0.0.1')}`;
+  }
+
+  async stop(): Promise<void> {
+    await this.relay?.close();
+    this.relay = undefined;
+  }
+
+  async restart(): Promise<void> {
+    await this.stop();
+    await this.start();
+  }
+
+  async resetState(): Promise<void> {
+    this.clock = new AdjustableClock({ now: () => START_TIME });
+    this.logLines = [];
+    await this.database.queryRows('delete from envelopes; delete from rooms; delete from devices');
+  }
+
+  /** Advances the clock and runs the expiry jobs. */
+  async advanceTime(durationMs: number): Promise<void> {
+    this.clock.advanceBy(durationMs);
+    await this.relay?.runExpiryJobs();
+  }
+
+  putDevice({ deviceId, token }: Credentials, body: object | string = { pushToken: null }) {
+    return this.http
+      .put(`/v1/devices/${deviceId}`)
+      .auth(token, { type: 'bearer' })
+      .type('json')
+      .send(body);
+  }
+
+  deleteDevice({ deviceId, token }: Credentials) {
+    return this.http.delete(`/v1/devices/${deviceId}`).auth(token, { type: 'bearer' });
+  }
+
+  /** Resolves once the connection has received its first `room:state`. */
+  async connectDevice(credentials: Credentials): Promise<TestClient> {
+    const client = new TestClient(this.url, credentials);
+    await client.waitForConnection();
+    await client.waitForPayloads('room:state');
+    return client;
+  }
+}
+
+/** Registers Jest hooks that give each test of a file a running relay with empty tables. */
+export function setUpRelay(): TestRelay {
+  const relay = new TestRelay();
+  beforeAll(() => prepareDatabase(relay.database.url));
+  beforeEach(async () => {
+    await relay.resetState();
+    await relay.start();
+  });
+  afterEach(() => relay.stop());
+  afterAll(() => relay.database.drop());
+  return relay;
+}

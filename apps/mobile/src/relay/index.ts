@@ -3,3 +3,4 @@ export * from './events';
 export { HttpStatusError } from './httpClient';
 export { RelayConnection, REQUEST_TIMEOUT_MS, type ConnectionStatus } from './RelayConnection';
 export { computeRetryDelayMs } from './retryDelay';
+export { waitForValue } from './waiting';

@@ -36,6 +36,8 @@ export class LocalDatabase {
       async (sql, parameters: SqlValue[]) => ({
         rows: await connection.executeQuery(sql, parameters),
       }),
+      // The proxy driver reads `casing` only from its third argument.
+      undefined,
       { casing: 'snake_case' },
     );
   }

@@ -79,7 +79,7 @@ function collectLogsUntilListening(
 }
 
 function buildDatabaseUrl(databaseName: string): string {
-  const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+  const url = new URL(String(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL));
   url.pathname = databaseName;
   return url.toString();
 }

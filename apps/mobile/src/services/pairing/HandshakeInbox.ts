@@ -1,7 +1,6 @@
 import { atom } from 'nanostores';
 
-import type { ServerEvents } from '@/relay';
-import { waitForValue } from '@/relay/waiting';
+import { waitForValue, type ServerEvents } from '@/relay';
 
 type PairingMessage = ServerEvents['pair:msg'];
 

@@ -11,6 +11,7 @@
   position: relative;
   display: flex;
   flex-direction: column;
+  width: 100%;
   height: 100vh;
   overflow: auto;
   background: var(--background);

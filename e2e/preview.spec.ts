@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+import { pairPhones } from './support/pairingSteps';
+import { PhoneScreen } from './support/PhoneScreen';
+import { openPreview } from './support/openPreview';
+
+type PhoneTitle = 'Phone A' | 'Phone B';
+
+function getPhone(page: Page, title: PhoneTitle): PhoneScreen {
+  return new PhoneScreen(page.getByTitle(title).contentFrame());
+}
+
+async function pressControl(page: Page, title: PhoneTitle, label: string): Promise<void> {
+  await page.getByRole('region', { name: title }).getByText(label).click();
+}
+
+async function pairFramedPhones(page: Page) {
+  const initiator = getPhone(page, 'Phone A');
+  const joiner = getPhone(page, 'Phone B');
+  await pairPhones(initiator, joiner);
+  return { initiator, joiner };
+}
+
+test.use({ viewport: { width: 1440, height: 980 } });
+
+test.beforeEach(async ({ page, relay }) => {
+  await openPreview(page, { relay: relay.url });
+});
+
+test('two phones pair, chat, and keep their history', async ({ page }) => {
+  const { initiator, joiner } = await pairFramedPhones(page);
+  const expectedRows = [/Are you there\?/, /Right here/];
+
+  await test.step('exchange messages', async () => {
+    await initiator.sendText('Are you there?');
+    await expect(joiner.getMessageRow('Are you there?')).toBeVisible();
+    await joiner.sendText('Right here');
+    await expect(initiator.messageRows).toHaveText(expectedRows);
+  });
+
+  await test.step('relaunch one phone from Settings', async () => {
+    await initiator.pressButton('Settings');
+    await expect(initiator.getField('Message')).toBeHidden();
+    await pressControl(page, 'Phone A', 'Relaunch');
+    await expect(initiator.getField('Message')).toBeVisible();
+    await expect(initiator.messageRows).toHaveText(expectedRows);
+  });
+
+  await test.step('reload the page', async () => {
+    await page.reload();
+    await expect(initiator.messageRows).toHaveText(expectedRows);
+    await expect(joiner.messageRows).toHaveText(expectedRows);
+  });
+});
+
+test('Airplane mode takes the phone offline', async ({ page }) => {
+  const phone = getPhone(page, 'Phone A');
+  await phone.pressButton('Begin');
+
+  await pressControl(page, 'Phone A', 'Airplane mode');
+
+  await expect(phone.root.getByText(/offline/i)).toBeVisible();
+});
+
+test('Reset erases only its own phone', async ({ page }) => {
+  const resetPhone = getPhone(page, 'Phone A');
+  const otherPhone = getPhone(page, 'Phone B');
+  await resetPhone.pressButton('Begin');
+  await otherPhone.pressButton('Begin');
+  await expect(resetPhone.getButton('Create code')).toBeVisible();
+  await expect(otherPhone.getButton('Create code')).toBeVisible();
+
+  page.once('dialog', (dialog) => void dialog.accept());
+  await pressControl(page, 'Phone A', 'Reset');
+  await expect(resetPhone.getButton('Begin')).toBeVisible();
+  await pressControl(page, 'Phone B', 'Relaunch');
+
+  await expect(otherPhone.getButton('Create code')).toBeVisible();
+});

@@ -1,0 +1,46 @@
+import {
+  createPairedClients,
+  runCleanups,
+  waitUntil,
+  type RelayProcess,
+  type TestClient,
+} from '../../integration/support';
+
+export interface HistoryMessage {
+  sender: 'initiator' | 'joiner';
+  text: string;
+}
+
+/**
+ * Pairs two devices and exchanges `history` through the real services in Node, which is faster
+ * than through the screens. Returns the storage of each device.
+ */
+export async function createPairedStorage(relay: RelayProcess, history: HistoryMessage[]) {
+  try {
+    const clients = await createPairedClients(relay);
+    for (const [index, { sender, text }] of history.entries()) {
+      await clients[sender].conversation.sender.sendText(text);
+      // Messages are ordered by arrival, so each side waits for its turn.
+      if (history[index + 1]?.sender !== sender) await waitForDelivery(clients[sender]);
+    }
+    await markAllRead(clients.initiator);
+    await markAllRead(clients.joiner);
+    return {
+      initiator: await clients.initiator.device.readStorage(),
+      joiner: await clients.joiner.device.readStorage(),
+    };
+  } finally {
+    await runCleanups();
+  }
+}
+
+async function waitForDelivery({ device }: TestClient): Promise<void> {
+  const sql = "SELECT id FROM messages WHERE status != 'delivered' LIMIT 1";
+  await waitUntil(() => device.queryDatabase(sql).length === 0);
+}
+
+async function markAllRead({ conversation: { timeline } }: TestClient): Promise<void> {
+  await timeline.showLatest();
+  const newestMessage = timeline.state.get().messages.at(-1);
+  if (newestMessage) await timeline.markRead(newestMessage.sequence);
+}

@@ -20,6 +20,11 @@ const INNER_PATH = 'M51 50c2 9 13 13 13 25a14 14 0 0 1-28 0c0-10 11-14 15-25z';
 const INITIAL_SCALE = 0.3;
 const ENTRANCE_TIMING = { duration: 700, easing: Easing.out(Easing.back(1.4)) };
 const FLICKER_DURATION_MS = 2400;
+const PARTICLES = [
+  { x: 0.74, y: 0.2, diameter: 0.04, phase: 0.5, color: 'accentLight' },
+  { x: 0.25, y: 0.22, diameter: 0.03, phase: 0.2, color: 'accent' },
+  { x: 0.66, y: 0.1, diameter: 0.024, phase: 0.75, color: 'accentLightest' },
+] as const;
 
 export function Flame({ size }: { size: number }) {
   const { colors } = useTheme();
@@ -57,30 +62,9 @@ export function Flame({ size }: { size: number }) {
           <Path d={INNER_PATH} fill={colors.accentLightest} />
         </Svg>
       </Animated.View>
-      <FlameParticle
-        flameSize={size}
-        x={0.74}
-        y={0.2}
-        diameter={0.04}
-        phase={0.5}
-        color="accentLight"
-      />
-      <FlameParticle
-        flameSize={size}
-        x={0.25}
-        y={0.22}
-        diameter={0.03}
-        phase={0.2}
-        color="accent"
-      />
-      <FlameParticle
-        flameSize={size}
-        x={0.66}
-        y={0.1}
-        diameter={0.024}
-        phase={0.75}
-        color="accentLightest"
-      />
+      {PARTICLES.map((particle) => (
+        <FlameParticle key={particle.color} flameSize={size} {...particle} />
+      ))}
     </View>
   );
 }

@@ -47,7 +47,8 @@ export function ListRow({ icon, label, value, onPress, isOn, onToggle }: ListRow
       {content}
       {onToggle && (
         <Switch
-          aria-label={label}
+          // The native Switch does not translate `aria-label`.
+          accessibilityLabel={label}
           value={isOn}
           onValueChange={onToggle}
           thumbColor={colors.onPrimary}

@@ -27,7 +27,6 @@ export function Screen({
   footer,
   title,
   onBack,
-  backLabel,
   gutter = 'form',
   isCentered = false,
 }: ScreenProps) {
@@ -41,7 +40,7 @@ export function Screen({
   return (
     <View style={[styles.container, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      {hasTopBar && <TopBar title={title} onBack={onBack} backLabel={backLabel} />}
+      {hasTopBar && <TopBar title={title} onBack={onBack} />}
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
         keyboardShouldPersistTaps="handled"

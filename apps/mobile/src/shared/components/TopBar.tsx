@@ -7,14 +7,13 @@ import { styles } from './styles/TopBar.styles';
 export interface TopBarProps {
   title?: string;
   onBack?: () => void;
-  backLabel?: string;
 }
 
-export function TopBar({ title, onBack, backLabel = 'Back' }: TopBarProps) {
+export function TopBar({ title, onBack }: TopBarProps) {
   return (
     <View style={styles.container}>
       <View style={styles.side}>
-        {onBack && <IconButton icon="chevron-back" label={backLabel} onPress={onBack} />}
+        {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
       </View>
       {title !== undefined && (
         <AppText role="heading" variant="headline" align="center" style={styles.title}>

@@ -8,7 +8,6 @@ export { Flame } from './Flame';
 export { Halo } from './Halo';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
-export { IconTile } from './IconTile';
 export { ListRow } from './ListRow';
 export { ListSection } from './ListSection';
 export { Notice } from './Notice';

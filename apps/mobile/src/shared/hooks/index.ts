@@ -1,7 +1,7 @@
 export { useAnnouncement } from './useAnnouncement';
 export { useAppService } from './useAppService';
 export { useConversation } from './useConversation';
-export { useLoopProgress } from './useLoopProgress';
+export { useIsShortWindow } from './useIsShortWindow';
 export { useSession } from './useSession';
 export { useStyles } from './useStyles';
 export { useToast } from './useToast';

@@ -1,29 +1,28 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText, Button, FeatureRow, Screen, SealLogo } from '@/shared/components';
+import { useIsShortWindow } from '@/shared/hooks';
 
 import { useIdentityCreation } from '../hooks/useIdentityCreation';
 import { styles } from './styles/WelcomeScreen.styles';
 
-const LOGO_TO_WINDOW_HEIGHT_RATIO = 0.133;
-
 export function WelcomeScreen() {
   const { isCreating, createIdentity } = useIdentityCreation();
-  const logoSize = Math.round(useWindowDimensions().height * LOGO_TO_WINDOW_HEIGHT_RATIO);
+  const isShortWindow = useIsShortWindow();
 
   return (
     <Screen footer={<Button label="Begin" isLoading={isCreating} onPress={createIdentity} />}>
       <View style={styles.content}>
         <View style={styles.header}>
-          <SealLogo size={logoSize} />
-          <AppText role="heading" variant="display" style={styles.title}>
+          <SealLogo size={isShortWindow ? 64 : 112} />
+          <AppText role="heading" variant="display" style={!isShortWindow && styles.title}>
             Sotto
           </AppText>
           <AppText color="textMuted" align="center">
             One person. One private conversation.
           </AppText>
         </View>
-        <View style={styles.features}>
+        <View style={[styles.features, isShortWindow && styles.compactFeatures]}>
           <FeatureRow
             icon="heart-outline"
             title="Only the two of you"

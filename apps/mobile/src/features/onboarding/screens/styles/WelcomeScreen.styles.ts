@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'space-around', gap: spacing.lg },
-  header: { alignItems: 'center', gap: spacing.sm },
-  title: { marginTop: spacing.md },
+  content: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.xl },
+  header: { alignItems: 'center', gap: spacing.xs },
+  title: { marginTop: spacing.lg, marginBottom: spacing.xs },
   features: { gap: spacing.xl },
+  compactFeatures: { gap: spacing.md },
 });

@@ -1,7 +1,7 @@
 import { ActivityIndicator, View } from 'react-native';
 
 import type { PairingState } from '@/services';
-import { AppText, IconTile } from '@/shared/components';
+import { AppText } from '@/shared/components';
 import { useAnnouncement } from '@/shared/hooks';
 import { useTheme } from '@/theme';
 
@@ -15,13 +15,18 @@ interface CodeStatusProps {
 }
 
 export function CodeStatus({ state, isConnected }: CodeStatusProps) {
+  const { colors } = useTheme();
   const { isShort } = useLayoutSize();
   const statusText = getStatusText(state, isConnected);
   useAnnouncement(statusText);
 
   return (
     <View style={[styles.container, isShort && styles.compactContainer]}>
-      <StatusIndicator state={state} />
+      {state.status === 'waiting' ? (
+        <CountdownRing expiresAt={state.expiresAt} />
+      ) : (
+        <ActivityIndicator aria-hidden size="large" color={colors.accent} />
+      )}
       <AppText color="textMuted" style={styles.text}>
         {statusText}
       </AppText>
@@ -29,16 +34,7 @@ export function CodeStatus({ state, isConnected }: CodeStatusProps) {
   );
 }
 
-function StatusIndicator({ state }: { state: PairingState }) {
-  const { colors } = useTheme();
-
-  if (state.status === 'waiting') return <CountdownRing expiresAt={state.expiresAt} />;
-  if (state.status === 'codeExpired') return <IconTile icon="hourglass-outline" tone="primary" />;
-  return <ActivityIndicator aria-hidden size="large" color={colors.accent} />;
-}
-
 function getStatusText(state: PairingState, isConnected: boolean): string {
   if (state.status === 'waiting') return isConnected ? 'Waiting for your person…' : 'Reconnecting…';
-  if (state.status === 'codeExpired') return 'Nobody joined in time.';
-  return 'Creating your code…';
+  return isConnected ? 'Creating your code…' : 'Waiting for a connection…';
 }

@@ -19,6 +19,8 @@ import {
 
 const EMPTY_WORDS = Array.from({ length: PAIRING_CODE_WORD_COUNT }, () => '');
 
+export type CodeForm = ReturnType<typeof useCodeForm>;
+
 export function useCodeForm() {
   const { pairing } = useSession();
   const inputsRef = useRef<(TextInput | null)[]>([]);

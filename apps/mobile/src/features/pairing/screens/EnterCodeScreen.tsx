@@ -1,48 +1,34 @@
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { RootScreenProps } from '@/navigation/routes';
-import { Button, ConfirmationDialog, Notice, Screen } from '@/shared/components';
+import { ConfirmationDialog, Notice, Screen } from '@/shared/components';
 
+import { CodeFormFooter } from '../components/CodeFormFooter';
 import { ConnectionNotice } from '../components/ConnectionNotice';
 import { StepHeader } from '../components/StepHeader';
-import { SuggestionBar } from '../components/SuggestionBar';
 import { WordField } from '../components/WordField';
 import { WordGrid } from '../components/WordGrid';
 import { useCancelPairingOnLeave } from '../hooks/useCancelPairingOnLeave';
 import { useCodeForm } from '../hooks/useCodeForm';
-import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useLeaveConfirmation } from '../hooks/useLeaveConfirmation';
 import { styles } from './styles/EnterCodeScreen.styles';
 
 export function EnterCodeScreen({ navigation }: RootScreenProps<'EnterCode'>) {
   const form = useCodeForm();
-  const { isShort } = useLayoutSize();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const leaveConfirmation = useLeaveConfirmation(form.fields.some(({ word }) => word !== ''));
   useCancelPairingOnLeave();
 
-  // A short screen has space for only one row above the keyboard.
-  const hasSuggestions = form.suggestions.length > 0;
-  const isJoinVisible = !isShort || !hasSuggestions;
-  const isSuggestionBarVisible = !isShort || hasSuggestions;
+  const errorNotice = form.errorMessage && <Notice tone="danger" {...form.errorMessage} />;
+  // The keyboard covers the space below the fields, so an error replaces an inactive footer.
+  const isFooterActive = form.canJoin || form.suggestions.length > 0;
+  const isErrorInFooter = errorNotice !== undefined && isKeyboardVisible && !isFooterActive;
 
   return (
     <Screen
       onBack={() => navigation.goBack()}
-      footer={
-        <>
-          {isJoinVisible && (
-            <Button
-              label="Join"
-              disabled={!form.canJoin}
-              isLoading={form.isJoining}
-              onPress={() => void form.joinRoom()}
-            />
-          )}
-          {isSuggestionBarVisible && (
-            <SuggestionBar words={form.suggestions} onSelect={form.selectSuggestion} />
-          )}
-        </>
-      }
+      footer={isErrorInFooter ? errorNotice : <CodeFormFooter form={form} />}
     >
       <StepHeader step={1} title="Type what you hear" description="Six words, in order." />
       <WordGrid>
@@ -61,9 +47,7 @@ export function EnterCodeScreen({ navigation }: RootScreenProps<'EnterCode'>) {
           />
         ))}
       </WordGrid>
-      <View style={styles.notice}>
-        {form.errorMessage ? <Notice tone="danger" {...form.errorMessage} /> : <ConnectionNotice />}
-      </View>
+      {!isErrorInFooter && <View style={styles.notice}>{errorNotice ?? <ConnectionNotice />}</View>}
       <ConfirmationDialog
         isVisible={leaveConfirmation.isPending}
         title="Discard these words?"

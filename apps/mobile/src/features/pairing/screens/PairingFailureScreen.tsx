@@ -20,7 +20,7 @@ const FAILURE_MESSAGES = {
   timeout: {
     title: 'Time ran out',
     description:
-      'Nothing happened for two minutes, so this attempt is gone. Agree on your secret first, then start again with a new code.',
+      "The secrets weren't compared in time and nothing was kept. Agree on your secret first, then start again with a new code.",
   },
   cancelled: {
     title: 'Pairing was cancelled',
@@ -30,7 +30,7 @@ const FAILURE_MESSAGES = {
   interrupted: {
     title: 'Pairing was interrupted',
     description:
-      'The two phones lost touch before they could finish, and nothing was kept. Keep Sotto open on both, then start again with a new code.',
+      "The phones couldn't finish and nothing was kept. Keep Sotto open on both, then start again with a new code.",
   },
 };
 

@@ -7,6 +7,7 @@ import { Button, Screen } from '@/shared/components';
 
 import { CodeStatus } from '../components/CodeStatus';
 import { ConnectionNotice } from '../components/ConnectionNotice';
+import { ExpiredCodeIllustration } from '../components/ExpiredCodeIllustration';
 import { StepHeader } from '../components/StepHeader';
 import { WordCard } from '../components/WordCard';
 import { WordGrid } from '../components/WordGrid';
@@ -35,7 +36,6 @@ export function ShowCodeScreen({ navigation }: RootScreenProps<'ShowCode'>) {
       onBack={() => navigation.goBack()}
       footer={
         <>
-          <ConnectionNotice />
           {isExpired && <Button label="Get a new code" onPress={() => pairing.createCode()} />}
           <Button
             variant="text"
@@ -46,12 +46,19 @@ export function ShowCodeScreen({ navigation }: RootScreenProps<'ShowCode'>) {
       }
     >
       <StepHeader step={1} {...(isExpired ? EXPIRED_HEADER : ACTIVE_HEADER)} />
-      <WordGrid>
-        {range(PAIRING_CODE_WORD_COUNT).map((index) => (
-          <WordCard key={index} index={index} word={words[index]} />
-        ))}
-      </WordGrid>
-      <CodeStatus state={state} isConnected={connectionStatus === 'connected'} />
+      {isExpired ? (
+        <ExpiredCodeIllustration />
+      ) : (
+        <>
+          <WordGrid>
+            {range(PAIRING_CODE_WORD_COUNT).map((index) => (
+              <WordCard key={index} index={index} word={words[index]} />
+            ))}
+          </WordGrid>
+          <CodeStatus state={state} isConnected={connectionStatus === 'connected'} />
+        </>
+      )}
+      <ConnectionNotice />
     </Screen>
   );
 }

@@ -15,5 +15,5 @@ export const sharedSecretSchema = z
   .refine(
     ({ secret, confirmation }) =>
       normalizeSharedSecret(secret) === normalizeSharedSecret(confirmation),
-    { path: ['confirmation'], error: 'Both fields must match. Type the same secret again.' },
+    { path: ['confirmation'], error: "The two fields don't match." },
   );

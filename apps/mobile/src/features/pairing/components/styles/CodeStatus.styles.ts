@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    paddingTop: spacing.md,
+    paddingVertical: spacing.md,
   },
   compactContainer: { flexDirection: 'row' },
   text: { flexShrink: 1 },

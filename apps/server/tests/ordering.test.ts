@@ -89,6 +89,21 @@ describe('after a retryable error', () => {
     ]);
   });
 
+  it('accepts later envelopes once the receipt of a failed resend is acknowledged', async () => {
+    const room = await createPairedRoom(relay);
+    const envelope = await sendEnvelope(room);
+    await room.joiner.emitWithAck('envelope:ack', { id: envelope.id });
+    const resendResult = await relay.database.runWithMissingTable('envelopes', () =>
+      room.initiator.emitWithAck('envelope:send', envelope),
+    );
+
+    await room.initiator.emitWithAck('receipt:ack', { envelopeId: envelope.id });
+    const laterResult = await room.initiator.emitWithAck('envelope:send', buildEnvelope(room));
+
+    expect(resendResult).toEqual({ ok: false, error: 'unavailable' });
+    expect(laterResult).toEqual({ ok: true });
+  });
+
   it('accepts any envelope on a new connection', async () => {
     const { room } = await createRoomWithFailedSend();
     const initiator = await relay.connectDevice(room.initiator);

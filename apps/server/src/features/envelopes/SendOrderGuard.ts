@@ -24,4 +24,9 @@ export class SendOrderGuard {
       throw error;
     }
   }
+
+  /** For an envelope that an earlier attempt stored, which the client therefore will not resend. */
+  clearFailure(envelopeId: string): void {
+    if (this.failure?.envelopeId === envelopeId) this.failure = undefined;
+  }
 }

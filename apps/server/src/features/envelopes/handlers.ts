@@ -22,7 +22,8 @@ export function createEnvelopeHandlers(envelopes: EnvelopeService) {
       await envelopes.acknowledgeEnvelope(deviceId, acknowledgement);
       return { ok: true };
     },
-    'receipt:ack': async ({ deviceId }, { envelopeId }) => {
+    'receipt:ack': async ({ deviceId, sendOrderGuard }, { envelopeId }) => {
+      sendOrderGuard.clearFailure(envelopeId);
       await envelopes.acknowledgeReceipt(deviceId, envelopeId);
       return { ok: true };
     },

@@ -21,18 +21,22 @@ export function ComposerBar({ onSent }: { onSent: () => void }) {
     <KeyboardAnchoredView style={[styles.bar, { paddingBottom: insets.bottom + spacing.sm }]}>
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       <View style={styles.controls}>
-        <TextInput
-          multiline
-          aria-label="Message"
-          placeholder="Message"
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
-          keyboardAppearance={colorScheme}
-          autoComplete="off"
-          value={text}
-          onChangeText={changeText}
-          style={[styles.input, errorMessage !== null && styles.invalidInput]}
-        />
+        <View style={[styles.field, errorMessage !== null && styles.invalidField]}>
+          <TextInput
+            multiline
+            aria-label="Message"
+            placeholder="Message"
+            placeholderTextColor={colors.textMuted}
+            selectionColor={colors.accent}
+            keyboardAppearance={colorScheme}
+            autoComplete="off"
+            value={text}
+            onChangeText={changeText}
+            hitSlop={spacing.sm}
+            maxFontSizeMultiplier={2}
+            style={styles.input}
+          />
+        </View>
         <SendButton disabled={!canSend} onPress={sendText} />
       </View>
     </KeyboardAnchoredView>

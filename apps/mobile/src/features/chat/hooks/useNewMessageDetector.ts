@@ -13,16 +13,16 @@ export type NewMessagePredicate = (sequence: number) => boolean;
 export function useNewMessageDetector(): NewMessagePredicate {
   const { clock } = useAppService();
   const { timeline } = useConversation();
-  const lastAppend = useRef({ afterSequence: Infinity, appendedAt: 0 });
+  const lastAppendRef = useRef({ afterSequence: Infinity, appendedAt: 0 });
 
   useEffect(
     () =>
       timeline.state.listen((state, previousState) => {
-        if (!previousState.isLoaded || previousState.hasNewer) return;
+        if (!previousState?.isLoaded || previousState.hasNewer) return;
         const previousSequence = previousState.messages.at(-1)?.sequence ?? -1;
         const newestSequence = state.messages.at(-1)?.sequence ?? -1;
         if (newestSequence > previousSequence) {
-          lastAppend.current = { afterSequence: previousSequence, appendedAt: clock.now() };
+          lastAppendRef.current = { afterSequence: previousSequence, appendedAt: clock.now() };
         }
       }),
     [clock, timeline],
@@ -30,7 +30,7 @@ export function useNewMessageDetector(): NewMessagePredicate {
 
   return useCallback(
     (sequence) => {
-      const { afterSequence, appendedAt } = lastAppend.current;
+      const { afterSequence, appendedAt } = lastAppendRef.current;
       return sequence > afterSequence && clock.now() - appendedAt < NEW_MESSAGE_MAX_AGE_MS;
     },
     [clock],

@@ -1,8 +1,9 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useRef } from 'react';
 import { View } from 'react-native';
 
+import type { RootScreenProps } from '@/navigation/routes';
 import { useStyles } from '@/shared/hooks';
 
 import { ComposerBar } from '../components/ComposerBar';
@@ -12,9 +13,8 @@ import { MessageHistory } from '../components/MessageHistory';
 import type { MessageListHandle } from '../components/MessageList';
 import { buildStyles } from './styles/ChatScreen.styles';
 
-export function ChatScreen() {
+export function ChatScreen({ navigation }: RootScreenProps<'Chat'>) {
   const styles = useStyles(buildStyles);
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const listRef = useRef<MessageListHandle>(null);
 

@@ -15,19 +15,23 @@ export const buildStyles = ({ colors }: Theme) =>
       backgroundColor: colors.background,
     },
     controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-    input: {
-      ...typography.body,
+    field: {
       flex: 1,
-      minHeight: sizes.touchTarget,
-      maxHeight: sizes.touchTarget + (MAX_VISIBLE_LINE_COUNT - 1) * typography.body.lineHeight,
-      paddingTop: 10,
-      paddingBottom: 10,
-      paddingHorizontal: spacing.lg,
+      // Scrolled text is clipped inside this padding, clear of the border.
+      paddingVertical: 6,
       borderWidth: 1,
       borderColor: colors.outline,
       borderRadius: sizes.touchTarget / 2,
       backgroundColor: colors.surface,
+    },
+    invalidField: { borderColor: colors.danger },
+    input: {
+      ...typography.body,
+      minHeight: typography.body.lineHeight + 2 * spacing.xs,
+      maxHeight: MAX_VISIBLE_LINE_COUNT * typography.body.lineHeight + 2 * spacing.xs,
+      paddingTop: spacing.xs,
+      paddingBottom: spacing.xs,
+      paddingHorizontal: spacing.lg,
       color: colors.text,
     },
-    invalidInput: { borderColor: colors.danger },
   });

@@ -1,0 +1,58 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act } from '@testing-library/react-native';
+import { atom } from 'nanostores';
+
+import type { RootStackParamList } from '@/navigation/routes';
+import type { AppService, ConnectionStatus, Message, TimelineState } from '@/services';
+
+import { renderWithProviders } from '../../../../test-support/renderWithProviders';
+import { ChatScreen } from '../screens/ChatScreen';
+import { NOON } from './buildMessage';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function createAsyncMock() {
+  return jest.fn(() => Promise.resolve());
+}
+
+export function createMockConversation(messages: Message[] = []) {
+  return {
+    timeline: {
+      state: atom<TimelineState>({
+        isLoaded: true,
+        messages,
+        hasOlder: false,
+        hasNewer: false,
+        firstUnreadId: null,
+        unreadCount: 0,
+      }),
+      open: createAsyncMock(),
+      markRead: createAsyncMock(),
+    },
+    sender: { sendText: createAsyncMock(), retryMessage: createAsyncMock() },
+    drafts: { loadDraft: () => Promise.resolve(''), saveDraft: createAsyncMock() },
+  };
+}
+
+export async function renderChatScreen(
+  conversation: ReturnType<typeof createMockConversation>,
+  connectionStatus: ConnectionStatus = 'connected',
+) {
+  const session = { connectionStatus: atom(connectionStatus), conversation: atom(conversation) };
+  const appService = {
+    state: atom({ status: 'ready', session }),
+    visibility: atom('active'),
+    clock: { now: () => NOON, startTimer: () => jest.fn() },
+  } as unknown as AppService;
+
+  renderWithProviders(
+    <NavigationContainer>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Chat" component={ChatScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>,
+    { appService },
+  );
+  await act(() => jest.runOnlyPendingTimersAsync());
+}

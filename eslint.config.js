@@ -59,6 +59,11 @@ module.exports = defineConfig([
       '@typescript-eslint/require-await': 'off',
     },
   },
+  {
+    // A Playwright fixture without dependencies must still destructure its first parameter.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   restrictLayerImports('crypto', [], [FRAMEWORK_IMPORTS]),
   restrictLayerImports('platform', ['crypto']),
   restrictLayerImports('relay', ['platform'], [FRAMEWORK_IMPORTS]),

@@ -1,0 +1,72 @@
+import {
+  createPairedClients,
+  createTexts,
+  readMessageColumn,
+  sendTexts,
+  startRelayProcess,
+  waitForMessageCount,
+  waitForOutgoingStatus,
+  type RelayProcess,
+} from '../support';
+
+const BACKLOG_SIZE = 5_000;
+const BACKLOG_TEST_TIMEOUT_MS = 180_000;
+const ENVELOPE_LIFETIME_MS = 30 * 24 * 60 * 60_000;
+
+let relay: RelayProcess;
+beforeAll(async () => {
+  relay = await startRelayProcess();
+});
+afterAll(() => relay.stop());
+
+/** Returns a pair whose joiner is offline, with `texts` waiting on the relay. */
+async function createBacklog(texts: string[]) {
+  const clients = await createPairedClients(relay);
+  await clients.joiner.goOffline();
+  await sendTexts(clients.initiator, texts);
+  await waitForOutgoingStatus(clients.initiator, 'sent');
+  return clients;
+}
+
+it(
+  'keeps the order when a new envelope arrives during the replay of 5,000',
+  async () => {
+    const texts = createTexts(BACKLOG_SIZE);
+    const { initiator, joiner } = await createBacklog(texts);
+
+    await joiner.goOnline();
+    await sendTexts(initiator, ['newest']);
+    await waitForMessageCount(joiner, BACKLOG_SIZE + 1);
+
+    expect(readMessageColumn(joiner, 'body')).toEqual([...texts, 'newest']);
+  },
+  BACKLOG_TEST_TIMEOUT_MS,
+);
+
+it(
+  'decrypts a retried message after 5,000 envelopes have expired',
+  async () => {
+    const { initiator, joiner } = await createBacklog(createTexts(BACKLOG_SIZE));
+    await relay.advanceClock(ENVELOPE_LIFETIME_MS);
+    await waitForOutgoingStatus(initiator, 'failed');
+    const [firstId = ''] = readMessageColumn(initiator, 'id');
+
+    await initiator.conversation.sender.retryMessage(firstId);
+    await joiner.goOnline();
+    await waitForMessageCount(joiner, 1);
+
+    expect(readMessageColumn(joiner, 'body')).toEqual(['message 0']);
+  },
+  BACKLOG_TEST_TIMEOUT_MS,
+);
+
+it('shows failed on reconnect when the sender was offline at expiry', async () => {
+  const { initiator } = await createBacklog(['hi']);
+  await initiator.goOffline();
+  await relay.advanceClock(ENVELOPE_LIFETIME_MS);
+
+  await initiator.goOnline();
+  await waitForOutgoingStatus(initiator, 'delivered', 'failed');
+
+  expect(readMessageColumn(initiator, 'status')).toEqual(['failed']);
+});

@@ -1,4 +1,4 @@
-export { registerCleanup, runCleanups } from './cleanup';
+export { runCleanups } from './cleanup';
 export * from './pairingSteps';
 export { startRelayProcess, type RelayProcess } from './relayProcess';
 export type { PacketFilter } from './RelayProxy';

@@ -8,4 +8,4 @@ export {
 
 export { PairingService } from './PairingService';
 export { PAIRING_CODE_LIFETIME_MS } from './timeouts';
-export type { JoinError, PairingFailureReason, PairingState, SealedPairing } from './types';
+export type { JoinError, PairingState, SealedPairing } from './types';

@@ -1,0 +1,153 @@
+import type { HistoryMessage } from './support/createPairedStorage';
+import { expect, test, type PairedPhones } from './support/fixtures';
+import type { Phone } from './support/Phone';
+
+const DAY_MS = 24 * 60 * 60_000;
+const SCROLL_STEPS = { up: -500, down: 500 };
+
+/** The full stop keeps "Old 1." from matching "Old 10.". */
+function buildTexts(prefix: string, count: number): string[] {
+  return Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}.`);
+}
+
+function buildHistory(messageCount: number): HistoryMessage[] {
+  return buildTexts('Old', messageCount).map((text) => ({ sender: 'initiator', text }));
+}
+
+function getUnreadMarker(phone: Phone) {
+  return phone.page.getByRole('heading', { name: 'New messages' });
+}
+
+async function scrollToMessage(phone: Phone, text: string, direction: keyof typeof SCROLL_STEPS) {
+  await phone.page.getByTestId('message-list').hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, SCROLL_STEPS[direction]);
+    await expect(phone.getMessageRow(text)).toBeInViewport({ timeout: 250 });
+  }).toPass({ intervals: [0] });
+}
+
+/** Relaunches `phone` with every message after the first `readCount` unread. */
+async function relaunchWithUnreadMessages(phone: Phone, readCount: number) {
+  await phone.queryDatabase(`UPDATE messages SET read_at = NULL WHERE sequence > ${readCount}`);
+  // Saving a draft commits a transaction, which writes the database to storage.
+  await phone.getField('Message').fill('Draft');
+  await phone.relaunch();
+}
+
+async function sendWhileJoinerIsClosed({ initiator, joiner }: PairedPhones, texts: string[]) {
+  await joiner.kill();
+  for (const text of texts) await initiator.sendText(text);
+}
+
+test('history survives a relaunch, in order', async ({ pairedPhones: { initiator, joiner } }) => {
+  await initiator.sendText('Did you make the ferry?');
+  await expect(joiner.messageRows).toHaveCount(1);
+  await joiner.sendText('Just!');
+  await expect(initiator.messageRows).toHaveCount(2);
+
+  await initiator.relaunch();
+
+  const questionBox = await initiator.getMessageRow('Did you make the ferry?').boundingBox();
+  const answerBox = await initiator.getMessageRow('Just!').boundingBox();
+  expect(questionBox?.y).toBeLessThan(answerBox?.y ?? 0);
+});
+
+test('a long history opens at its newest message', async ({ createPairedPhones }) => {
+  const { joiner } = await createPairedPhones({ history: buildHistory(60) });
+
+  await expect(joiner.getMessageRow('Old 60.')).toBeInViewport({ ratio: 0.9 });
+  await expect(joiner.getButton('Jump to latest')).toBeHidden();
+});
+
+test('the list follows a new message while the reader is at the end', async ({
+  createPairedPhones,
+}) => {
+  const { initiator, joiner } = await createPairedPhones({ history: buildHistory(30) });
+
+  await initiator.sendText('Just arrived');
+
+  await expect(joiner.getMessageRow('Just arrived')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('the list keeps its position when a message arrives while the reader is 200 messages up', async ({
+  createPairedPhones,
+}) => {
+  const { initiator, joiner } = await createPairedPhones({ history: buildHistory(220) });
+  await scrollToMessage(joiner, 'Old 20.', 'up');
+  const expectedBox = await joiner.getMessageRow('Old 20.').boundingBox();
+
+  await initiator.sendText('Just arrived');
+
+  await expect(joiner.getButton('Jump to latest, 1 unread')).toBeVisible();
+  expect(await joiner.getMessageRow('Old 20.').boundingBox()).toEqual(expectedBox);
+});
+
+test('sending from further up scrolls to the sent message', async ({ createPairedPhones }) => {
+  const { joiner } = await createPairedPhones({ history: buildHistory(60) });
+  await scrollToMessage(joiner, 'Old 1.', 'up');
+
+  await joiner.sendText('Back again');
+
+  await expect(joiner.getMessageRow('Back again')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('"Today" becomes "Yesterday" after midnight', async ({ createPairedPhones }) => {
+  const { joiner } = await createPairedPhones({ history: buildHistory(1) });
+  await expect(joiner.page.getByRole('heading', { name: 'Today' })).toBeVisible();
+
+  await joiner.advanceClock(DAY_MS);
+
+  await expect(joiner.page.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
+});
+
+test.describe('with messages sent while the app was closed', () => {
+  test('the list stops at the unread marker', async ({ createPairedPhones }) => {
+    const { initiator, joiner } = await createPairedPhones({ history: buildHistory(20) });
+    await sendWhileJoinerIsClosed({ initiator, joiner }, buildTexts('A\ntall\nnew\nmessage', 10));
+
+    await joiner.relaunch();
+
+    await expect(joiner.page.getByRole('button', { name: /\d unread/ })).toBeVisible();
+    await expect(getUnreadMarker(joiner)).toBeInViewport();
+    await expect(joiner.getMessageRow('message 1.')).toBeInViewport();
+  });
+
+  test('replying removes the unread marker', async ({ pairedPhones: { initiator, joiner } }) => {
+    await sendWhileJoinerIsClosed({ initiator, joiner }, ['Are you up?']);
+    await joiner.relaunch();
+    await expect(getUnreadMarker(joiner)).toBeVisible();
+
+    await joiner.sendText('I am now');
+
+    await expect(getUnreadMarker(joiner)).toBeHidden();
+  });
+});
+
+test.describe('with several pages of unread messages', () => {
+  let reader: Phone;
+
+  test.beforeEach(async ({ createPairedPhones }) => {
+    ({ joiner: reader } = await createPairedPhones({ history: buildHistory(130) }));
+    await relaunchWithUnreadMessages(reader, 20);
+  });
+
+  test('the list opens at the unread marker', async () => {
+    await expect(getUnreadMarker(reader)).toBeInViewport();
+    await expect(reader.getMessageRow('Old 21.')).toBeInViewport();
+  });
+
+  test('scrolling down loads the newer pages', async () => {
+    await scrollToMessage(reader, 'Old 130.', 'down');
+
+    await expect(reader.page.getByRole('button', { name: 'unread' })).toBeHidden();
+  });
+
+  test('the jump button shows the newest message', async () => {
+    const jumpButton = reader.page.getByRole('button', { name: 'Jump to latest' });
+
+    await jumpButton.click();
+
+    await expect(reader.getMessageRow('Old 130.')).toBeInViewport({ ratio: 0.9 });
+    await expect(jumpButton).toBeHidden();
+  });
+});

@@ -18,10 +18,10 @@ type ReceivingState = RatchetState & { receivingChain: ReceivingChain };
 
 /** RatchetInitAlice, plus a receiving chain on which the joiner can send first. */
 export function createInitiatorRatchet(
-  rootKey: Uint8Array,
+  initialRootKey: Uint8Array,
   peerPublicKey: Uint8Array,
 ): RatchetState {
-  const chainKey = deriveJoinerChainKey(rootKey);
+  const { rootKey, chainKey } = splitInitialRootKey(initialRootKey);
   return startSendingChain({
     rootKey,
     sendingChain: null,
@@ -32,10 +32,11 @@ export function createInitiatorRatchet(
 }
 
 /** RatchetInitBob, plus the sending chain that matches the initiator's first receiving chain. */
-export function createJoinerRatchet(rootKey: Uint8Array, keyPair: KeyPair): RatchetState {
+export function createJoinerRatchet(initialRootKey: Uint8Array, keyPair: KeyPair): RatchetState {
+  const { rootKey, chainKey } = splitInitialRootKey(initialRootKey);
   return {
     rootKey,
-    sendingChain: { keyPair, chainKey: deriveJoinerChainKey(rootKey), nextIndex: 0 },
+    sendingChain: { keyPair, chainKey, nextIndex: 0 },
     receivingChain: null,
     previousChainLength: 0,
     skippedKeys: [],
@@ -175,6 +176,13 @@ function deriveNextChainKey(chainKey: Uint8Array): Uint8Array {
   return computeHmac(chainKey, Uint8Array.of(2));
 }
 
-function deriveJoinerChainKey(rootKey: Uint8Array): Uint8Array {
-  return computeHkdf('joiner-chain', [rootKey]);
+/**
+ * Derives the joiner's first chain key and the first stored root key. Storing `initialRootKey`
+ * itself would let a stolen state recompute every key already used on that chain.
+ */
+function splitInitialRootKey(initialRootKey: Uint8Array) {
+  return {
+    rootKey: computeHkdf('ratchet-root', [initialRootKey]),
+    chainKey: computeHkdf('joiner-chain', [initialRootKey]),
+  };
 }

@@ -30,13 +30,16 @@ test.beforeEach(async ({ page, relay }) => {
 
 test('two phones pair, chat, and keep their history', async ({ page }) => {
   const { initiator, joiner } = await pairFramedPhones(page);
-  const expectedRows = [/Are you there\?/, /Right here/];
+  const expectedRows = [
+    expect.stringContaining('Are you there?'),
+    expect.stringContaining('Right here'),
+  ];
 
   await test.step('exchange messages', async () => {
     await initiator.sendText('Are you there?');
     await expect(joiner.getMessageRow('Are you there?')).toBeVisible();
     await joiner.sendText('Right here');
-    await expect(initiator.messageRows).toHaveText(expectedRows);
+    await expect.poll(() => initiator.readMessageRows()).toEqual(expectedRows);
   });
 
   await test.step('relaunch one phone from Settings', async () => {
@@ -44,13 +47,13 @@ test('two phones pair, chat, and keep their history', async ({ page }) => {
     await expect(initiator.getField('Message')).toBeHidden();
     await pressControl(page, 'Phone A', 'Relaunch');
     await expect(initiator.getField('Message')).toBeVisible();
-    await expect(initiator.messageRows).toHaveText(expectedRows);
+    await expect.poll(() => initiator.readMessageRows()).toEqual(expectedRows);
   });
 
   await test.step('reload the page', async () => {
     await page.reload();
-    await expect(initiator.messageRows).toHaveText(expectedRows);
-    await expect(joiner.messageRows).toHaveText(expectedRows);
+    await expect.poll(() => initiator.readMessageRows()).toEqual(expectedRows);
+    await expect.poll(() => joiner.readMessageRows()).toEqual(expectedRows);
   });
 });
 

@@ -12,6 +12,15 @@ export class PhoneScreen {
     return this.messageRows.filter({ hasText: text });
   }
 
+  /** Returns the rendered rows from top to bottom. FlashList recycles rows, so DOM order differs. */
+  readMessageRows(): Promise<string[]> {
+    return this.messageRows.evaluateAll((rows) =>
+      rows
+        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+        .map((row) => row.textContent),
+    );
+  }
+
   getButton(name: string): Locator {
     return this.root.getByRole('button', { name, exact: true });
   }

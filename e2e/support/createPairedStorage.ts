@@ -23,8 +23,8 @@ export async function createPairedStorage(relay: RelayProcess, history: HistoryM
       // Messages are ordered by arrival, so each side waits for its turn.
       if (history[index + 1]?.sender !== sender) await waitForDelivery(clients[sender]);
     }
-    await markAllRead(clients.initiator);
-    await markAllRead(clients.joiner);
+    await clients.initiator.conversation.timeline.markRead(Number.MAX_SAFE_INTEGER);
+    await clients.joiner.conversation.timeline.markRead(Number.MAX_SAFE_INTEGER);
     return {
       initiator: await clients.initiator.device.readStorage(),
       joiner: await clients.joiner.device.readStorage(),
@@ -37,10 +37,4 @@ export async function createPairedStorage(relay: RelayProcess, history: HistoryM
 async function waitForDelivery({ device }: TestClient): Promise<void> {
   const sql = "SELECT id FROM messages WHERE status != 'delivered' LIMIT 1";
   await waitUntil(() => device.queryDatabase(sql).length === 0);
-}
-
-async function markAllRead({ conversation: { timeline } }: TestClient): Promise<void> {
-  await timeline.showLatest();
-  const newestMessage = timeline.state.get().messages.at(-1);
-  if (newestMessage) await timeline.markRead(newestMessage.sequence);
 }

@@ -32,7 +32,9 @@ export async function submitSecret(phone: PhoneScreen, secret: string): Promise<
 
 /** Takes both phones from Welcome to Shared Secret, and returns the code. */
 export async function joinPhones(initiator: PhoneScreen, joiner: PhoneScreen): Promise<string[]> {
-  await Promise.all([initiator.pressButton('Begin'), joiner.pressButton('Begin')]);
+  // Steps run one at a time, because two frames of one page share the keyboard and the mouse.
+  await initiator.pressButton('Begin');
+  await joiner.pressButton('Begin');
   const words = await createCode(initiator);
   await enterCode(joiner, words);
   await expect(initiator.getField('Secret')).toBeVisible();
@@ -43,11 +45,10 @@ export async function joinPhones(initiator: PhoneScreen, joiner: PhoneScreen): P
 /** Takes both phones from Welcome to Chat. */
 export async function pairPhones(initiator: PhoneScreen, joiner: PhoneScreen): Promise<void> {
   await joinPhones(initiator, joiner);
-  await Promise.all(
-    [initiator, joiner].map(async (phone) => {
-      await submitSecret(phone, SHARED_SECRET);
-      await phone.pressButton('Continue');
-      await expect(phone.getField('Message')).toBeVisible();
-    }),
-  );
+  await submitSecret(initiator, SHARED_SECRET);
+  await submitSecret(joiner, SHARED_SECRET);
+  for (const phone of [initiator, joiner]) {
+    await phone.pressButton('Continue');
+    await expect(phone.getField('Message')).toBeVisible();
+  }
 }

@@ -1,4 +1,4 @@
-import { secondsToMilliseconds } from 'date-fns';
+import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
 import { View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 

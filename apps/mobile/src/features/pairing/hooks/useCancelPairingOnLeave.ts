@@ -12,7 +12,10 @@ export function useCancelPairingOnLeave(): void {
   const { pairing } = useSession();
 
   useEffect(
-    () => navigation.addListener('beforeRemove', () => pairing.cancel()),
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (!event.defaultPrevented) pairing.cancel();
+      }),
     [navigation, pairing],
   );
 }

@@ -55,10 +55,15 @@ export function PairingFailureScreen() {
           </Halo>
         </FadeInView>
         <FadeInView delayMs={TEXT_FADE_DELAY_MS} style={styles.summary}>
-          <AppText role="heading" variant="title" align="center">
+          <AppText role="heading" variant={isShort ? 'subtitle' : 'title'} align="center">
             {title}
           </AppText>
-          <AppText color="textMuted" align="center" style={styles.description}>
+          <AppText
+            variant={isShort ? 'secondary' : 'body'}
+            color="textMuted"
+            align="center"
+            style={styles.description}
+          >
             {description}
           </AppText>
         </FadeInView>

@@ -18,13 +18,18 @@ export function PairingSuccessScreen() {
   return (
     <Screen isCentered footer={<Button label="Continue" onPress={() => pairing.dismissResult()} />}>
       <View style={styles.illustration}>
-        <SuccessAnimation size={isShort ? 170 : 260} />
+        <SuccessAnimation size={isShort ? 140 : 260} />
       </View>
       <FadeInView delayMs={TEXT_FADE_DELAY_MS} style={styles.summary}>
         <AppText role="heading" variant={isShort ? 'title' : 'display'} align="center">
           Sealed
         </AppText>
-        <AppText color="textMuted" align="center" style={styles.description}>
+        <AppText
+          variant={isShort ? 'secondary' : 'body'}
+          color="textMuted"
+          align="center"
+          style={styles.description}
+        >
           This space now belongs to the two of you.
         </AppText>
         <FingerprintCard fingerprint={state.pairing.fingerprint} />

@@ -6,7 +6,6 @@ import { useStyles } from '@/shared/hooks';
 import { spacing, useTheme } from '@/theme';
 
 import { useComposer } from '../hooks/useComposer';
-import { KeyboardAnchoredView } from './KeyboardLayout';
 import { SendButton } from './SendButton';
 import { buildStyles } from './styles/ComposerBar.styles';
 
@@ -18,7 +17,7 @@ export function ComposerBar({ onSent }: { onSent: () => void }) {
   const { text, canSend, errorMessage, changeText, sendText } = useComposer(onSent);
 
   return (
-    <KeyboardAnchoredView style={[styles.bar, { paddingBottom: insets.bottom + spacing.sm }]}>
+    <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.sm }]}>
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       <View style={styles.controls}>
         <View style={[styles.field, errorMessage !== null && styles.invalidField]}>
@@ -39,6 +38,6 @@ export function ComposerBar({ onSent }: { onSent: () => void }) {
         </View>
         <SendButton disabled={!canSend} onPress={sendText} />
       </View>
-    </KeyboardAnchoredView>
+    </View>
   );
 }

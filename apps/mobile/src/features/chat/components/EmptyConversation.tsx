@@ -1,21 +1,24 @@
 import { ScrollView } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText, Halo, SealLogo } from '@/shared/components';
 
 import { styles } from './styles/EmptyConversation.styles';
 
 export function EmptyConversation() {
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  // The parent moves by `keyboardOffset`; reversing half of it keeps the content centred.
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const centeringStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: -keyboardOffset.value / 2 }],
+  }));
 
   return (
-    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.container}>
+    <Animated.View style={[styles.container, centeringStyle]}>
       <ScrollView contentContainerStyle={styles.content} keyboardDismissMode="on-drag">
-        {!isKeyboardVisible && (
-          <Halo size={180}>
-            <SealLogo size={88} />
-          </Halo>
-        )}
+        <Halo size={180}>
+          <SealLogo size={88} />
+        </Halo>
         <AppText role="heading" variant="subtitle" align="center" style={styles.title}>
           {"It's just you two here"}
         </AppText>
@@ -23,6 +26,6 @@ export function EmptyConversation() {
           Say the first thing. Only these two phones can ever open it.
         </AppText>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </Animated.View>
   );
 }

@@ -18,7 +18,7 @@ export function JumpToLatestButton({ unreadCount, onPress }: JumpToLatestButtonP
   const hasUnread = unreadCount > 0;
 
   return (
-    <Animated.View entering={FadeIn}>
+    <Animated.View entering={FadeIn} style={styles.container}>
       <Pressable
         role="button"
         aria-label={hasUnread ? `Jump to latest, ${unreadCount} unread` : 'Jump to latest'}

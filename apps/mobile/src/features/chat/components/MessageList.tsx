@@ -11,9 +11,7 @@ import { useTimeFormat } from '../hooks/useTimeFormat';
 import { buildListItems, findUnreadMarkerIndex, type ListItem } from '../utils/listItems';
 import { DayLabel } from './DayLabel';
 import { JumpToLatestButton } from './JumpToLatestButton';
-import { KeyboardAnchoredView, MessageScrollView } from './KeyboardLayout';
 import { MessageRow } from './MessageRow';
-import { styles } from './styles/MessageList.styles';
 import { UnreadMarker } from './UnreadMarker';
 
 const CONTENT_POSITION = { startRenderingFromBottom: true };
@@ -90,8 +88,7 @@ export function MessageList({ ref, timelineState, isNewMessage }: MessageListPro
         drawDistance={DRAW_DISTANCE}
         initialScrollIndex={remountCount === 0 ? findUnreadMarkerIndex(items) : undefined}
         maintainVisibleContentPosition={CONTENT_POSITION}
-        renderScrollComponent={MessageScrollView}
-        keyboardDismissMode="interactive"
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onStartReached={hasOlder ? loadOlder : undefined}
         onStartReachedThreshold={1}
@@ -103,9 +100,7 @@ export function MessageList({ ref, timelineState, isNewMessage }: MessageListPro
         onLayout={applyAutoScroll}
         onViewableItemsChanged={handleViewableItemsChanged}
       />
-      <KeyboardAnchoredView style={styles.jumpButton}>
-        {!isAtLatest && <JumpToLatestButton unreadCount={unreadCount} onPress={scrollToLatest} />}
-      </KeyboardAnchoredView>
+      {!isAtLatest && <JumpToLatestButton unreadCount={unreadCount} onPress={scrollToLatest} />}
     </>
   );
 }

@@ -2,7 +2,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { findUnreadMarkerIndex, type ListItem } from '../utils/listItems';
-import { useKeyboardOverlapRef } from './useKeyboardOverlapRef';
 
 /** Within this distance of the end, the list counts as scrolled to the end. */
 const END_THRESHOLD = 32;
@@ -31,7 +30,6 @@ function findMarkerStopOffset(list: FlashListRef<ListItem>, items: ListItem[]): 
  */
 export function useAutoScroll({ items, hasNewer, unreadCount }: AutoScrollOptions) {
   const listRef = useRef<FlashListRef<ListItem>>(null);
-  const keyboardOverlapRef = useKeyboardOverlapRef();
   const previousOffsetRef = useRef(0);
   const [isEnabled, setIsEnabled] = useState(() => findUnreadMarkerIndex(items) === undefined);
 
@@ -57,7 +55,7 @@ export function useAutoScroll({ items, hasNewer, unreadCount }: AutoScrollOption
     const list = listRef.current;
     if (!list) return;
     const offset = list.getAbsoluteLastScrollOffset();
-    const distanceToEnd = getEndOffset(list) + keyboardOverlapRef.current - offset;
+    const distanceToEnd = getEndOffset(list) - offset;
     const isAtEnd = !hasNewer && distanceToEnd <= END_THRESHOLD;
     const isScrollingUp = offset < previousOffsetRef.current;
     previousOffsetRef.current = offset;

@@ -7,7 +7,7 @@ import { triggerErrorHaptic } from '@/shared/utils';
 const STORAGE_ERROR_MESSAGES = {
   loadDraft: "Your draft couldn't be loaded.",
   saveDraft: "Your draft couldn't be saved. Check that this phone has free space.",
-  send: "This message couldn't be saved, so it wasn't sent. Check that this phone has free space, then try again.",
+  send: "This message couldn't be saved or sent. Check that this phone has free space.",
 };
 
 function describeExcessLength(excessCount: number): string {

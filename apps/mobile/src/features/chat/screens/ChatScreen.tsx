@@ -2,6 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useRef } from 'react';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { RootScreenProps } from '@/navigation/routes';
 import { useStyles } from '@/shared/hooks';
@@ -13,9 +15,14 @@ import { MessageHistory } from '../components/MessageHistory';
 import type { MessageListHandle } from '../components/MessageList';
 import { buildStyles } from './styles/ChatScreen.styles';
 
+/**
+ * The history and the composer move with the keyboard as one view. KeyboardChatScrollView is not
+ * used: it ignores a keyboard that is already open when the list mounts, as for the first message.
+ */
 export function ChatScreen({ navigation }: RootScreenProps<'Chat'>) {
   const styles = useStyles(buildStyles);
   const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
   const listRef = useRef<MessageListHandle>(null);
 
   return (
@@ -23,10 +30,14 @@ export function ChatScreen({ navigation }: RootScreenProps<'Chat'>) {
       {isFocused && <StatusBar style="light" />}
       <ConversationHeader onOpenSettings={() => navigation.navigate('Settings')} />
       <ConnectionBanner />
-      <View style={styles.history}>
-        <MessageHistory listRef={listRef} />
+      <View style={styles.viewport}>
+        <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.conversation}>
+          <View style={styles.history}>
+            <MessageHistory listRef={listRef} />
+          </View>
+          <ComposerBar onSent={() => listRef.current?.scrollToLatest()} />
+        </KeyboardStickyView>
       </View>
-      <ComposerBar onSent={() => listRef.current?.scrollToLatest()} />
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { fontFamilies, radii, sizes, type Theme } from '@/theme';
+import { fontFamilies, gutters, radii, sizes, spacing, type Theme } from '@/theme';
 
 export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    container: { position: 'absolute', end: gutters.chat, bottom: spacing.md },
     button: {
       width: sizes.touchTarget,
       height: sizes.touchTarget,

@@ -5,5 +5,7 @@ import type { Theme } from '@/theme';
 export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.background },
+    viewport: { flex: 1, overflow: 'hidden' },
+    conversation: { flex: 1 },
     history: { flex: 1 },
   });

@@ -1,4 +1,4 @@
-import type { HistoryMessage } from './support/createPairedStorage';
+import { createPairedStorage, type HistoryMessage } from './support/createPairedStorage';
 import { expect, test, type PairedPhones } from './support/fixtures';
 import type { Phone } from './support/Phone';
 
@@ -26,14 +26,6 @@ async function scrollToMessage(phone: Phone, text: string, direction: keyof type
   }).toPass({ intervals: [0] });
 }
 
-/** Relaunches `phone` with every message after the first `readCount` unread. */
-async function relaunchWithUnreadMessages(phone: Phone, readCount: number) {
-  await phone.queryDatabase(`UPDATE messages SET read_at = NULL WHERE sequence > ${readCount}`);
-  // Saving a draft commits a transaction, which writes the database to storage.
-  await phone.getField('Message').fill('Draft');
-  await phone.relaunch();
-}
-
 async function sendWhileJoinerIsClosed({ initiator, joiner }: PairedPhones, texts: string[]) {
   await joiner.kill();
   for (const text of texts) await initiator.sendText(text);
@@ -47,9 +39,12 @@ test('history survives a relaunch, in order', async ({ pairedPhones: { initiator
 
   await initiator.relaunch();
 
-  const questionBox = await initiator.getMessageRow('Did you make the ferry?').boundingBox();
-  const answerBox = await initiator.getMessageRow('Just!').boundingBox();
-  expect(questionBox?.y).toBeLessThan(answerBox?.y ?? 0);
+  await expect
+    .poll(() => initiator.readMessageRows())
+    .toEqual([
+      expect.stringContaining('Did you make the ferry?'),
+      expect.stringContaining('Just!'),
+    ]);
 });
 
 test('a long history opens at its newest message', async ({ createPairedPhones }) => {
@@ -126,9 +121,10 @@ test.describe('with messages sent while the app was closed', () => {
 test.describe('with several pages of unread messages', () => {
   let reader: Phone;
 
-  test.beforeEach(async ({ createPairedPhones }) => {
-    ({ joiner: reader } = await createPairedPhones({ history: buildHistory(130) }));
-    await relaunchWithUnreadMessages(reader, 20);
+  test.beforeEach(async ({ relay, createPhone }) => {
+    const readCount = 20;
+    const storage = await createPairedStorage(relay, buildHistory(130), readCount);
+    reader = await createPhone('joiner', { storage: storage.joiner });
   });
 
   test('the list opens at the unread marker', async () => {

@@ -13,9 +13,13 @@ export interface HistoryMessage {
 
 /**
  * Pairs two devices and exchanges `history` through the real services in Node, which is faster
- * than through the screens. Returns the storage of each device.
+ * than through the screens. Returns each device's storage, with the first `readCount` messages read.
  */
-export async function createPairedStorage(relay: RelayProcess, history: HistoryMessage[]) {
+export async function createPairedStorage(
+  relay: RelayProcess,
+  history: HistoryMessage[],
+  readCount = history.length,
+) {
   try {
     const clients = await createPairedClients(relay);
     for (const [index, { sender, text }] of history.entries()) {
@@ -23,8 +27,8 @@ export async function createPairedStorage(relay: RelayProcess, history: HistoryM
       // Messages are ordered by arrival, so each side waits for its turn.
       if (history[index + 1]?.sender !== sender) await waitForDelivery(clients[sender]);
     }
-    await clients.initiator.conversation.timeline.markRead(Number.MAX_SAFE_INTEGER);
-    await clients.joiner.conversation.timeline.markRead(Number.MAX_SAFE_INTEGER);
+    await clients.initiator.conversation.timeline.markRead(readCount);
+    await clients.joiner.conversation.timeline.markRead(readCount);
     return {
       initiator: await clients.initiator.device.readStorage(),
       joiner: await clients.joiner.device.readStorage(),

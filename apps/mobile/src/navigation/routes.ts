@@ -11,6 +11,7 @@ export type RootStackParamList = {
   Chat: undefined;
   Settings: undefined;
   Fingerprint: undefined;
+  Unpair: undefined;
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -7,6 +7,7 @@ import { createBrowserDevice } from './adapters/createBrowserDevice';
 import { DeviceApp } from './device/DeviceApp';
 import { DeviceControls } from './device/DeviceControls';
 import { keepFocusOnSubmit } from './device/keepFocusOnSubmit';
+import { pollPushes } from './device/pollPushes';
 import { PreviewPage } from './page/PreviewPage';
 
 const DEFAULT_RELAY_PORT = 3000;
@@ -20,6 +21,9 @@ if (deviceName) {
   const controls = new DeviceControls(() => createBrowserDevice(deviceName));
   window.deviceControls = controls;
   window.addEventListener('keydown', keepFocusOnSubmit, { capture: true });
+  // Permissions are not stored, and a page reload must not turn notifications off.
+  controls.device.permissions.statuses.setKey('notifications', 'granted');
+  pollPushes(controls, relayUrl);
   // `launch=manual` lets a test prepare the storage first.
   if (query.get('launch') !== 'manual') controls.launchApp();
   registerRootComponent(() => createElement(DeviceApp, { controls, relayUrl }));

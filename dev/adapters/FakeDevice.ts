@@ -2,13 +2,17 @@ import { atom } from 'nanostores';
 
 import type { AppVisibility, PlatformAdapters, SqlDatabase, SqlValue } from '@/platform';
 
+import { FakeBiometrics } from './FakeBiometrics';
 import { FakeClock } from './FakeClock';
+import { FakeNotifications } from './FakeNotifications';
+import { FakePermissions } from './FakePermissions';
 import { FakeProcess } from './FakeProcess';
 import { FakeSecureStorage } from './FakeSecureStorage';
 import { FakeSqlDatabase, type FakeDatabaseOptions } from './FakeSqlDatabase';
 import { createFaults } from './faults';
 import type { KeyValueStore, StorageEntry } from './keyValueStore';
 import { deriveArgon2id } from './sodiumCrypto';
+import { showSystemPrompt } from './systemPrompt';
 
 /** A simulated phone. Its storage, clock, network and faults outlive each launch of the app. */
 export class FakeDevice {
@@ -18,6 +22,9 @@ export class FakeDevice {
   readonly isRunning = atom(false);
   readonly clock = new FakeClock();
   readonly faults = createFaults();
+  readonly biometrics: FakeBiometrics;
+  readonly permissions: FakePermissions;
+  readonly notifications = new FakeNotifications(() => this.canDisplayNotifications());
 
   private readonly store: KeyValueStore;
   private readonly secureStorage: FakeSecureStorage;
@@ -28,12 +35,15 @@ export class FakeDevice {
 
   constructor(options: FakeDatabaseOptions) {
     const onDurableWrite = () => this.countDurableWrite();
+    const showPrompt = () => showSystemPrompt(this.visibility);
     this.store = options.store;
+    this.biometrics = new FakeBiometrics(options.store, showPrompt, onDurableWrite);
+    this.permissions = new FakePermissions(showPrompt);
     this.secureStorage = new FakeSecureStorage(options.store, this.faults, onDurableWrite);
     this.database = new FakeSqlDatabase(options, this.faults, onDurableWrite);
   }
 
-  /** Secure-storage writes, commits that wrote, and database deletions, over all launches. */
+  /** Writes of keys and items, commits that wrote, and database deletions, over all launches. */
   get writeCount(): number {
     return this.durableWriteCount;
   }
@@ -52,6 +62,23 @@ export class FakeDevice {
       },
       sqlDatabase: bindSqlDatabase(process, this.database),
       nativeCrypto: { deriveArgon2id: process.bindFunction(deriveArgon2id) },
+      biometrics: {
+        getEnrolledType: process.bindFunction(() => this.biometrics.getEnrolledType()),
+        writeKey: process.bindFunction((key) => this.biometrics.writeKey(key)),
+        readKey: process.bindFunction(() => this.biometrics.readKey()),
+        deleteKey: process.bindFunction(() => this.biometrics.deleteKey()),
+      },
+      permissions: {
+        getStatus: process.bindFunction((name) => this.permissions.getStatus(name)),
+        requestPermission: process.bindFunction((name) => this.permissions.requestPermission(name)),
+        openSystemSettings: process.bindFunction(() => this.permissions.openSystemSettings()),
+      },
+      notifications: {
+        getPushToken: process.bindFunction(() => this.notifications.getPushToken()),
+        onPushToken: (listener) =>
+          process.bindSubscription(this.notifications.onPushToken(listener)),
+        clearNotifications: process.bindFunction(() => this.notifications.clearNotifications()),
+      },
       networkMonitor: { isConnected: process.bindNetwork(this.isConnected) },
       appStateMonitor: { visibility: process.bindAtom(this.visibility) },
       clock: process.bindClock(this.clock),
@@ -81,7 +108,7 @@ export class FakeDevice {
     return this.database.queryOpenConnection(sql, parameters);
   }
 
-  /** Everything at rest: the encrypted `database`, and a `secure-storage/<key>` for each item. */
+  /** Everything at rest: `database`, `biometric-key`, and a `secure-storage/<key>` for each item. */
   async readStorage(): Promise<StorageEntry[]> {
     await this.database.flushFile();
     return this.store.entries();
@@ -92,6 +119,11 @@ export class FakeDevice {
     this.kill();
     for (const [key] of await this.store.entries()) await this.store.delete(key);
     for (const [key, value] of entries) await this.store.set(key, value);
+  }
+
+  private canDisplayNotifications(): boolean {
+    const isInForeground = this.isRunning.get() && this.visibility.get() !== 'background';
+    return !isInForeground && this.permissions.statuses.get().notifications === 'granted';
   }
 
   private countDurableWrite(): void {

@@ -26,6 +26,12 @@ export class FakeProcess {
     };
   }
 
+  /** Calls `unsubscribe` on a kill, and returns it. */
+  bindSubscription(unsubscribe: () => void): () => void {
+    this.disposers.add(unsubscribe);
+    return unsubscribe;
+  }
+
   /** Returns an atom that follows `source` until the process is killed. */
   bindAtom<Value>(source: ReadableAtom<Value>): WritableAtom<Value> {
     const copy = atom(source.get());

@@ -2,7 +2,7 @@ import { atom } from 'nanostores';
 
 import type { PlatformAdapters } from '@/platform';
 
-import type { FakeDevice, StorageEntry } from '../adapters';
+import type { FakeDevice, PermissionStatuses, StorageEntry } from '../adapters';
 
 declare global {
   interface Window {
@@ -41,9 +41,10 @@ export class DeviceControls {
   }
 
   /** Launches the app on a new device that holds `entries`, so tests can reuse a loaded page. */
-  async replaceDevice(entries: StorageEntry[]): Promise<void> {
+  async replaceDevice(entries: StorageEntry[], permissions?: PermissionStatuses): Promise<void> {
     this.device.kill();
     this.device = this.createObservedDevice();
+    if (permissions) this.device.permissions.statuses.set(permissions);
     await this.device.replaceStorage(entries);
     this.launchApp();
   }

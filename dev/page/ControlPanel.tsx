@@ -4,6 +4,7 @@ import { useStore } from '@nanostores/react';
 
 import type { DeviceControls } from '../device/DeviceControls';
 import { ButtonControl, SwitchControl } from './ControlRows';
+import { PrivacyControls } from './PrivacyControls';
 
 export function ControlPanel({ controls }: { controls: DeviceControls }) {
   const { device } = controls;
@@ -38,6 +39,8 @@ export function ControlPanel({ controls }: { controls: DeviceControls }) {
         />
         <ButtonControl icon="trash-outline" label="Reset" onPress={confirmReset} />
       </div>
+      <h3 className="control-heading">System settings</h3>
+      <PrivacyControls device={device} />
       <h3 className="control-heading">Faults</h3>
       <div className="control-group">
         <SwitchControl

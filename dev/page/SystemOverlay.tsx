@@ -5,6 +5,7 @@ import { useStore } from '@nanostores/react';
 import { SealLogo } from '@/shared/components';
 
 import type { FakeDevice } from '../adapters';
+import { NotificationTray } from './NotificationTray';
 import { buildStatusBarMask } from './statusBarMask';
 
 /** What the operating system draws: the home screen, the status bar and the home indicator. */
@@ -22,6 +23,7 @@ export function SystemOverlay({ device }: { device: FakeDevice }) {
             </span>
             Sotto
           </button>
+          <NotificationTray device={device} />
         </div>
       )}
       <div className="status-bar" style={{ maskImage: buildStatusBarMask(isConnected) }} />

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import type { SqlValue } from '@/platform';
+import type { BiometricType, PermissionName, PermissionStatus, SqlValue } from '@/platform';
 
-import type { Faults, StorageEntry } from '../../dev/adapters';
+import type { Faults, PermissionStatuses, StorageEntry } from '../../dev/adapters';
 import { PhoneScreen } from './PhoneScreen';
 
 /** One device page of the preview: its screen, and the controls of its fake device. */
@@ -33,8 +33,11 @@ export class Phone extends PhoneScreen {
   }
 
   /** Launches the app on a new device that holds `entries`. */
-  async replaceDevice(entries: StorageEntry[]): Promise<void> {
-    await this.page.evaluate((entries) => window.deviceControls.replaceDevice(entries), entries);
+  async replaceDevice(entries: StorageEntry[], permissions?: PermissionStatuses): Promise<void> {
+    await this.page.evaluate(
+      ({ entries, permissions }) => window.deviceControls.replaceDevice(entries, permissions),
+      { entries, permissions },
+    );
   }
 
   async advanceClock(durationMs: number): Promise<void> {
@@ -58,11 +61,66 @@ export class Phone extends PhoneScreen {
     );
   }
 
+  /** Invalidates the biometric key. The app reads the enrolment when it next becomes active. */
+  async changeBiometricEnrolment(type: BiometricType | null): Promise<void> {
+    await this.page.evaluate(
+      (type) => window.deviceControls.device.biometrics.changeEnrolment(type),
+      type,
+    );
+  }
+
+  async setBiometricResult(result: 'accepted' | 'cancelled'): Promise<void> {
+    await this.page.evaluate(
+      (result) => window.deviceControls.device.biometrics.promptResult.set(result),
+      result,
+    );
+  }
+
+  countBiometricPrompts(): Promise<number> {
+    return this.page.evaluate(() => window.deviceControls.device.biometrics.promptCount);
+  }
+
+  async setPermission(name: PermissionName, status: PermissionStatus): Promise<void> {
+    await this.page.evaluate(
+      ({ name, status }) => window.deviceControls.device.permissions.statuses.setKey(name, status),
+      { name, status },
+    );
+  }
+
+  async setPermissionAnswer(answer: 'granted' | 'denied'): Promise<void> {
+    await this.page.evaluate(
+      (answer) => window.deviceControls.device.permissions.promptAnswer.set(answer),
+      answer,
+    );
+  }
+
+  countSystemSettingsOpenings(): Promise<number> {
+    return this.page.evaluate(() => window.deviceControls.device.permissions.settingsOpenCount);
+  }
+
+  readPushToken(): Promise<string> {
+    return this.page.evaluate(
+      () => window.deviceControls.device.notifications.pushToken.get().value,
+    );
+  }
+
+  /** Includes the pushes that were not displayed. */
+  countReceivedPushes(): Promise<number> {
+    return this.page.evaluate(() => window.deviceControls.device.notifications.receivedCount);
+  }
+
+  /** Returns the body of each notification in the tray. */
+  readNotifications(): Promise<string[]> {
+    return this.page.evaluate(() =>
+      window.deviceControls.device.notifications.tray.get().map(({ body }) => body),
+    );
+  }
+
   queryDatabase(sql: string): Promise<SqlValue[][]> {
     return this.page.evaluate((sql) => window.deviceControls.device.queryDatabase(sql), sql);
   }
 
-  /** Returns `database`, and a `secure-storage/<key>` for each stored item. */
+  /** Returns `database`, `biometric-key`, and a `secure-storage/<key>` for each stored item. */
   readStorageKeys(): Promise<string[]> {
     return this.page.evaluate(async () => {
       const entries = await window.deviceControls.device.readStorage();

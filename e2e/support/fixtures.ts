@@ -1,12 +1,14 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import type { StorageEntry } from '../../dev/adapters';
+import type { PermissionStatuses, StorageEntry } from '../../dev/adapters';
 import { startRelayProcess, type RelayProcess } from '../../integration/support/relayProcess';
 import { createPairedStorage, type HistoryMessage } from './createPairedStorage';
 import { DevicePagePool, type PhoneOptions } from './DevicePagePool';
 import { Phone } from './Phone';
 
 export { expect };
+
+const GRANTED_PERMISSIONS: PermissionStatuses = { notifications: 'granted' };
 
 export interface PairedPhones {
   initiator: Phone;
@@ -16,7 +18,7 @@ export interface PairedPhones {
 interface TestFixtures {
   /** Uncaught errors from the test's pages. Any entry fails the test. */
   pageErrors: string[];
-  /** Launches the app on a new device. With no `storage`, it shows Welcome. */
+  /** Launches the app on a new device: at Welcome, or with `storage` and permissions granted. */
   createPhone: (
     name: string,
     options?: PhoneOptions & { storage?: StorageEntry[] },
@@ -61,10 +63,10 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   },
 
   createPhone: async ({ pagePool, pageErrors }, provide) => {
-    await provide(async (name, { storage = [], ...options } = {}) => {
+    await provide(async (name, { storage, ...options } = {}) => {
       const phone = new Phone(await pagePool.acquirePage(options));
       phone.page.on('pageerror', (error) => pageErrors.push(`${name}: ${error.stack}`));
-      await phone.replaceDevice(storage);
+      await phone.replaceDevice(storage ?? [], storage && GRANTED_PERMISSIONS);
       return phone;
     });
     await pagePool.releasePages();

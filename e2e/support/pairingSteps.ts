@@ -49,6 +49,7 @@ export async function pairPhones(initiator: PhoneScreen, joiner: PhoneScreen): P
   await submitSecret(joiner, SHARED_SECRET);
   for (const phone of [initiator, joiner]) {
     await phone.pressButton('Continue');
+    await phone.pressButton('Skip');
     await expect(phone.getField('Message')).toBeVisible();
   }
 }

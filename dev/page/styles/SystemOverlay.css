@@ -24,7 +24,7 @@
   background: linear-gradient(165deg, #3b6f73, #1c2e30 55%, #54291f);
 }
 
-.home-screen button {
+.home-screen > button {
   display: grid;
   gap: 6px;
   padding: 0;

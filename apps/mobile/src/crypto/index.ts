@@ -15,6 +15,13 @@ export type {
   HandshakeChannel,
   HandshakeResult,
 } from './pairing/types';
+export {
+  derivePasscodeKey,
+  generatePasscodeDerivation,
+  MAX_PASSCODE_LENGTH,
+  MIN_PASSCODE_LENGTH,
+  normalizePasscode,
+} from './passcode';
 export { decryptWithKey, encryptWithKey, generateSymmetricKey } from './primitives/secretbox';
 export { generateKeyPair, type KeyPair } from './primitives/x25519';
 export { parseRatchetState, serializeRatchetState } from './ratchet/serialization';

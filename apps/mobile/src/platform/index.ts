@@ -1,12 +1,18 @@
+import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { AppStateMonitor, NetworkMonitor } from './monitors';
 import type { NativeCrypto } from './nativeCrypto';
+import type { Notifications } from './notifications';
+import type { Permissions } from './permissions';
 import type { SecureStorage } from './secureStorage';
 import type { SqlDatabase } from './sqlDatabase';
 
+export type * from './biometrics';
 export type * from './clock';
 export type * from './monitors';
 export type * from './nativeCrypto';
+export type * from './notifications';
+export type * from './permissions';
 export type * from './secureStorage';
 export type * from './sqlDatabase';
 
@@ -15,6 +21,9 @@ export interface PlatformAdapters {
   secureStorage: SecureStorage;
   sqlDatabase: SqlDatabase;
   nativeCrypto: NativeCrypto;
+  biometrics: Biometrics;
+  permissions: Permissions;
+  notifications: Notifications;
   networkMonitor: NetworkMonitor;
   appStateMonitor: AppStateMonitor;
   clock: Clock;

@@ -1,3 +1,5 @@
+import type { PushToken } from '@/platform';
+
 import { assertSuccess, createHttpClient, type HttpClient } from './httpClient';
 
 export interface DeviceCredentials {
@@ -15,10 +17,10 @@ export class DeviceApi {
     this.params = { path: { deviceId } };
   }
 
-  async registerDevice(): Promise<void> {
+  async registerDevice(pushToken: PushToken | null): Promise<void> {
     const { response } = await this.client.PUT('/v1/devices/{deviceId}', {
       params: this.params,
-      body: { pushToken: null },
+      body: { pushToken },
     });
     assertSuccess(response);
   }

@@ -4,12 +4,12 @@ import { io, type Socket } from 'socket.io-client';
 
 import type { CancelTimer, Clock, NetworkMonitor } from '@/platform';
 
-import { DeviceApi, type DeviceCredentials } from './DeviceApi';
 import {
   isRetryableError,
   type ClientEventName,
   type RequestPayload,
   type RequestResult,
+  type RoomState,
   type ServerEventName,
   type ServerEvents,
 } from './events';
@@ -26,7 +26,9 @@ export type ConnectionStatus = 'connecting' | 'connected' | 'offline' | 'unreach
 
 interface RelayConnectionOptions {
   relayUrl: string;
-  credentials: DeviceCredentials;
+  accessToken: string;
+  /** Called when the relay does not know `accessToken`. */
+  registerDevice: () => Promise<void>;
   networkMonitor: NetworkMonitor;
   clock: Clock;
 }
@@ -34,6 +36,8 @@ interface RelayConnectionOptions {
 /** Keeps one authenticated socket to the relay open between `start` and `stop`. */
 export class RelayConnection {
   readonly status = atom<ConnectionStatus>('connecting');
+  /** The latest `room:state` event, which outlasts its connection. */
+  readonly roomState = atom<RoomState | null>(null);
 
   private readonly emitter = createNanoEvents();
   private socket: Socket | null = null;
@@ -42,7 +46,9 @@ export class RelayConnection {
   private cancelReconnect: CancelTimer | null = null;
   private unsubscribeFromNetwork: (() => void) | null = null;
 
-  constructor(private readonly options: RelayConnectionOptions) {}
+  constructor(private readonly options: RelayConnectionOptions) {
+    this.on('room:state', (roomState) => this.roomState.set(roomState));
+  }
 
   start(): void {
     this.unsubscribeFromNetwork ??= this.options.networkMonitor.isConnected.subscribe(
@@ -118,7 +124,7 @@ export class RelayConnection {
 
   private openSocket(): void {
     const socket = io(this.options.relayUrl, {
-      auth: { token: this.options.credentials.accessToken },
+      auth: { token: this.options.accessToken },
       transports: ['websocket'],
       timeout: REQUEST_TIMEOUT_MS,
       forceNew: true,
@@ -144,9 +150,8 @@ export class RelayConnection {
 
   private async handleConnectError(socket: Socket, error: Error): Promise<void> {
     if (error.message === 'unauthorized') {
-      const { relayUrl, credentials } = this.options;
       // After a failed registration the next handshake is refused again, which repeats this step.
-      await new DeviceApi(relayUrl, credentials).registerDevice().catch(() => {});
+      await this.options.registerDevice().catch(() => {});
     }
     this.scheduleReconnect(socket);
   }

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { createNanoEvents } from 'nanoevents';
+import { atom, type WritableAtom } from 'nanostores';
 
 import type { SqlConnection, SqlDatabase, SqlValue } from '@/platform';
 
@@ -8,17 +9,33 @@ import { MessageRepository, type MessageChange } from './MessageRepository';
 import { applyMigrations } from './migrations';
 import { OutboxRepository } from './OutboxRepository';
 import { PairingRepository } from './PairingRepository';
-import { PreferenceRepository } from './PreferenceRepository';
+import { PreferenceRepository, type Preferences } from './PreferenceRepository';
 import { ReceivedEnvelopeRepository } from './ReceivedEnvelopeRepository';
 import { runSqlTransaction } from './sqlTransaction';
 
-function createRepositories(orm: SqliteRemoteDatabase, messageChanges: MessageChange[]) {
+interface TransactionChanges {
+  messages: MessageChange[];
+  preferences: Partial<Preferences>;
+}
+
+function createOrm(connection: SqlConnection): SqliteRemoteDatabase {
+  return drizzle(
+    async (sql, parameters: SqlValue[]) => ({
+      rows: await connection.executeQuery(sql, parameters),
+    }),
+    // The proxy driver reads `casing` only from its third argument.
+    undefined,
+    { casing: 'snake_case' },
+  );
+}
+
+function createRepositories(orm: SqliteRemoteDatabase, changes: TransactionChanges) {
   return {
     pairing: new PairingRepository(orm),
-    messages: new MessageRepository(orm, messageChanges),
+    messages: new MessageRepository(orm, changes.messages),
     outbox: new OutboxRepository(orm),
     receivedEnvelopes: new ReceivedEnvelopeRepository(orm),
-    preferences: new PreferenceRepository(orm),
+    preferences: new PreferenceRepository(orm, changes.preferences),
   };
 }
 
@@ -26,41 +43,41 @@ export type Repositories = ReturnType<typeof createRepositories>;
 
 /** The encrypted local store. It has one connection, so transactions run one at a time. */
 export class LocalDatabase {
+  /** The committed preferences. A value that has not changed keeps its object identity. */
+  readonly preferences: WritableAtom<Preferences>;
+
   private readonly mutex = new Mutex();
   private readonly emitter = createNanoEvents<{ messages: (changes: MessageChange[]) => void }>();
-  private readonly orm: SqliteRemoteDatabase;
   private isClosed = false;
 
-  private constructor(private readonly connection: SqlConnection) {
-    this.orm = drizzle(
-      async (sql, parameters: SqlValue[]) => ({
-        rows: await connection.executeQuery(sql, parameters),
-      }),
-      // The proxy driver reads `casing` only from its third argument.
-      undefined,
-      { casing: 'snake_case' },
-    );
+  private constructor(
+    private readonly connection: SqlConnection,
+    private readonly orm: SqliteRemoteDatabase,
+    preferences: Preferences,
+  ) {
+    this.preferences = atom(preferences);
   }
 
   static async open(sqlDatabase: SqlDatabase, storeKey: Uint8Array): Promise<LocalDatabase> {
     const connection = await sqlDatabase.open(storeKey);
     try {
       await applyMigrations(connection);
+      const orm = createOrm(connection);
+      return new LocalDatabase(connection, orm, await new PreferenceRepository(orm, {}).getAll());
     } catch (error) {
       await connection.close();
       throw error;
     }
-    return new LocalDatabase(connection);
   }
 
   /** Commits when `task` resolves and rolls back when it rejects. Transactions do not nest. */
   runTransaction<Result>(task: (repositories: Repositories) => Promise<Result>): Promise<Result> {
     return this.mutex.runExclusive(async () => {
       if (this.isClosed) throw new Error('runTransaction was called after close');
-      const messageChanges: MessageChange[] = [];
-      const repositories = createRepositories(this.orm, messageChanges);
+      const changes: TransactionChanges = { messages: [], preferences: {} };
+      const repositories = createRepositories(this.orm, changes);
       const result = await runSqlTransaction(this.connection, () => task(repositories));
-      if (messageChanges.length > 0) this.emitter.emit('messages', messageChanges);
+      this.publishChanges(changes);
       return result;
     });
   }
@@ -76,5 +93,12 @@ export class LocalDatabase {
       this.isClosed = true;
       return this.connection.close();
     });
+  }
+
+  private publishChanges({ messages, preferences }: TransactionChanges): void {
+    if (messages.length > 0) this.emitter.emit('messages', messages);
+    if (Object.keys(preferences).length > 0) {
+      this.preferences.set({ ...this.preferences.get(), ...preferences });
+    }
   }
 }

@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, gt, isNull, lt, lte } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, isNull, lt, lte, ne } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { messages } from './schema';
@@ -34,11 +34,11 @@ export class MessageRepository {
   }
 
   async countUnread(): Promise<number> {
-    const [row] = await this.orm
-      .select({ rowCount: count() })
-      .from(messages)
-      .where(isNull(messages.readAt));
-    return row?.rowCount ?? 0;
+    return this.orm.$count(messages, isNull(messages.readAt));
+  }
+
+  async countHistory(): Promise<{ messageCount: number }> {
+    return { messageCount: await this.orm.$count(messages, ne(messages.kind, 'notice')) };
   }
 
   /** The `limit` messages directly before `sequence`, oldest first. */

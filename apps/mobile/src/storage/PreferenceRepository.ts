@@ -3,17 +3,36 @@ import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { preferences } from './schema';
 
+export interface UnpairRecord {
+  outgoingRequest: { id: string; requestedAt: number } | null;
+  incomingRequestId: string | null;
+  /** `confirmed`: the peer agreed to this phone's request. `endedByPeer`: it erased on its own. */
+  outcome: 'confirmed' | 'endedByPeer' | null;
+}
+
 /** Single values that stay on this phone. */
 export interface Preferences {
   draftText: string;
+  unpair: UnpairRecord;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
   draftText: '',
+  unpair: { outgoingRequest: null, incomingRequestId: null, outcome: null },
 };
 
+/** Copies each write to `changes`, which LocalDatabase publishes after the commit. */
 export class PreferenceRepository {
-  constructor(private readonly orm: SqliteRemoteDatabase) {}
+  constructor(
+    private readonly orm: SqliteRemoteDatabase,
+    private readonly changes: Partial<Preferences>,
+  ) {}
+
+  async getAll(): Promise<Preferences> {
+    const rows = await this.orm.select().from(preferences);
+    const entries = rows.map(({ name, value }): [string, unknown] => [name, JSON.parse(value)]);
+    return { ...DEFAULT_PREFERENCES, ...Object.fromEntries(entries) };
+  }
 
   async get<Name extends keyof Preferences>(name: Name): Promise<Preferences[Name]> {
     const [row] = await this.orm.select().from(preferences).where(eq(preferences.name, name));
@@ -29,5 +48,6 @@ export class PreferenceRepository {
       .insert(preferences)
       .values({ name, value })
       .onConflictDoUpdate({ target: preferences.name, set: { value } });
+    this.changes[name] = newValue;
   }
 }

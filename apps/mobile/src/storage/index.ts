@@ -2,5 +2,13 @@ export { KeyMissingError, KeyStore } from './KeyStore';
 export { LocalDatabase, type Repositories } from './LocalDatabase';
 export type { Message, MessageChange, NewMessage } from './MessageRepository';
 export type { EncryptedPayload, OutboxEntry } from './OutboxRepository';
-export type { StoredPairing } from './PairingRepository';
-export { createSecureItems, SecureStorageUnreadableError, type SecureItems } from './secureItems';
+export type { Preferences, UnpairRecord } from './PreferenceRepository';
+export {
+  createSecureItems,
+  SecureStorageUnreadableError,
+  type ErasedDevice,
+  type FinalEnvelope,
+  type PasscodeRecord,
+  type SecureItems,
+  type StoreKeyRecord,
+} from './secureItems';

@@ -10,6 +10,14 @@ import {
 
 // The current shape of the tables that ./migrations creates. Times are epoch milliseconds.
 
+export const SEND_EVENT_NAMES = [
+  'envelope:send',
+  'unpair:request',
+  'unpair:confirm',
+  'unpair:decline',
+  'burn:notice',
+] as const;
+
 const bytes = customType<{ data: Uint8Array; driverData: string }>({
   dataType: () => 'text',
   toDriver: (value) => base64.encode(value),
@@ -40,14 +48,14 @@ export const messages = sqliteTable('messages', {
   sequence: integer().primaryKey({ autoIncrement: true }),
   id: text().notNull(),
   isOutgoing: integer({ mode: 'boolean' }).notNull(),
-  kind: text({ enum: ['text', 'unsupported'] }).notNull(),
+  kind: text({ enum: ['text', 'notice', 'unsupported'] }).notNull(),
   status: text({ enum: ['queued', 'sent', 'delivered', 'failed'] }).notNull(),
   /** By the sender's clock. */
   createdAt: integer().notNull(),
   deliveredAt: integer(),
   /** When this phone first displayed the message. Never sent to the peer. */
   readAt: integer(),
-  /** The text, or the verbatim payload of an unsupported message. */
+  /** The text, the code of a notice, or the verbatim payload of an unsupported message. */
   body: text(),
 });
 
@@ -55,7 +63,9 @@ export const messages = sqliteTable('messages', {
 export const outbox = sqliteTable('outbox', {
   sequence: integer().primaryKey({ autoIncrement: true }),
   envelopeId: text().notNull(),
-  messageId: text().notNull(),
+  eventName: text({ enum: SEND_EVENT_NAMES }).notNull(),
+  /** Null for a payload that has no status to show. */
+  messageId: text(),
   acceptedAt: integer(),
   payload: text().notNull(),
   /** Null until the first transmission. Every later one repeats these bytes. */

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 import type { SecureStorage } from '@/platform';
 
+import { SEND_EVENT_NAMES } from './schema';
+
 const bytesSchema = z.codec(z.base64(), z.custom<Uint8Array>(), {
   decode: (text) => base64.decode(text),
   encode: (bytes) => base64.encode(bytes),
@@ -10,7 +12,43 @@ const bytesSchema = z.codec(z.base64(), z.custom<Uint8Array>(), {
 
 const credentialsSchema = z.object({ deviceId: z.uuid(), accessToken: z.hex() });
 
-const storeKeyRecordSchema = z.object({ protection: z.literal('none'), storeKey: bytesSchema });
+const passcodeRecordSchema = z.object({
+  protection: z.literal('passcode'),
+  encryptedStoreKey: bytesSchema,
+  derivation: z.object({
+    salt: bytesSchema,
+    parameters: z.object({ memoryKib: z.int(), iterations: z.int(), parallelism: z.int() }),
+  }),
+  failedAttempts: z.int(),
+  isBiometricEnabled: z.boolean(),
+  locksOnBackground: z.boolean(),
+});
+
+const storeKeyRecordSchema = z.discriminatedUnion('protection', [
+  z.object({ protection: z.literal('none'), storeKey: bytesSchema }),
+  passcodeRecordSchema,
+]);
+
+const finalEnvelopeSchema = z.object({
+  eventName: z.enum(SEND_EVENT_NAMES),
+  envelope: z.object({
+    id: z.uuid(),
+    roomId: z.uuid(),
+    recipientDeviceId: z.uuid(),
+    ciphertext: z.string(),
+    nonce: z.string(),
+  }),
+});
+
+const erasedDeviceSchema = credentialsSchema.extend({
+  finalEnvelope: finalEnvelopeSchema.optional(),
+});
+
+export type PasscodeRecord = z.infer<typeof passcodeRecordSchema>;
+export type StoreKeyRecord = z.infer<typeof storeKeyRecordSchema>;
+/** What an erased device still has to tell its peer, already encrypted. */
+export type FinalEnvelope = z.infer<typeof finalEnvelopeSchema>;
+export type ErasedDevice = z.infer<typeof erasedDeviceSchema>;
 
 export class SecureStorageUnreadableError extends Error {
   constructor(key: string, cause: unknown) {
@@ -50,7 +88,7 @@ export function createSecureItems(storage: SecureStorage) {
     encryptedDeviceKeyPair: new SecureItem(storage, 'deviceKeyPair', bytesSchema),
     encryptedSessionKey: new SecureItem(storage, 'sessionKey', bytesSchema),
     /** Devices that were erased locally and that the relay has yet to delete. */
-    erasedDevices: new SecureItem(storage, 'erasedDevices', z.array(credentialsSchema)),
+    erasedDevices: new SecureItem(storage, 'erasedDevices', z.array(erasedDeviceSchema)),
   };
 }
 

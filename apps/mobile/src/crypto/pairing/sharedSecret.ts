@@ -1,3 +1,5 @@
+import { straightenQuotes } from '../straightenQuotes';
+
 /** Applies to the result of `normalizeSharedSecret`. */
 export const MIN_SHARED_SECRET_LENGTH = 8;
 
@@ -8,9 +10,5 @@ export const MIN_SHARED_SECRET_LENGTH = 8;
 export function normalizeSharedSecret(secret: string): string {
   // Lowercasing can produce a sequence that is no longer in NFKC, hence the second pass.
   const lowercaseSecret = secret.normalize('NFKC').toLowerCase().normalize('NFKC');
-  return lowercaseSecret
-    .replace(/[‘’‚‛]/g, "'")
-    .replace(/[“”„‟«»]/g, '"')
-    .replace(/\s+/g, ' ')
-    .trim();
+  return straightenQuotes(lowercaseSecret).replace(/\s+/g, ' ').trim();
 }

@@ -1,35 +1,25 @@
 import { Mutex } from 'async-mutex';
+import { invariant } from 'es-toolkit';
 import { atom, type ReadableAtom } from 'nanostores';
 
 import type { AppVisibility, Clock, PlatformAdapters } from '@/platform';
 import {
   createSecureItems,
   KeyMissingError,
-  SecureStorageUnreadableError,
+  type FinalEnvelope,
   type SecureItems,
 } from '@/storage';
 
 import { DeviceEraser } from '../erase/DeviceEraser';
-import { generateIdentity, type Identity } from './identity';
+import { LockService } from '../lock/LockService';
+import { StoreKeyProtector } from '../lock/StoreKeyProtector';
+import { classifyLaunchError, type AppState, type EraseReason } from './appState';
+import { generateIdentity } from './identity';
 import { Session } from './Session';
-
-export type LaunchFailureReason = 'storageUnreadable' | 'keyMissing' | 'unexpected';
-
-export type AppState =
-  | { status: 'launching' }
-  | { status: 'launchFailed'; reason: LaunchFailureReason }
-  | { status: 'noIdentity' }
-  | { status: 'ready'; session: Session };
 
 interface AppServiceOptions {
   adapters: PlatformAdapters;
   relayUrl: string;
-}
-
-function classifyLaunchError(error: unknown): LaunchFailureReason {
-  if (error instanceof SecureStorageUnreadableError) return 'storageUnreadable';
-  if (error instanceof KeyMissingError) return 'keyMissing';
-  return 'unexpected';
 }
 
 /** The root service. Its state decides which group of screens exists. */
@@ -37,97 +27,174 @@ export class AppService {
   readonly state = atom<AppState>({ status: 'launching' });
   readonly clock: Clock;
   readonly visibility: ReadableAtom<AppVisibility>;
+  readonly lock: LockService;
 
-  /** Runs state transitions one at a time. */
+  /** Runs state transitions one at a time. The private methods expect it to be held. */
   private readonly mutex = new Mutex();
   private readonly secureItems: SecureItems;
+  private readonly protector: StoreKeyProtector;
   private readonly eraser: DeviceEraser;
+  private openStore: { session: Session; storeKey: Uint8Array } | null = null;
+  private unsubscribeFromVisibility: (() => void) | null = null;
 
   constructor(private readonly options: AppServiceOptions) {
-    this.clock = options.adapters.clock;
-    this.visibility = options.adapters.appStateMonitor.visibility;
-    this.secureItems = createSecureItems(options.adapters.secureStorage);
+    const { adapters } = options;
+    this.clock = adapters.clock;
+    this.visibility = adapters.appStateMonitor.visibility;
+    this.secureItems = createSecureItems(adapters.secureStorage);
+    this.protector = new StoreKeyProtector(adapters, this.secureItems);
     this.eraser = new DeviceEraser({ ...options, secureItems: this.secureItems });
+    this.lock = new LockService({
+      protector: this.protector,
+      biometrics: adapters.biometrics,
+      mutex: this.mutex,
+      getStoreKey: () => this.getStoreKey(),
+      openSession: (storeKey) => this.openSession(storeKey),
+      eraseDevice: () => this.eraseDevice('attemptsExhausted'),
+    });
   }
 
   /** Also the retry after `launchFailed`. A failed launch erases and replaces nothing. */
   launch(): Promise<void> {
-    return this.mutex.runExclusive(async () => {
-      const { status } = this.state.get();
-      if (status !== 'launching' && status !== 'launchFailed') return;
-      await this.enterState(async () => {
-        const state = await this.resolveLaunchState();
-        this.eraser.startRelayCleanup();
-        return state;
+    return this.runTransition(['launching', 'launchFailed'], async () => {
+      this.unsubscribeFromVisibility ??= this.visibility.listen((visibility) => {
+        if (visibility === 'active') void this.lock.refreshBiometricType();
+        this.lockIfInBackground();
       });
+      await this.lock.refreshBiometricType();
+      await this.reportFailure(() => this.restoreStoredState());
+      this.eraser.startRelayCleanup();
     });
   }
 
   /** Works offline: the device registers when it first connects. */
   createIdentity(): Promise<void> {
-    return this.mutex.runExclusive(async () => {
-      if (this.state.get().status !== 'noIdentity') return;
-      this.state.set(await this.openNewSession());
+    return this.runTransition(['noIdentity'], async () => {
+      await this.openNewSession();
+      // Pairing does not wait for the answer, and Settings offers the prompt again.
+      this.openStore?.session.notifications.requestPermission().catch(() => {});
     });
+  }
+
+  eraseAndStartOver(): Promise<void> {
+    return this.runTransition(['locked', 'launchFailed'], () => this.eraseDevice('userRequested'));
+  }
+
+  /** Leaves `erasing`, once the deletion is complete. */
+  finishErase(): Promise<void> {
+    return this.runTransition(['erasing'], async () => this.state.set({ status: 'noIdentity' }));
   }
 
   /** Disconnects and closes the local store. `launch` may follow. */
   stop(): Promise<void> {
     return this.mutex.runExclusive(async () => {
+      this.unsubscribeFromVisibility?.();
+      this.unsubscribeFromVisibility = null;
       this.eraser.stopRelayCleanup();
-      await this.closeSession({ status: 'launching' });
+      this.state.set({ status: 'launching' });
+      await this.closeSession();
     });
   }
 
-  private resetDevice(): Promise<void> {
+  /** Skips `transition` when its turn comes in another status, as after a double tap. */
+  private runTransition(fromStatuses: AppState['status'][], transition: () => Promise<void>) {
     return this.mutex.runExclusive(async () => {
-      await this.closeSession({ status: 'launching' });
-      await this.enterState(() => this.openNewSession());
+      if (fromStatuses.includes(this.state.get().status)) await transition();
     });
   }
 
-  private async enterState(resolveState: () => Promise<AppState>): Promise<void> {
+  private async reportFailure(task: () => Promise<void>): Promise<void> {
     try {
-      this.state.set(await resolveState());
+      await task();
     } catch (error) {
       this.state.set({ status: 'launchFailed', reason: classifyLaunchError(error) });
     }
   }
 
-  private async resolveLaunchState(): Promise<AppState> {
-    const credentials = await this.secureItems.credentials.read();
-    const storeKeyRecord = await this.secureItems.storeKeyRecord.read();
+  private async restoreStoredState(): Promise<void> {
+    const record = await this.protector.loadRecord();
     const hasDatabase = await this.options.adapters.sqlDatabase.exists();
 
     // Keys without a database are left over from a previous installation.
-    if (!hasDatabase || (credentials && (await this.eraser.wasEraseInterrupted(credentials)))) {
-      await this.eraser.eraseLocalData();
-      return { status: 'noIdentity' };
+    if (!hasDatabase || (await this.eraser.wasEraseInterrupted())) {
+      await this.eraseLocalData();
+      this.state.set({ status: 'noIdentity' });
+    } else if (!record) {
+      throw new KeyMissingError('storeKeyRecord');
+    } else if (record.protection === 'none') {
+      await this.openSession(record.storeKey);
+    } else if (this.lock.settings.get().attemptsLeft > 0) {
+      this.state.set({ status: 'locked' });
+    } else {
+      await this.eraseDevice('attemptsExhausted');
     }
+  }
+
+  /** Hides the screens without waiting for the mutex, then closes the session in turn. */
+  private lockIfInBackground(): void {
+    const state = this.state.get();
+    if (state.status !== 'ready' || this.visibility.get() !== 'background') return;
+    if (!this.lock.settings.get().locksOnBackground) return;
+
+    this.state.set({ status: 'locked' });
+    void this.runTransition(['locked'], () =>
+      this.reportFailure(async () => {
+        await state.session.flushOutbox();
+        await this.closeSession();
+      }),
+    );
+  }
+
+  private async eraseDevice(reason: EraseReason, finalEnvelope?: FinalEnvelope): Promise<void> {
+    this.state.set({ status: 'erasing', reason });
+    await this.reportFailure(() => this.eraseLocalData(finalEnvelope));
+  }
+
+  private async eraseLocalData(finalEnvelope?: FinalEnvelope): Promise<void> {
+    await this.closeSession();
+    await this.eraser.eraseLocalData(finalEnvelope);
+    await this.protector.loadRecord();
+  }
+
+  private async resetDevice(): Promise<void> {
+    this.state.set({ status: 'launching' });
+    await this.reportFailure(() => this.openNewSession());
+  }
+
+  private async openNewSession(): Promise<void> {
+    await this.eraseLocalData();
+    const { storeKey } = await generateIdentity(this.secureItems);
+    await this.protector.loadRecord();
+    await this.openSession(storeKey);
+  }
+
+  private async openSession(storeKey: Uint8Array): Promise<void> {
+    if (this.openStore) return;
+    const credentials = await this.secureItems.credentials.read();
     if (!credentials) throw new KeyMissingError('credentials');
-    if (!storeKeyRecord) throw new KeyMissingError('storeKeyRecord');
-    return this.openSession({ credentials, storeKey: storeKeyRecord.storeKey });
-  }
 
-  private async openNewSession(): Promise<AppState> {
-    await this.eraser.eraseLocalData();
-    return this.openSession(await generateIdentity(this.secureItems));
-  }
-
-  private async openSession(identity: Identity): Promise<AppState> {
     const session = await Session.open({
       ...this.options,
       secureItems: this.secureItems,
-      identity,
-      resetDevice: () => this.resetDevice(),
+      identity: { credentials, storeKey },
+      resetDevice: () => this.runTransition(['ready'], () => this.resetDevice()),
+      eraseDevice: (finalEnvelope) =>
+        this.runTransition(['ready', 'locked'], () => this.eraseDevice('unpaired', finalEnvelope)),
     });
-    return { status: 'ready', session };
+    this.openStore = { session, storeKey };
+    this.state.set({ status: 'ready', session });
+    this.lockIfInBackground();
   }
 
-  /** Shows `nextState` first, so that no screen uses the session while it closes. */
-  private async closeSession(nextState: AppState): Promise<void> {
-    const state = this.state.get();
-    this.state.set(nextState);
-    if (state.status === 'ready') await state.session.close();
+  /** Leave the `ready` state first, so that no screen uses the session while it closes. */
+  private async closeSession(): Promise<void> {
+    const session = this.openStore?.session;
+    this.openStore = null;
+    await session?.close();
+  }
+
+  private getStoreKey(): Uint8Array {
+    invariant(this.openStore, `store key is unavailable in status ${this.state.get().status}`);
+    return this.openStore.storeKey;
   }
 }

@@ -1,11 +1,12 @@
 import { atom, type ReadableAtom } from 'nanostores';
 
 import type { PlatformAdapters } from '@/platform';
-import { RelayConnection, type ConnectionStatus } from '@/relay';
-import { KeyStore, LocalDatabase, type SecureItems } from '@/storage';
+import { DeviceApi, RelayConnection, type ConnectionStatus } from '@/relay';
+import { KeyStore, LocalDatabase, type FinalEnvelope, type SecureItems } from '@/storage';
 
 import { Conversation } from '../messaging/Conversation';
 import { EnvelopeQueue } from '../messaging/EnvelopeQueue';
+import { NotificationService } from '../notifications/NotificationService';
 import { PairingService, type SealedPairing } from '../pairing';
 import type { Identity } from './identity';
 
@@ -17,11 +18,13 @@ interface SessionOptions {
   secureItems: SecureItems;
   identity: Identity;
   resetDevice: () => Promise<void>;
+  eraseDevice: (finalEnvelope?: FinalEnvelope) => Promise<void>;
 }
 
 /** Everything that exists only while the local store is open. */
 export class Session {
   readonly connectionStatus: ReadableAtom<ConnectionStatus>;
+  readonly notifications: NotificationService;
   readonly pairing: PairingService;
   /** Non-null from the moment that the pairing succeeds. */
   readonly conversation = atom<Conversation | null>(null);
@@ -38,7 +41,14 @@ export class Session {
     const { clock, networkMonitor, nativeCrypto } = adapters;
     const { credentials, storeKey } = identity;
 
-    this.relay = new RelayConnection({ relayUrl, credentials, networkMonitor, clock });
+    this.notifications = new NotificationService(adapters, new DeviceApi(relayUrl, credentials));
+    this.relay = new RelayConnection({
+      relayUrl,
+      accessToken: credentials.accessToken,
+      registerDevice: () => this.notifications.registerDevice(),
+      networkMonitor,
+      clock,
+    });
     this.connectionStatus = this.relay.status;
     this.envelopeQueue = new EnvelopeQueue(this.relay);
     this.pairing = new PairingService({
@@ -65,6 +75,19 @@ export class Session {
     return session;
   }
 
+  /** Resolves when the outbox is idle, or after OUTBOX_FLUSH_TIMEOUT_MS. */
+  async flushOutbox(): Promise<void> {
+    const conversation = this.conversation.get();
+    if (!conversation) return;
+    await new Promise<void>((resolve) => {
+      const cancelTimeout = this.options.adapters.clock.startTimer(
+        resolve,
+        OUTBOX_FLUSH_TIMEOUT_MS,
+      );
+      void conversation.waitForOutbox().then(cancelTimeout).then(resolve);
+    });
+  }
+
   async close(): Promise<void> {
     for (const unsubscribe of this.unsubscribeFunctions) unsubscribe();
     this.pairing.stop();
@@ -76,6 +99,7 @@ export class Session {
   private async start(): Promise<void> {
     await this.pairing.start();
     this.unsubscribeFunctions = [
+      this.notifications.start(),
       this.pairing.state.subscribe((state) => {
         if ('pairing' in state) this.openConversation(state.pairing);
       }),
@@ -90,24 +114,12 @@ export class Session {
     if (this.conversation.get()) return;
     const { clock, appStateMonitor } = this.options.adapters;
     const context = { pairing, database: this.database, relay: this.relay, clock, appStateMonitor };
-    this.conversation.set(new Conversation(context, this.envelopeQueue));
+    this.conversation.set(new Conversation(context, this.envelopeQueue, this.options.eraseDevice));
   }
 
   /** The relay pushes at once to a disconnected phone, so the socket closes in the background. */
   private async disconnectAfterFlush(): Promise<void> {
     await this.flushOutbox();
     if (this.options.adapters.appStateMonitor.visibility.get() === 'background') this.relay.stop();
-  }
-
-  private async flushOutbox(): Promise<void> {
-    const conversation = this.conversation.get();
-    if (!conversation) return;
-    await new Promise<void>((resolve) => {
-      const cancelTimeout = this.options.adapters.clock.startTimer(
-        resolve,
-        OUTBOX_FLUSH_TIMEOUT_MS,
-      );
-      void conversation.waitForOutbox().then(cancelTimeout).then(resolve);
-    });
   }
 }

@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 
 import type { PlatformAdapters } from '@/platform';
-import { DeviceApi, HttpStatusError, type DeviceCredentials } from '@/relay';
-import type { SecureItems } from '@/storage';
+import type { ErasedDevice, FinalEnvelope, SecureItems } from '@/storage';
 
 import { BackgroundWorker } from '../shared/BackgroundWorker';
+import { deleteRelayDevice } from './deleteRelayDevice';
 
 interface DeviceEraserOptions {
   adapters: PlatformAdapters;
@@ -18,65 +18,68 @@ interface DeviceEraserOptions {
  */
 export class DeviceEraser {
   private readonly mutex = new Mutex();
-  private worker: BackgroundWorker | null = null;
-  private unsubscribeFromNetwork: (() => void) | null = null;
+  private stopWorker: (() => void) | null = null;
 
   constructor(private readonly options: DeviceEraserOptions) {}
 
-  /** Call only after an interrupted erase has been completed, because it drops the records. */
+  /** Starts, or restarts, working through the records. */
   startRelayCleanup(): void {
     const { clock, networkMonitor } = this.options.adapters;
     this.stopRelayCleanup();
-    const worker = new BackgroundWorker(clock, () => this.deleteNextDevice());
-    this.worker = worker;
-    this.unsubscribeFromNetwork = networkMonitor.isConnected.subscribe(() => worker.schedule());
+    const abortController = new AbortController();
+    const worker = new BackgroundWorker(clock, () => this.deleteNextDevice(abortController.signal));
+    const unsubscribe = networkMonitor.isConnected.subscribe(() => worker.schedule());
+    this.stopWorker = () => {
+      unsubscribe();
+      worker.stop();
+      abortController.abort();
+    };
   }
 
   stopRelayCleanup(): void {
-    this.unsubscribeFromNetwork?.();
-    this.worker?.stop();
+    this.stopWorker?.();
+    this.stopWorker = null;
   }
 
-  async wasEraseInterrupted({ deviceId }: DeviceCredentials): Promise<boolean> {
+  async wasEraseInterrupted(): Promise<boolean> {
+    const credentials = await this.options.secureItems.credentials.read();
     const records = await this.readRecords();
-    return records.some((record) => record.deviceId === deviceId);
+    return records.some((record) => record.deviceId === credentials?.deviceId);
   }
 
   /** The database must be closed. Safe to repeat. */
-  async eraseLocalData(): Promise<void> {
+  async eraseLocalData(finalEnvelope?: FinalEnvelope): Promise<void> {
     const { secureItems, adapters } = this.options;
     await this.mutex.runExclusive(async () => {
       const credentials = await secureItems.credentials.read();
-      if (credentials && !(await this.wasEraseInterrupted(credentials))) {
-        await secureItems.erasedDevices.write([...(await this.readRecords()), credentials]);
+      if (credentials && !(await this.wasEraseInterrupted())) {
+        const record = { ...credentials, finalEnvelope };
+        await secureItems.erasedDevices.write([...(await this.readRecords()), record]);
       }
       await secureItems.storeKeyRecord.delete();
+      await adapters.biometrics.deleteKey();
       await secureItems.encryptedSessionKey.delete();
       await secureItems.encryptedDeviceKeyPair.delete();
       await adapters.sqlDatabase.delete();
+      await adapters.notifications.clearNotifications();
       // Last, because credentials that have a record mark the erase as unfinished.
       await secureItems.credentials.delete();
     });
-    this.worker?.schedule();
+    this.startRelayCleanup();
   }
 
-  private async deleteNextDevice(): Promise<boolean> {
-    const { adapters, relayUrl } = this.options;
-    if (!adapters.networkMonitor.isConnected.get()) return false;
+  private async deleteNextDevice(signal: AbortSignal): Promise<boolean> {
+    if (!this.options.adapters.networkMonitor.isConnected.get()) return false;
     const [record] = await this.mutex.runExclusive(() => this.readRecords());
-    if (!record) return false;
+    // An unfinished erase needs its record to resume.
+    if (!record || (await this.wasEraseInterrupted())) return false;
 
-    try {
-      await new DeviceApi(relayUrl, record).deleteDevice();
-    } catch (error) {
-      const isFinal = error instanceof HttpStatusError && !error.isRetryable;
-      if (!isFinal) throw error;
-    }
+    await deleteRelayDevice(this.options, record, signal);
     await this.mutex.runExclusive(() => this.removeRecord(record.deviceId));
     return true;
   }
 
-  private async readRecords(): Promise<DeviceCredentials[]> {
+  private async readRecords(): Promise<ErasedDevice[]> {
     return (await this.options.secureItems.erasedDevices.read()) ?? [];
   }
 

@@ -1,4 +1,7 @@
+import type { FinalEnvelope } from '@/storage';
+
 import type { SealedPairing } from '../pairing';
+import { UnpairService } from '../unpair/UnpairService';
 import type { ConversationContext } from './context';
 import { DraftStore } from './DraftStore';
 import type { EnvelopeQueue } from './EnvelopeQueue';
@@ -14,17 +17,24 @@ export class Conversation {
   readonly timeline: Timeline;
   readonly sender: MessageSender;
   readonly drafts: DraftStore;
+  readonly unpair: UnpairService;
 
   private readonly outbox: Outbox;
   private readonly stopFunctions: (() => void)[];
 
-  constructor(context: ConversationContext, queue: EnvelopeQueue) {
+  constructor(
+    context: ConversationContext,
+    queue: EnvelopeQueue,
+    eraseDevice: (finalEnvelope?: FinalEnvelope) => Promise<void>,
+  ) {
     this.pairing = context.pairing;
     this.outbox = new Outbox(context);
     this.timeline = new Timeline(context);
     this.sender = new MessageSender(context, this.outbox);
     this.drafts = new DraftStore(context.database);
+    this.unpair = new UnpairService(context, this.outbox, eraseDevice);
     this.stopFunctions = [
+      this.unpair.start(),
       this.timeline.start(),
       this.outbox.start(),
       new Inbox(context, queue).start(),

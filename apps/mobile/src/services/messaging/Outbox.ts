@@ -1,11 +1,12 @@
 import { v4 as generateUuid } from 'uuid';
 
-import { isRetryableError, type OutgoingEnvelope, type RequestResult } from '@/relay';
-import type { OutboxEntry, Repositories } from '@/storage';
+import { isRetryableError, type RequestResult } from '@/relay';
+import type { EncryptedPayload, FinalEnvelope, OutboxEntry, Repositories } from '@/storage';
 
 import { BackgroundWorker } from '../shared/BackgroundWorker';
 import type { ConversationContext } from './context';
 import { recordAcceptance, recordReceipt } from './deliveryStatus';
+import { getEnvelopeRouting } from './envelopeRouting';
 import type { Payload } from './payload';
 import { encryptPayload } from './payloadCipher';
 
@@ -14,6 +15,14 @@ const BATCH_SIZE = 25;
 interface Transmission {
   envelopeId: string;
   result: RequestResult<'envelope:send'>;
+}
+
+function buildEntry(payload: Payload) {
+  return {
+    ...getEnvelopeRouting(payload),
+    envelopeId: generateUuid(),
+    payload: JSON.stringify(payload),
+  };
 }
 
 /** Sends stored payloads to the relay in order, and repeats each until the relay answers it. */
@@ -26,7 +35,8 @@ export class Outbox {
 
   /** Returns the function that stops sending. */
   start(): () => void {
-    const unsubscribe = this.context.relay.status.subscribe(() => this.worker.schedule());
+    // `room:state` opens every connection, so this also flushes after a reconnect.
+    const unsubscribe = this.context.relay.roomState.subscribe(() => this.worker.schedule());
     return () => {
       unsubscribe();
       this.worker.stop();
@@ -35,12 +45,16 @@ export class Outbox {
 
   /** Stores `payload` in the caller's transaction. It is sent after that transaction commits. */
   async enqueuePayload(repositories: Repositories, payload: Payload): Promise<void> {
-    await repositories.outbox.insert({
-      envelopeId: generateUuid(),
-      messageId: payload.id,
-      payload: JSON.stringify(payload),
-    });
+    await repositories.outbox.insert(buildEntry(payload));
     this.worker.schedule();
+  }
+
+  /** Encrypts a payload that is sent after the erase, when the outbox and the keys are gone. */
+  encryptFinalEnvelope(payload: Payload): Promise<FinalEnvelope> {
+    const entry = buildEntry(payload);
+    return this.context.database.runTransaction(async (repositories) =>
+      this.buildRequest(entry, await encryptPayload(repositories, this.context.pairing, entry)),
+    );
   }
 
   waitUntilIdle(): Promise<void> {
@@ -49,50 +63,54 @@ export class Outbox {
 
   private async sendBatch(): Promise<boolean> {
     const { database, relay } = this.context;
-    if (relay.status.get() !== 'connected') return false;
+    if (relay.status.get() !== 'connected' || relay.roomState.get()?.state !== 'paired')
+      return false;
 
-    const envelopes = await database.runTransaction((repositories) =>
+    const requests = await database.runTransaction((repositories) =>
       this.prepareBatch(repositories),
     );
-    if (envelopes.length === 0) return false;
+    if (requests.length === 0) return false;
 
     const transmissions = await Promise.all(
-      envelopes.map(async (envelope) => ({
+      requests.map(async ({ eventName, envelope }) => ({
         envelopeId: envelope.id,
-        result: await relay.request('envelope:send', envelope),
+        result: await relay.request(eventName, envelope),
       })),
     );
     await database.runTransaction((repositories) =>
       this.recordResults(repositories, transmissions),
     );
 
-    for (const { result } of transmissions) {
+    for (const { envelopeId, result } of transmissions) {
       if (!result.ok && isRetryableError(result.error)) {
-        throw new Error(`envelope:send failed with retryable error ${result.error}`);
+        throw new Error(`envelope ${envelopeId} failed with retryable error ${result.error}`);
       }
     }
     return true;
   }
 
-  private async prepareBatch(repositories: Repositories): Promise<OutgoingEnvelope[]> {
-    const { roomId, peerDeviceId } = this.context.pairing;
-    const envelopes: OutgoingEnvelope[] = [];
+  private async prepareBatch(repositories: Repositories) {
+    const requests = [];
     for (const entry of await repositories.outbox.listUnaccepted(BATCH_SIZE)) {
       const encrypted = entry.encryptedPayload ?? (await this.encryptEntry(repositories, entry));
-      envelopes.push({
-        id: entry.envelopeId,
-        roomId,
-        recipientDeviceId: peerDeviceId,
-        ...encrypted,
-      });
+      requests.push(this.buildRequest(entry, encrypted));
     }
-    return envelopes;
+    return requests;
   }
 
   private async encryptEntry(repositories: Repositories, entry: OutboxEntry) {
     const encrypted = await encryptPayload(repositories, this.context.pairing, entry);
     await repositories.outbox.saveEncryptedPayload(entry.envelopeId, encrypted);
     return encrypted;
+  }
+
+  private buildRequest(
+    { envelopeId, eventName }: Pick<OutboxEntry, 'envelopeId' | 'eventName'>,
+    encrypted: EncryptedPayload,
+  ) {
+    const { roomId, peerDeviceId } = this.context.pairing;
+    const envelope = { id: envelopeId, roomId, recipientDeviceId: peerDeviceId, ...encrypted };
+    return { eventName, envelope };
   }
 
   private async recordResults(repositories: Repositories, transmissions: Transmission[]) {

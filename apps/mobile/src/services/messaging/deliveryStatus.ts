@@ -14,7 +14,7 @@ export async function recordAcceptance(
   now: number,
 ): Promise<void> {
   const entry = await outbox.markAccepted(envelopeId, now);
-  if (entry) await messages.update(entry.messageId, { status: 'sent' });
+  if (entry?.messageId) await messages.update(entry.messageId, { status: 'sent' });
 }
 
 export async function recordReceipt(
@@ -23,7 +23,7 @@ export async function recordReceipt(
   now: number,
 ): Promise<void> {
   const entry = await outbox.delete(envelopeId);
-  if (!entry) return;
+  if (!entry?.messageId) return;
   await messages.update(entry.messageId, {
     status,
     deliveredAt: status === 'delivered' ? now : null,

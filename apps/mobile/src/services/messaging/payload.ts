@@ -1,7 +1,9 @@
 import { attempt } from 'es-toolkit';
+import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 
 import { MalformedDataError } from '@/crypto';
+import type { Clock } from '@/platform';
 
 import { countCharacters, MAX_TEXT_LENGTH } from './text';
 
@@ -18,14 +20,24 @@ const headerSchema = z.object({
 
 const textSchema = z.string().refine((text) => countCharacters(text) <= MAX_TEXT_LENGTH);
 
+const unpairSchemas = [
+  headerSchema.extend({ type: z.literal('unpairRequest') }),
+  headerSchema.extend({ type: z.literal('unpairDecline'), requestId: z.uuid() }),
+  headerSchema.extend({ type: z.literal('unpairConfirm'), requestId: z.uuid() }),
+  headerSchema.extend({ type: z.literal('eraseNotice') }),
+] as const;
+
 const payloadSchema = z.discriminatedUnion('type', [
   headerSchema.extend({ type: z.literal('text'), text: textSchema.min(1) }),
+  ...unpairSchemas,
 ]);
 
 const KNOWN_TYPES: string[] = payloadSchema.options.map((option) => option.shape.type.value);
 
 /** The plaintext of an envelope. */
 export type Payload = z.infer<typeof payloadSchema>;
+export type PayloadHeader = Omit<z.infer<typeof headerSchema>, 'type'>;
+export type UnpairPayload = z.infer<(typeof unpairSchemas)[number]>;
 
 /** A payload from a newer release, kept verbatim in `json`. */
 interface UnsupportedPayload {
@@ -36,6 +48,10 @@ interface UnsupportedPayload {
 }
 
 export type ReceivedPayload = Payload | UnsupportedPayload;
+
+export function createPayloadHeader(clock: Clock): PayloadHeader {
+  return { version: PAYLOAD_VERSION, id: generateUuid(), sentAt: clock.now() };
+}
 
 export function parsePayload(json: string): ReceivedPayload {
   const [syntaxError, value] = attempt((): unknown => JSON.parse(json));

@@ -26,7 +26,8 @@ export const createConversationTables = `
   CREATE TABLE outbox (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,
     envelope_id TEXT NOT NULL UNIQUE,
-    message_id TEXT NOT NULL,
+    event_name TEXT NOT NULL,
+    message_id TEXT,
     accepted_at INTEGER,
     payload TEXT NOT NULL,
     encrypted_payload TEXT

@@ -1,0 +1,23 @@
+import type { Repositories } from '@/storage';
+
+import type { PayloadHeader } from './payload';
+
+/** The `body` of a message of kind `notice`. */
+export type NoticeCode = 'unpairDeclined' | 'unpairWithdrawn';
+
+/** Adds a line to the history about the action that a payload carries. It is never unread. */
+export function insertNotice(
+  { messages }: Repositories,
+  { id, sentAt }: PayloadHeader,
+  { code, isOutgoing }: { code: NoticeCode; isOutgoing: boolean },
+): Promise<void> {
+  return messages.insert({
+    id,
+    isOutgoing,
+    kind: 'notice',
+    body: code,
+    status: 'delivered',
+    createdAt: sentAt,
+    readAt: sentAt,
+  });
+}

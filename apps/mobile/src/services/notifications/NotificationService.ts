@@ -1,0 +1,88 @@
+import { isEqual } from 'es-toolkit';
+import { atom } from 'nanostores';
+
+import type { PermissionStatus, PlatformAdapters, PushToken } from '@/platform';
+import type { DeviceApi } from '@/relay';
+
+import { BackgroundWorker } from '../shared/BackgroundWorker';
+
+/** Keeps the relay's copy of the push token current, and the tray empty while the app is open. */
+export class NotificationService {
+  /** Null until it has been read. */
+  readonly permission = atom<PermissionStatus | null>(null);
+
+  private readonly worker: BackgroundWorker;
+  private platformToken: PushToken | null = null;
+  /** Undefined while the relay's copy is unknown. */
+  private uploadedToken: PushToken | null | undefined;
+  private isStopped = false;
+
+  constructor(
+    private readonly adapters: PlatformAdapters,
+    private readonly deviceApi: DeviceApi,
+  ) {
+    this.worker = new BackgroundWorker(adapters.clock, () => this.uploadChangedToken());
+  }
+
+  /** Returns the function that stops the service. */
+  start(): () => void {
+    const { notifications, networkMonitor, appStateMonitor } = this.adapters;
+    const unsubscribeFunctions = [
+      notifications.onPushToken((token) => {
+        this.platformToken = token;
+        this.worker.schedule();
+      }),
+      this.permission.listen(() => this.worker.schedule()),
+      networkMonitor.isConnected.listen(() => this.worker.schedule()),
+      appStateMonitor.visibility.subscribe((visibility) => {
+        // Messaging works without either step, and the next foreground repeats both.
+        if (visibility === 'active') this.handleForeground().catch(() => {});
+      }),
+    ];
+    return () => {
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+      this.worker.stop();
+      this.isStopped = true;
+    };
+  }
+
+  async requestPermission(): Promise<void> {
+    this.permission.set(await this.adapters.permissions.requestPermission('notifications'));
+  }
+
+  /** Shows the system prompt, or the system settings when the prompt is no longer available. */
+  enableNotifications(): Promise<void> {
+    return this.permission.get() === 'denied'
+      ? this.adapters.permissions.openSystemSettings()
+      : this.requestPermission();
+  }
+
+  /** Registers the device at the relay, or updates it, with the current push token. */
+  async registerDevice(): Promise<void> {
+    // After an erase, this request would create the deleted device again.
+    if (this.isStopped) return;
+    const token = this.getCurrentToken();
+    await this.deviceApi.registerDevice(token);
+    this.uploadedToken = token;
+    this.worker.schedule();
+  }
+
+  private async handleForeground(): Promise<void> {
+    this.permission.set(await this.adapters.permissions.getStatus('notifications'));
+    await this.adapters.notifications.clearNotifications();
+  }
+
+  private async uploadChangedToken(): Promise<boolean> {
+    const { notifications, networkMonitor } = this.adapters;
+    const permission = this.permission.get();
+    if (permission === null || !networkMonitor.isConnected.get()) return false;
+
+    if (permission === 'granted') this.platformToken ??= await notifications.getPushToken();
+    if (!isEqual(this.getCurrentToken(), this.uploadedToken)) await this.registerDevice();
+    return false;
+  }
+
+  private getCurrentToken(): PushToken | null {
+    return this.permission.get() === 'granted' ? this.platformToken : null;
+  }
+}

@@ -1,0 +1,101 @@
+import { invariant } from 'es-toolkit';
+import { computed, type ReadableAtom } from 'nanostores';
+
+import type { FinalEnvelope, UnpairRecord } from '@/storage';
+
+import type { ConversationContext } from '../messaging/context';
+import { insertNotice, type NoticeCode } from '../messaging/notices';
+import type { Outbox } from '../messaging/Outbox';
+import { createPayloadHeader, type Payload } from '../messaging/payload';
+import { canEraseAlone, getUnpairState, type UnpairState } from './unpairState';
+
+/** Ends a pairing. Only this phone's user, or the peer's confirmation of their request, erases. */
+export class UnpairService {
+  readonly state: ReadableAtom<UnpairState>;
+
+  private readonly record: ReadableAtom<UnpairRecord>;
+
+  constructor(
+    private readonly context: ConversationContext,
+    private readonly outbox: Outbox,
+    private readonly eraseDevice: (finalEnvelope?: FinalEnvelope) => Promise<void>,
+  ) {
+    this.record = computed(context.database.preferences, (preferences) => preferences.unpair);
+    this.state = computed([this.record, context.relay.roomState], getUnpairState);
+  }
+
+  /** Returns the function that stops the service. */
+  start(): () => void {
+    return this.record.subscribe(({ outcome }) => {
+      if (outcome === 'confirmed') void this.eraseDevice();
+    });
+  }
+
+  countHistory(): Promise<{ messageCount: number }> {
+    return this.context.database.runTransaction(({ messages }) => messages.countHistory());
+  }
+
+  requestUnpair(): Promise<void> {
+    const header = createPayloadHeader(this.context.clock);
+    return this.context.database.runTransaction(async (repositories) => {
+      const record = await repositories.preferences.get('unpair');
+      if (record.outgoingRequest) return;
+      const outgoingRequest = { id: header.id, requestedAt: header.sentAt };
+      await repositories.preferences.set('unpair', { ...record, outgoingRequest });
+      await this.outbox.enqueuePayload(repositories, { ...header, type: 'unpairRequest' });
+    });
+  }
+
+  withdrawRequest(): Promise<void> {
+    return this.cancelRequest('unpairWithdrawn', (record) => record.outgoingRequest?.id, {
+      outgoingRequest: null,
+    });
+  }
+
+  /** Also clears this phone's own request, if the two requests crossed. */
+  declineRequest(): Promise<void> {
+    return this.cancelRequest('unpairDeclined', (record) => record.incomingRequestId, {
+      outgoingRequest: null,
+      incomingRequestId: null,
+    });
+  }
+
+  /** Does nothing when the request has been withdrawn meanwhile. */
+  async confirmRequest(): Promise<void> {
+    const requestId = this.record.get().incomingRequestId;
+    if (!requestId) return;
+    const header = createPayloadHeader(this.context.clock);
+    await this.eraseWithFinalPayload({ ...header, type: 'unpairConfirm', requestId });
+  }
+
+  async eraseAlone(): Promise<void> {
+    const state = this.state.get();
+    const header = createPayloadHeader(this.context.clock);
+    invariant(canEraseAlone(state, header.sentAt), `cannot erase alone in status ${state.status}`);
+    await this.eraseWithFinalPayload({ ...header, type: 'eraseNotice' });
+  }
+
+  private cancelRequest(
+    code: NoticeCode,
+    selectRequestId: (record: UnpairRecord) => string | null | undefined,
+    changes: Partial<UnpairRecord>,
+  ): Promise<void> {
+    const header = createPayloadHeader(this.context.clock);
+    return this.context.database.runTransaction(async (repositories) => {
+      const record = await repositories.preferences.get('unpair');
+      const requestId = selectRequestId(record);
+      if (!requestId) return;
+      await repositories.preferences.set('unpair', { ...record, ...changes });
+      await this.outbox.enqueuePayload(repositories, {
+        ...header,
+        type: 'unpairDecline',
+        requestId,
+      });
+      await insertNotice(repositories, header, { code, isOutgoing: true });
+    });
+  }
+
+  private async eraseWithFinalPayload(payload: Payload): Promise<void> {
+    await this.eraseDevice(await this.outbox.encryptFinalEnvelope(payload));
+  }
+}

@@ -1,10 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.sotto.messenger';
 
 // The theme's `background` token, so that the splash screen fades into the first screen.
 const LIGHT_BACKGROUND_COLOR = '#FBF7F4';
 const DARK_BACKGROUND_COLOR = '#141110';
+const ACCENT_COLOR = '#E46C53';
+
+const FACE_ID_REASON = 'Sotto uses Face ID so you can unlock it without typing your passcode.';
 
 // The app validates the URL at launch. This stops the build of a release that could not launch.
 const isReleaseBuild = process.env.NODE_ENV === 'production';
@@ -32,6 +36,7 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
@@ -43,6 +48,8 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   plugins: [
@@ -54,9 +61,13 @@ const config: ExpoConfig = {
     // This version links its OpenSSL statically with hidden symbols, so SQLCipher's libcrypto.so
     // is the only one in the APK and no `pickFirst` packaging rule is needed.
     ['react-native-quick-crypto', { sodiumEnabled: true }],
-    // Its extraction rules also keep the app's files out of a device-to-device transfer, which
-    // `allowBackup: false` does not stop on Android 12 and later.
-    ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: false }],
+    // Its backup rules cover only its own items. `withBackupRules` excludes everything.
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: FACE_ID_REASON }],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: ACCENT_COLOR, defaultChannel: 'messages' },
+    ],
     [
       'expo-splash-screen',
       {
@@ -69,4 +80,26 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/**
+ * Applies the rules in modules/sotto-privacy. On Android 12 and later, `allowBackup: false` does
+ * not stop a device-to-device transfer.
+ */
+const withBackupRules: ConfigPlugin = (appConfig) =>
+  withAndroidManifest(appConfig, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$['android:fullBackupContent'] = '@xml/sotto_backup_rules';
+    application.$['android:dataExtractionRules'] = '@xml/sotto_data_extraction_rules';
+    return manifestConfig;
+  });
+
+/** Firebase collects no analytics, and does not register until the app requests a push token. */
+const withFirebaseRestrictions: ConfigPlugin = (appConfig) =>
+  withAndroidManifest(appConfig, (manifestConfig) => {
+    const { addMetaDataItemToMainApplication: addMetaData } = AndroidConfig.Manifest;
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    addMetaData(application, 'firebase_analytics_collection_deactivated', 'true');
+    addMetaData(application, 'firebase_messaging_auto_init_enabled', 'false');
+    return manifestConfig;
+  });
+
+export default withFirebaseRestrictions(withBackupRules(config));

@@ -1,9 +1,22 @@
-import { cpSync, readFileSync, symlinkSync } from 'node:fs';
+import { cpSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { AndroidConfig } from 'expo/config-plugins';
+import { AndroidConfig, XML } from 'expo/config-plugins';
 
 import { APP_DIRECTORY, createTemporaryDirectory, runExpo } from './expoCli';
+
+const GOOGLE_SERVICES_JSON = '{"project_info":{"project_id":"sotto-test"}}';
+const BACKUP_DOMAINS = [
+  'root',
+  'file',
+  'database',
+  'sharedpref',
+  'external',
+  'device_root',
+  'device_file',
+  'device_database',
+  'device_sharedpref',
+];
 
 const projectDirectory = createTemporaryDirectory();
 
@@ -13,7 +26,7 @@ function readProjectFile(relativePath: string): string {
 
 // Prebuild writes ios/ and android/ and edits package.json, so it runs on a copy of the project.
 beforeAll(async () => {
-  for (const entryName of ['package.json', 'app.config.ts', 'assets']) {
+  for (const entryName of ['package.json', 'app.config.ts', 'assets', 'modules']) {
     cpSync(path.join(APP_DIRECTORY, entryName), path.join(projectDirectory, entryName), {
       recursive: true,
     });
@@ -22,7 +35,10 @@ beforeAll(async () => {
     path.join(APP_DIRECTORY, '../../node_modules'),
     path.join(projectDirectory, 'node_modules'),
   );
-  await runExpo(['prebuild', '--no-install'], projectDirectory);
+  writeFileSync(path.join(projectDirectory, 'firebase.json'), GOOGLE_SERVICES_JSON);
+  await runExpo(['prebuild', '--no-install'], projectDirectory, {
+    GOOGLE_SERVICES_FILE: './firebase.json',
+  });
 });
 
 describe('the Android project', () => {
@@ -43,6 +59,14 @@ describe('the Android project', () => {
     return AndroidConfig.Manifest.getMainApplicationOrThrow(androidManifest).$;
   }
 
+  /** Parses the resource that a manifest value such as `@xml/rules` refers to. */
+  function readBackupRules(resourceReference = '') {
+    const resourcePath = `${resourceReference.replace('@', '')}.xml`;
+    return XML.parseXMLAsync(
+      readProjectFile(`modules/sotto-privacy/android/src/main/res/${resourcePath}`),
+    );
+  }
+
   it.each([
     'expo.sqlite.useSQLCipher=true',
     'sodiumEnabled=true',
@@ -56,14 +80,47 @@ describe('the Android project', () => {
     expect(getApplicationAttributes()['android:allowBackup']).toBe('false');
   });
 
-  it('restricts device-to-device transfer', () => {
-    expect(getApplicationAttributes()['android:dataExtractionRules']).toBe(
-      '@xml/secure_store_data_extraction_rules',
-    );
+  describe('backup rules', () => {
+    const exclusions = { exclude: BACKUP_DOMAINS.map((domain) => ({ $: { domain, path: '.' } })) };
+
+    it('exclude every domain from cloud backup and device transfer', async () => {
+      const rules = await readBackupRules(
+        getApplicationAttributes()['android:dataExtractionRules'],
+      );
+
+      expect(rules).toEqual({
+        'data-extraction-rules': { 'cloud-backup': [exclusions], 'device-transfer': [exclusions] },
+      });
+    });
+
+    it('exclude every domain on Android 11 and earlier', async () => {
+      const rules = await readBackupRules(getApplicationAttributes()['android:fullBackupContent']);
+
+      expect(rules).toEqual({ 'full-backup-content': exclusions });
+    });
   });
 
-  it('requests only network access and vibration', () => {
-    expect(listPermissions({ isBlocked: false })).toEqual(['INTERNET', 'VIBRATE']);
+  it('copies the Firebase file that GOOGLE_SERVICES_FILE names', () => {
+    expect(readProjectFile('android/app/google-services.json')).toBe(GOOGLE_SERVICES_JSON);
+  });
+
+  it.each([
+    ['firebase_analytics_collection_deactivated', 'true'],
+    ['firebase_messaging_auto_init_enabled', 'false'],
+    ['com.google.firebase.messaging.default_notification_channel_id', 'messages'],
+  ])('sets the metadata %s to %s', (name, expectedValue) => {
+    const value = AndroidConfig.Manifest.getMainApplicationMetaDataValue(androidManifest, name);
+
+    expect(value).toBe(expectedValue);
+  });
+
+  it('requests only network access, biometrics and vibration in its own manifest', () => {
+    expect(listPermissions({ isBlocked: false })).toEqual([
+      'INTERNET',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      'VIBRATE',
+    ]);
   });
 
   it.each([
@@ -71,6 +128,8 @@ describe('the Android project', () => {
     'WRITE_EXTERNAL_STORAGE',
     'READ_MEDIA_IMAGES',
     'SYSTEM_ALERT_WINDOW',
+    'RECEIVE_BOOT_COMPLETED',
+    'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   ])('blocks libraries from requesting %s', (permission) => {
     expect(listPermissions({ isBlocked: true })).toContain(permission);
   });
@@ -97,6 +156,28 @@ describe('the iOS project', () => {
 
   it('adopts the scene life cycle', () => {
     expect(readProjectFile('ios/Sotto/Info.plist')).toContain('UIApplicationSceneManifest');
+  });
+
+  it('gives a reason for each permission', () => {
+    const entries = readProjectFile('ios/Sotto/Info.plist').matchAll(
+      /<key>(\w+UsageDescription)<\/key>\s*<string\/?>([^<]*)/g,
+    );
+
+    expect(Array.from(entries, ([, key, reason]) => [key, reason])).toEqual([
+      ['NSFaceIDUsageDescription', expect.stringContaining('Sotto uses Face ID')],
+      // expo-dev-client adds this key, and a build phase that removes it from a release.
+      ['NSLocalNetworkUsageDescription', expect.stringContaining('development servers')],
+    ]);
+  });
+
+  it('has the push entitlement', () => {
+    expect(readProjectFile('ios/Sotto/Sotto.entitlements')).toContain('aps-environment');
+  });
+
+  it('has the storyboard that the app-switcher overlay instantiates', () => {
+    expect(readProjectFile('ios/Sotto/SplashScreen.storyboard')).toContain(
+      'initialViewController=',
+    );
   });
 
   it.each([

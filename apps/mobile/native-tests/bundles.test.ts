@@ -82,8 +82,11 @@ describe('a release export', () => {
 
     it.each([
       'appStateMonitor',
+      'biometrics',
       'nativeCrypto',
       'networkMonitor',
+      'notifications',
+      'permissions',
       'secureStorage',
       'sqlDatabase',
       'systemClock',

@@ -1,7 +1,10 @@
 import type { PlatformAdapters } from '..';
 import { createAppStateMonitor } from './appStateMonitor';
+import { biometrics } from './biometrics';
 import { nativeCrypto } from './nativeCrypto';
 import { createNetworkMonitor } from './networkMonitor';
+import { createNotifications } from './notifications';
+import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
 import { createSqlDatabase } from './sqlDatabase';
 import { systemClock } from './systemClock';
@@ -15,6 +18,9 @@ export function createNativeAdapters(): PlatformAdapters {
     secureStorage,
     sqlDatabase: createSqlDatabase(),
     nativeCrypto,
+    biometrics,
+    permissions,
+    notifications: createNotifications(),
     networkMonitor: createNetworkMonitor(appStateMonitor),
     appStateMonitor,
     clock: systemClock,

@@ -1,8 +1,9 @@
 import { hex } from '@scure/base';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase, type SQLiteOpenOptions } from 'expo-sqlite';
 
 import type { SqlConnection, SqlDatabase, SqlValue } from '../sqlDatabase';
+import { createPrivateDirectory, getPrivateDirectory } from './privateDirectory';
 
 const DIRECTORY_NAME = 'database';
 const FILE_NAME = 'sotto.db';
@@ -57,7 +58,7 @@ async function applyStoreKey(connection: SqlConnection, storeKey: Uint8Array): P
 
 /** SQLCipher in a directory of its own, so that one deletion also removes the WAL files. */
 export function createSqlDatabase(): SqlDatabase {
-  const directory = new Directory(Paths.document, DIRECTORY_NAME);
+  const directory = new Directory(getPrivateDirectory(), DIRECTORY_NAME);
 
   return {
     exists: async () => new File(directory, FILE_NAME).exists,
@@ -67,6 +68,7 @@ export function createSqlDatabase(): SqlDatabase {
       if (storeKey.length !== STORE_KEY_LENGTH) {
         throw new RangeError(`storeKey length is ${storeKey.length}, expected ${STORE_KEY_LENGTH}`);
       }
+      await createPrivateDirectory();
       const database = await openDatabaseAsync(FILE_NAME, OPEN_OPTIONS, directory.uri);
       const connection = createConnection(database);
       try {

@@ -1,10 +1,11 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqlValue } from '../../sqlDatabase';
+import { createPrivateDirectory } from '../privateDirectory';
 import { createSqlDatabase } from '../sqlDatabase';
 
 const STORE_KEY = new Uint8Array(32).fill(0xab);
-const DIRECTORY_URI = 'file:///documents/database';
+const DIRECTORY_URI = 'file:///documents/private/database';
 const DATABASE_URI = `${DIRECTORY_URI}/sotto.db`;
 
 let mockFileUris: string[];
@@ -28,12 +29,12 @@ jest.mock('expo-file-system', () => {
       mockFileUris = mockFileUris.filter((uri) => !uri.startsWith(this.uri));
     }
   }
-  return {
-    Directory: MockEntry,
-    File: MockEntry,
-    Paths: { document: { uri: 'file:///documents' } },
-  };
+  return { Directory: MockEntry, File: MockEntry };
 });
+jest.mock('../privateDirectory', () => ({
+  getPrivateDirectory: () => ({ uri: 'file:///documents/private' }),
+  createPrivateDirectory: jest.fn(),
+}));
 
 /** Records each statement, and answers it with its entry in `results` or with no rows. */
 function createMockDatabase() {
@@ -88,6 +89,14 @@ describe('open', () => {
       expect.objectContaining({ useNewConnection: true }),
       DIRECTORY_URI,
     );
+  });
+
+  it('creates no file when the backup exclusion fails', async () => {
+    jest.mocked(createPrivateDirectory).mockRejectedValueOnce(new Error('exclusion failed'));
+
+    await expect(openDatabase()).rejects.toThrow('exclusion failed');
+
+    expect(openDatabaseAsync).not.toHaveBeenCalled();
   });
 
   it('sets the raw key before any other statement', async () => {
@@ -174,7 +183,7 @@ describe('exists', () => {
 
 describe('delete', () => {
   it('removes the database with its journal files and nothing else', async () => {
-    const unrelatedUri = 'file:///documents/unrelated.txt';
+    const unrelatedUri = 'file:///documents/private/unrelated.txt';
     mockFileUris = [DATABASE_URI, `${DATABASE_URI}-wal`, `${DATABASE_URI}-shm`, unrelatedUri];
 
     await createSqlDatabase().delete();

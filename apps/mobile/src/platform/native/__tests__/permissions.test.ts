@@ -1,0 +1,54 @@
+import { permissions } from '../permissions';
+
+let mockResponse: { status: string; canAskAgain: boolean };
+let mockCalls: string[];
+
+jest.mock('expo', () => ({ PermissionStatus: { GRANTED: 'granted' } }));
+jest.mock('react-native', () => ({
+  Linking: { openSettings: async () => mockCalls.push('openSettings') },
+}));
+jest.mock('expo-notifications', () => ({
+  getPermissionsAsync: async () => mockResponse,
+  requestPermissionsAsync: async () => {
+    mockCalls.push('requestPermissions');
+    return mockResponse;
+  },
+}));
+jest.mock('../notifications', () => ({
+  createNotificationChannel: async () => mockCalls.push('createChannel'),
+}));
+
+beforeEach(() => {
+  mockResponse = { status: 'granted', canAskAgain: true };
+  mockCalls = [];
+});
+
+it.each([
+  { status: 'granted', canAskAgain: true, expectedStatus: 'granted' },
+  { status: 'undetermined', canAskAgain: true, expectedStatus: 'undetermined' },
+  { status: 'denied', canAskAgain: true, expectedStatus: 'undetermined' },
+  { status: 'denied', canAskAgain: false, expectedStatus: 'denied' },
+])(
+  'reports $status with canAskAgain $canAskAgain as $expectedStatus',
+  async ({ expectedStatus, ...response }) => {
+    mockResponse = response;
+
+    await expect(permissions.getStatus('notifications')).resolves.toBe(expectedStatus);
+  },
+);
+
+it('resolves a request to the new status', async () => {
+  await expect(permissions.requestPermission('notifications')).resolves.toBe('granted');
+});
+
+it('creates the notification channel before the prompt', async () => {
+  await permissions.requestPermission('notifications');
+
+  expect(mockCalls).toEqual(['createChannel', 'requestPermissions']);
+});
+
+it('opens the system settings', async () => {
+  await permissions.openSystemSettings();
+
+  expect(mockCalls).toEqual(['openSettings']);
+});

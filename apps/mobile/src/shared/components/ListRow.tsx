@@ -8,21 +8,34 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { buildStyles } from './styles/ListRow.styles';
 
-type ListRowProps = { icon: IconName; label: string } & (
+type ListRowProps = { icon: IconName; label: string; isDestructive?: boolean } & (
   | { value?: string; onPress?: () => void; isOn?: never; onToggle?: never }
   | { isOn: boolean; onToggle: (isOn: boolean) => void; value?: never; onPress?: never }
 );
 
 /** A link with `onPress`, a switch with `onToggle`, and otherwise read-only. */
-export function ListRow({ icon, label, value, onPress, isOn, onToggle }: ListRowProps) {
+export function ListRow({
+  icon,
+  label,
+  isDestructive = false,
+  value,
+  onPress,
+  isOn,
+  onToggle,
+}: ListRowProps) {
   const { colors } = useTheme();
   const styles = useStyles(buildStyles);
 
   const content = (
     <>
-      <IconTile icon={icon} size="small" />
+      <IconTile icon={icon} tone={isDestructive ? 'danger' : 'secondary'} size="small" />
       <View style={styles.text}>
-        <AppText>{label}</AppText>
+        <AppText
+          variant={isDestructive ? 'bodyStrong' : 'body'}
+          color={isDestructive ? 'danger' : 'text'}
+        >
+          {label}
+        </AppText>
         {value !== undefined && <AppText color="textMuted">{value}</AppText>}
       </View>
     </>

@@ -1,27 +1,41 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeIn, FadeOut, LayoutAnimationConfig } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastContext, type ToastActions } from '../context/ToastContext';
 import { useStyles } from '../hooks/useStyles';
-import { triggerErrorHaptic } from '../utils/haptics';
+import { triggerErrorHaptic, triggerSuccessHaptic } from '../utils/haptics';
 import { Notice } from './Notice';
 import { buildStyles } from './styles/ToastProvider.styles';
 
-const TOAST_DURATION_MS = 5000;
+const DURATION_MS_BY_TONE = { danger: 5000, info: 2500 };
 
-/** Displays one toast at a time, at the top of the screen where the keyboard cannot cover it. */
+interface Toast {
+  tone: keyof typeof DURATION_MS_BY_TONE;
+  message: string;
+}
+
+/**
+ * Displays one toast at a time, at the top of the screen where the keyboard cannot cover it.
+ * Unmounting the provider removes the toast and `children` at once, without exit animations.
+ */
 export function ToastProvider({ children }: { children: ReactNode }) {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
-  // An object, so that repeating the same message restarts the timeout.
-  const [toast, setToast] = useState<{ message: string } | null>(null);
+  const [toast, setToast] = useState<Toast | null>(null);
 
   const toastActions = useMemo<ToastActions>(
     () => ({
       showErrorToast: (message) => {
         triggerErrorHaptic();
-        setToast({ message });
+        setToast({ tone: 'danger', message });
+      },
+      showSuccessToast: (message) => {
+        triggerSuccessHaptic();
+        // Notice announces only warnings and errors.
+        AccessibilityInfo.announceForAccessibility(message);
+        setToast({ tone: 'info', message });
       },
     }),
     [],
@@ -29,22 +43,26 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!toast) return;
-    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const timeoutId = setTimeout(() => setToast(null), DURATION_MS_BY_TONE[toast.tone]);
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
   return (
     <ToastContext value={toastActions}>
-      {children}
-      {toast && (
-        <Animated.View
-          entering={FadeIn}
-          exiting={FadeOut}
-          style={[styles.toast, { top: insets.top }]}
-        >
-          <Notice tone="danger" message={toast.message} />
-        </Animated.View>
-      )}
+      <LayoutAnimationConfig skipExiting>
+        <View collapsable={false} style={styles.container}>
+          {children}
+          {toast && (
+            <Animated.View
+              entering={FadeIn}
+              exiting={FadeOut}
+              style={[styles.toast, { top: insets.top }]}
+            >
+              <Notice tone={toast.tone} message={toast.message} />
+            </Animated.View>
+          )}
+        </View>
+      </LayoutAnimationConfig>
     </ToastContext>
   );
 }

@@ -4,6 +4,7 @@ import { radii, spacing, type Theme } from '@/theme';
 
 export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    container: { flex: 1 },
     toast: {
       position: 'absolute',
       left: spacing.md,

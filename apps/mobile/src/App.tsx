@@ -11,7 +11,6 @@ import { LaunchFailureScreen } from '@/features/onboarding';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { PlatformAdapters } from '@/platform';
 import { AppService } from '@/services';
-import { ToastProvider } from '@/shared/components';
 import { AppServiceContext } from '@/shared/context/AppServiceContext';
 import { fontAssets, ThemeProvider } from '@/theme';
 
@@ -44,13 +43,11 @@ export function App({ adapters, relayUrl }: AppProps) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider>
-            <ToastProvider>
-              <AppServiceContext value={appService}>
-                <ErrorBoundary FallbackComponent={RenderErrorFallback}>
-                  {canRender && <RootNavigator />}
-                </ErrorBoundary>
-              </AppServiceContext>
-            </ToastProvider>
+            <AppServiceContext value={appService}>
+              <ErrorBoundary FallbackComponent={RenderErrorFallback}>
+                {canRender && <RootNavigator />}
+              </ErrorBoundary>
+            </AppServiceContext>
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

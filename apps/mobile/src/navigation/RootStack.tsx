@@ -2,6 +2,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ChatScreen } from '@/features/chat';
+import {
+  BiometricOfferScreen,
+  ChangePasscodeScreen,
+  ForgotPasscodeScreen,
+  PasscodeOfferScreen,
+  PasscodeOptionsScreen,
+  RemovePasscodeScreen,
+  SetPasscodeScreen,
+  UnlockScreen,
+} from '@/features/lock';
 import { WelcomeScreen } from '@/features/onboarding';
 import {
   EnterCodeScreen,
@@ -11,7 +21,8 @@ import {
   SharedSecretScreen,
   ShowCodeScreen,
 } from '@/features/pairing';
-import { FingerprintScreen, SettingsScreen } from '@/features/settings';
+import { FingerprintScreen, PrivacyScreen, SettingsScreen } from '@/features/settings';
+import { UnpairScreen } from '@/features/unpair';
 
 import type { RootStackParamList } from './routes';
 import type { RouteGroup } from './useRouteGroup';
@@ -23,38 +34,64 @@ const FADE = { animation: 'fade' } as const;
 /**
  * Registers only the routes of `routeGroup`, so no gesture or stale call can reach the others.
  * When the group changes, the history is discarded and the group's first route is displayed.
+ * `navigationKey` extends that to the routes which two groups share.
  */
 export function RootStack({ routeGroup }: { routeGroup: RouteGroup }) {
   const animation = useReducedMotion() ? 'fade' : 'default';
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-      {routeGroup === 'onboarding' && (
-        <Stack.Screen name="Welcome" component={WelcomeScreen} options={FADE} />
-      )}
-      {routeGroup === 'pairingCode' && (
-        <>
-          <Stack.Screen name="PairChoice" component={PairChoiceScreen} options={FADE} />
-          <Stack.Screen name="ShowCode" component={ShowCodeScreen} />
-          <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
-        </>
-      )}
-      {routeGroup === 'sharedSecret' && (
-        <Stack.Screen name="SharedSecret" component={SharedSecretScreen} />
-      )}
-      {routeGroup === 'pairingSuccess' && (
-        <Stack.Screen name="PairingSuccess" component={PairingSuccessScreen} options={FADE} />
-      )}
-      {routeGroup === 'pairingFailure' && (
-        <Stack.Screen name="PairingFailure" component={PairingFailureScreen} options={FADE} />
-      )}
-      {routeGroup === 'conversation' && (
-        <>
-          <Stack.Screen name="Chat" component={ChatScreen} options={FADE} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="Fingerprint" component={FingerprintScreen} />
-        </>
-      )}
+      <Stack.Group navigationKey={routeGroup}>
+        {routeGroup === 'onboarding' && (
+          <>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} options={FADE} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          </>
+        )}
+        {routeGroup === 'locked' && (
+          <>
+            <Stack.Screen name="Unlock" component={UnlockScreen} />
+            <Stack.Screen name="ForgotPasscode" component={ForgotPasscodeScreen} />
+          </>
+        )}
+        {routeGroup === 'pairingCode' && (
+          <>
+            <Stack.Screen name="PairChoice" component={PairChoiceScreen} options={FADE} />
+            <Stack.Screen name="ShowCode" component={ShowCodeScreen} />
+            <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
+          </>
+        )}
+        {routeGroup === 'sharedSecret' && (
+          <Stack.Screen name="SharedSecret" component={SharedSecretScreen} />
+        )}
+        {routeGroup === 'pairingSuccess' && (
+          <>
+            <Stack.Screen name="PairingSuccess" component={PairingSuccessScreen} options={FADE} />
+            <Stack.Screen name="PasscodeOffer" component={PasscodeOfferScreen} />
+          </>
+        )}
+        {routeGroup === 'pairingFailure' && (
+          <Stack.Screen name="PairingFailure" component={PairingFailureScreen} options={FADE} />
+        )}
+        {routeGroup === 'conversation' && (
+          <>
+            <Stack.Screen name="Chat" component={ChatScreen} options={FADE} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Fingerprint" component={FingerprintScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="PasscodeOptions" component={PasscodeOptionsScreen} />
+            <Stack.Screen name="ChangePasscode" component={ChangePasscodeScreen} />
+            <Stack.Screen name="RemovePasscode" component={RemovePasscodeScreen} />
+            <Stack.Screen name="Unpair" component={UnpairScreen} />
+          </>
+        )}
+        {(routeGroup === 'pairingSuccess' || routeGroup === 'conversation') && (
+          <>
+            <Stack.Screen name="SetPasscode" component={SetPasscodeScreen} />
+            <Stack.Screen name="BiometricOffer" component={BiometricOfferScreen} />
+          </>
+        )}
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -12,6 +12,15 @@ export type RootStackParamList = {
   Settings: undefined;
   Fingerprint: undefined;
   Unpair: undefined;
+  Privacy: undefined;
+  PasscodeOffer: undefined;
+  SetPasscode: { enablesLockOnBackground: boolean } | undefined;
+  BiometricOffer: undefined;
+  PasscodeOptions: undefined;
+  ChangePasscode: undefined;
+  RemovePasscode: undefined;
+  Unlock: undefined;
+  ForgotPasscode: undefined;
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

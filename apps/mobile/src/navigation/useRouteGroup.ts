@@ -2,10 +2,11 @@ import { useStore } from '@nanostores/react';
 import { atom, computed } from 'nanostores';
 import { useMemo } from 'react';
 
-import type { PairingState, Session } from '@/services';
+import type { AppState, PairingState } from '@/services';
 
 export type RouteGroup =
   | 'onboarding'
+  | 'locked'
   | 'pairingCode'
   | 'sharedSecret'
   | 'pairingSuccess'
@@ -25,12 +26,15 @@ const ROUTE_GROUP_BY_PAIRING_STATUS: Record<PairingState['status'], RouteGroup> 
   sealed: 'conversation',
 };
 
-/** `session` is null until the device has an identity. */
-export function useRouteGroup(session: Session | null): RouteGroup {
+export function useRouteGroup(appState: AppState): RouteGroup {
   const routeGroupStore = useMemo(() => {
-    if (!session) return atom<RouteGroup>('onboarding');
-    return computed(session.pairing.state, ({ status }) => ROUTE_GROUP_BY_PAIRING_STATUS[status]);
-  }, [session]);
+    if (appState.status === 'locked') return atom<RouteGroup>('locked');
+    if (appState.status !== 'ready') return atom<RouteGroup>('onboarding');
+    return computed(
+      appState.session.pairing.state,
+      ({ status }) => ROUTE_GROUP_BY_PAIRING_STATUS[status],
+    );
+  }, [appState]);
 
   return useStore(routeGroupStore);
 }

@@ -9,6 +9,11 @@ import { RootNavigator } from '../RootNavigator';
 import type { RootScreenProps } from '../routes';
 
 jest.mock('@/features/chat', () => ({ ChatScreen: MockChatScreen }));
+jest.mock('@/features/unpair', () => ({
+  EraseScreen: () => null,
+  UnpairScreen: () => null,
+  UnpairSheets: () => null,
+}));
 
 function MockChatScreen({ navigation }: RootScreenProps<'Chat'>) {
   return <Button label="Open settings" onPress={() => navigation.navigate('Settings')} />;
@@ -24,7 +29,22 @@ const PAIRING: SealedPairing = {
 };
 
 function renderNavigator(appState: AppState) {
-  const appService = { state: atom(appState), launch: jest.fn(), createIdentity: jest.fn() };
+  const appService = {
+    state: atom(appState),
+    launch: jest.fn(),
+    createIdentity: jest.fn(),
+    eraseAndStartOver: jest.fn(),
+    visibility: atom('active'),
+    lock: {
+      settings: atom({
+        hasPasscode: true,
+        isBiometricEnabled: false,
+        locksOnBackground: true,
+        attemptsLeft: 10,
+      }),
+      biometricType: atom(null),
+    },
+  };
   renderWithProviders(<RootNavigator />, { appService: appService as unknown as AppService });
   return appService;
 }
@@ -34,10 +54,19 @@ function renderWithPairingState(initialState: PairingState) {
   const session = {
     connectionStatus: atom('connected'),
     pairing: { state: pairingState },
+    notifications: { permission: atom('granted') },
     conversation: atom({ pairing: PAIRING }),
   };
-  renderNavigator({ status: 'ready', session: session as unknown as Session });
-  return pairingState;
+  const readyState: AppState = { status: 'ready', session: session as unknown as Session };
+  const { state: appState } = renderNavigator(readyState);
+  return { pairingState, appState, readyState };
+}
+
+async function renderLockedFromSettings() {
+  const stores = renderWithPairingState({ status: 'sealed', pairing: PAIRING });
+  await pressButton('Open settings');
+  act(() => stores.appState.set({ status: 'locked' }));
+  return stores;
 }
 
 async function pressButton(name: string | RegExp) {
@@ -74,6 +103,43 @@ describe('after a failed launch', () => {
   });
 });
 
+describe('while locked', () => {
+  it('unmounts the screens of the session', async () => {
+    await renderLockedFromSettings();
+
+    expect(screen.getByText('Enter your passcode')).toBeOnTheScreen();
+    expect(screen.queryByText(/settings/i, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('restores the screen stack on unlock', async () => {
+    const { appState, readyState } = await renderLockedFromSettings();
+
+    act(() => appState.set(readyState));
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
+  it('discards the screen stack on erase', async () => {
+    const { appState, readyState } = await renderLockedFromSettings();
+
+    act(() => appState.set({ status: 'erasing', reason: 'userRequested' }));
+    act(() => appState.set(readyState));
+
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', { name: 'Settings' })).toBeNull();
+  });
+
+  it('does not erase when the confirmation is cancelled', async () => {
+    const appService = renderNavigator({ status: 'locked' });
+    await pressButton('Forgot passcode?');
+    await pressButton('Erase and start over');
+
+    await pressButton('Keep it');
+
+    expect(appService.eraseAndStartOver).not.toHaveBeenCalled();
+  });
+});
+
 describe('without a pairing', () => {
   it('starts at Pair Choice', () => {
     renderWithPairingState({ status: 'idle' });
@@ -82,7 +148,7 @@ describe('without a pairing', () => {
   });
 
   it('removes Pair Choice from the stack once the pairing is sealed', () => {
-    const pairingState = renderWithPairingState({ status: 'idle' });
+    const { pairingState } = renderWithPairingState({ status: 'idle' });
 
     act(() => pairingState.set({ status: 'sealed', pairing: PAIRING }));
 

@@ -1,3 +1,4 @@
+import { EraseButton } from '@/features/lock';
 import type { LaunchFailureReason } from '@/services';
 import { AppText, Button, Halo, Icon, Screen, type IconName } from '@/shared/components';
 
@@ -17,7 +18,7 @@ const CONTENT_BY_REASON: Record<
     icon: 'key-outline',
     title: 'Your key is missing',
     message:
-      "Your conversation is on this phone, but the key that opens it isn't. If trying again doesn't help, reinstall Sotto to start over.",
+      "Your conversation is on this phone, but the key that opens it isn't. If trying again doesn't help, you can only erase it and start over.",
   },
   unexpected: {
     icon: 'alert-circle-outline',
@@ -34,8 +35,15 @@ interface LaunchFailureScreenProps {
 export function LaunchFailureScreen({ reason, onRetry }: LaunchFailureScreenProps) {
   const { icon, title, message } = CONTENT_BY_REASON[reason];
 
+  const footer = (
+    <>
+      <Button label="Try again" onPress={onRetry} />
+      {reason === 'keyMissing' && <EraseButton variant="text" />}
+    </>
+  );
+
   return (
-    <Screen isCentered footer={<Button label="Try again" onPress={onRetry} />}>
+    <Screen isCentered footer={footer}>
       <Halo size={160}>
         <Icon name={icon} size={56} color="primary" />
       </Halo>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import type { RootScreenProps } from '@/navigation/routes';
 import { AppText, Button, FingerprintCard, Screen } from '@/shared/components';
 
 import { FadeInView } from '../components/FadeInView';
@@ -10,13 +11,16 @@ import { styles } from './styles/PairingResult.styles';
 
 const TEXT_FADE_DELAY_MS = 650;
 
-export function PairingSuccessScreen() {
-  const { pairing, state } = usePairing();
+export function PairingSuccessScreen({ navigation }: RootScreenProps<'PairingSuccess'>) {
+  const { state } = usePairing();
   const { isShort } = useLayoutSize();
   if (state.status !== 'succeeded') return null;
 
   return (
-    <Screen isCentered footer={<Button label="Continue" onPress={() => pairing.dismissResult()} />}>
+    <Screen
+      isCentered
+      footer={<Button label="Continue" onPress={() => navigation.navigate('PasscodeOffer')} />}
+    >
       <View style={styles.illustration}>
         <SuccessAnimation size={isShort ? 140 : 260} />
       </View>

@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
+  container: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.xl },
   header: { alignItems: 'center', gap: spacing.xs },
   title: { marginTop: spacing.lg, marginBottom: spacing.xs },
   features: { gap: spacing.xl },
-  compactFeatures: { gap: spacing.md },
+  compactGap: { gap: spacing.md },
 });

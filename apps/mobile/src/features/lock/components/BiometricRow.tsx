@@ -1,0 +1,16 @@
+import { upperFirst } from 'es-toolkit';
+
+import { ListRow } from '@/shared/components';
+
+import { useLock } from '../hooks/useLock';
+import { useSettingToggle } from '../hooks/useSettingToggle';
+import type { BiometricLabel } from '../utils/biometricLabels';
+
+export function BiometricRow({ label }: { label: BiometricLabel }) {
+  const { lock, settings } = useLock();
+  const toggle = useSettingToggle(settings.isBiometricEnabled, (isOn) =>
+    lock.setBiometricEnabled(isOn),
+  );
+
+  return <ListRow icon={label.icon} label={upperFirst(label.name)} {...toggle} />;
+}

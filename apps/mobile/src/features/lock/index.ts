@@ -1,0 +1,10 @@
+export { EraseButton } from './components/EraseButton';
+export { LockSection } from './components/LockSection';
+export { BiometricOfferScreen } from './screens/BiometricOfferScreen';
+export { ChangePasscodeScreen } from './screens/ChangePasscodeScreen';
+export { ForgotPasscodeScreen } from './screens/ForgotPasscodeScreen';
+export { PasscodeOfferScreen } from './screens/PasscodeOfferScreen';
+export { PasscodeOptionsScreen } from './screens/PasscodeOptionsScreen';
+export { RemovePasscodeScreen } from './screens/RemovePasscodeScreen';
+export { SetPasscodeScreen } from './screens/SetPasscodeScreen';
+export { UnlockScreen } from './screens/UnlockScreen';

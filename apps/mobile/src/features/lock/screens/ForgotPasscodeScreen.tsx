@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+
+import type { RootScreenProps } from '@/navigation/routes';
+import { FeatureRow, Screen } from '@/shared/components';
+import { useIsShortWindow } from '@/shared/hooks';
+
+import { EraseButton } from '../components/EraseButton';
+import { IllustratedHeader } from '../components/IllustratedHeader';
+import { styles } from './styles/FeatureList.styles';
+
+export function ForgotPasscodeScreen({ navigation }: RootScreenProps<'ForgotPasscode'>) {
+  const isShortWindow = useIsShortWindow();
+
+  return (
+    <Screen onBack={() => navigation.goBack()} footer={<EraseButton variant="danger" />}>
+      <IllustratedHeader
+        icon="key-outline"
+        title="It can't be reset"
+        description="Only your passcode opens this history. Without it, all you can do is start over."
+      />
+      <View style={isShortWindow ? styles.compactFeatures : styles.features}>
+        <FeatureRow
+          icon="flame-outline"
+          tone="danger"
+          title="Your copy is erased"
+          description="It can't be brought back."
+        />
+        <FeatureRow
+          icon="people-outline"
+          title="Your pairing ends"
+          description="Your person keeps their copy."
+        />
+        <FeatureRow
+          icon="refresh-outline"
+          title="You can pair again"
+          description="It starts from nothing."
+        />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+export const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  header: {
+    alignItems: 'center',
+    gap: spacing.lg,
+    marginTop: spacing.lg,
+    marginBottom: spacing.md,
+  },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  submitButton: { flex: 1 },
+});

@@ -13,11 +13,13 @@ export interface UnpairRecord {
 /** Single values that stay on this phone. */
 export interface Preferences {
   draftText: string;
+  isNotificationReminderDismissed: boolean;
   unpair: UnpairRecord;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
   draftText: '',
+  isNotificationReminderDismissed: false,
   unpair: { outgoingRequest: null, incomingRequestId: null, outcome: null },
 };
 

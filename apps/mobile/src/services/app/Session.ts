@@ -41,7 +41,11 @@ export class Session {
     const { clock, networkMonitor, nativeCrypto } = adapters;
     const { credentials, storeKey } = identity;
 
-    this.notifications = new NotificationService(adapters, new DeviceApi(relayUrl, credentials));
+    this.notifications = new NotificationService(
+      adapters,
+      new DeviceApi(relayUrl, credentials),
+      database,
+    );
     this.relay = new RelayConnection({
       relayUrl,
       accessToken: credentials.accessToken,

@@ -1,8 +1,9 @@
 import { isEqual } from 'es-toolkit';
-import { atom } from 'nanostores';
+import { atom, computed, type ReadableAtom } from 'nanostores';
 
 import type { PermissionStatus, PlatformAdapters, PushToken } from '@/platform';
 import type { DeviceApi } from '@/relay';
+import type { LocalDatabase } from '@/storage';
 
 import { BackgroundWorker } from '../shared/BackgroundWorker';
 
@@ -10,6 +11,8 @@ import { BackgroundWorker } from '../shared/BackgroundWorker';
 export class NotificationService {
   /** Null until it has been read. */
   readonly permission = atom<PermissionStatus | null>(null);
+  /** Whether the user has closed Chat's reminder that notifications are off. */
+  readonly isReminderDismissed: ReadableAtom<boolean>;
 
   private readonly worker: BackgroundWorker;
   private platformToken: PushToken | null = null;
@@ -20,7 +23,12 @@ export class NotificationService {
   constructor(
     private readonly adapters: PlatformAdapters,
     private readonly deviceApi: DeviceApi,
+    private readonly database: LocalDatabase,
   ) {
+    this.isReminderDismissed = computed(
+      database.preferences,
+      (preferences) => preferences.isNotificationReminderDismissed,
+    );
     this.worker = new BackgroundWorker(adapters.clock, () => this.uploadChangedToken());
   }
 
@@ -55,6 +63,12 @@ export class NotificationService {
     return this.permission.get() === 'denied'
       ? this.adapters.permissions.openSystemSettings()
       : this.requestPermission();
+  }
+
+  dismissReminder(): Promise<void> {
+    return this.database.runTransaction(({ preferences }) =>
+      preferences.set('isNotificationReminderDismissed', true),
+    );
   }
 
   /** Registers the device at the relay, or updates it, with the current push token. */

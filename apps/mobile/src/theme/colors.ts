@@ -6,6 +6,8 @@ const constantColors = {
   accentLightest: '#F3D292',
   accentDark: '#CB4A31',
   accentDarkest: '#B23A26',
+  dangerFill: '#C21F32',
+  dangerFillDark: '#8A1322',
   accentShadow: 'rgba(203, 74, 49, 0.35)',
   halo: 'rgba(228, 108, 83, 0.09)',
   focusRing: 'rgba(228, 108, 83, 0.18)',
@@ -58,5 +60,5 @@ export const darkColors: Colors = {
 /** Fills behind `onPrimary` text. They are the same in both colour schemes. */
 export const gradients = {
   primary: [constantColors.accentDark, constantColors.accentDarkest],
-  danger: ['#C21F32', '#A81A2B'],
+  danger: [constantColors.dangerFill, '#A81A2B'],
 } as const;

@@ -14,5 +14,6 @@ export { Notice } from './Notice';
 export { Screen } from './Screen';
 export { SealLogo } from './SealLogo';
 export { SecretField } from './SecretField';
+export { Sheet } from './Sheet';
 export { TextField } from './TextField';
 export { ToastProvider } from './ToastProvider';

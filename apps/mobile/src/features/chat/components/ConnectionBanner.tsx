@@ -4,7 +4,7 @@ import { AppText, Icon } from '@/shared/components';
 import { useStyles } from '@/shared/hooks';
 
 import { useConnectionWarning } from '../hooks/useConnectionWarning';
-import { buildStyles } from './styles/ConnectionBanner.styles';
+import { buildStyles } from './styles/Banner.styles';
 
 export function ConnectionBanner() {
   const styles = useStyles(buildStyles);
@@ -12,7 +12,7 @@ export function ConnectionBanner() {
   if (!warning) return null;
 
   return (
-    <View accessible role="alert" style={styles.banner}>
+    <View accessible role="alert" style={[styles.banner, styles.connectionBanner]}>
       <Icon name={warning.icon} size={18} color="warning" />
       <AppText color="warning" maxFontSizeMultiplier={1.6} style={styles.message}>
         {warning.message}

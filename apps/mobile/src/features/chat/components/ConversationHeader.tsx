@@ -6,6 +6,7 @@ import { AppText, Icon, IconButton } from '@/shared/components';
 import { useStyles } from '@/shared/hooks';
 import { useTheme } from '@/theme';
 
+import { usePeerName } from '../hooks/usePeerName';
 import { buildStyles } from './styles/ConversationHeader.styles';
 
 interface ConversationHeaderProps {
@@ -15,6 +16,7 @@ interface ConversationHeaderProps {
 export function ConversationHeader({ onOpenSettings }: ConversationHeaderProps) {
   const styles = useStyles(buildStyles);
   const { colorScheme, colors, gradients } = useTheme();
+  const { peerName } = usePeerName();
   const insets = useSafeAreaInsets();
 
   return (
@@ -30,7 +32,7 @@ export function ConversationHeader({ onOpenSettings }: ConversationHeaderProps) 
         </View>
         <View style={styles.titles}>
           <AppText role="heading" variant="headline" color="onPrimary" numberOfLines={1}>
-            Your person
+            {peerName}
           </AppText>
           <View style={styles.subtitleRow}>
             <Icon name="lock-closed" size={12} color="onPrimary" />

@@ -5,7 +5,7 @@ import { TextContent } from './TextContent';
 import { UnsupportedContent } from './UnsupportedContent';
 
 /** Selects the content for `message.kind`. Each kind decides where the footer goes. */
-export function MessageContent({ message, timeLabel }: MessageFooterProps): ReactElement {
+export function MessageContent({ message, timeLabel }: MessageFooterProps): ReactElement | null {
   const footer = <MessageFooter message={message} timeLabel={timeLabel} />;
 
   switch (message.kind) {
@@ -19,5 +19,8 @@ export function MessageContent({ message, timeLabel }: MessageFooterProps): Reac
       );
     case 'unsupported':
       return <UnsupportedContent footer={footer} />;
+    case 'notice':
+      // The list renders a NoticeRow instead of a bubble.
+      return null;
   }
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Message } from '@/services';
 import { AppText } from '@/shared/components';
 
+import { usePeerName } from '../hooks/usePeerName';
 import { StatusIndicator } from './StatusIndicator';
 import { styles } from './styles/MessageFooter.styles';
 
@@ -12,7 +13,8 @@ export interface MessageFooterProps {
 }
 
 export function MessageFooter({ message, timeLabel }: MessageFooterProps) {
-  const senderName = message.isOutgoing ? 'you' : 'your person';
+  const { midSentencePeerName } = usePeerName();
+  const senderName = message.isOutgoing ? 'you' : midSentencePeerName;
 
   return (
     <View style={styles.footer}>

@@ -12,6 +12,7 @@ import { buildListItems, findUnreadMarkerIndex, type ListItem } from '../utils/l
 import { DayLabel } from './DayLabel';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
+import { NoticeRow } from './NoticeRow';
 import { UnreadMarker } from './UnreadMarker';
 
 const CONTENT_POSITION = { startRenderingFromBottom: true };
@@ -61,6 +62,8 @@ export function MessageList({ ref, timelineState, isNewMessage }: MessageListPro
           return <DayLabel timestamp={item.timestamp} />;
         case 'unreadMarker':
           return <UnreadMarker />;
+        case 'notice':
+          return <NoticeRow message={item.message} isNewMessage={isNewMessage} />;
         case 'message':
           return (
             <MessageRow

@@ -2,11 +2,14 @@ import { Pressable } from 'react-native';
 
 import { AppText, Icon } from '@/shared/components';
 
+import { useIsReadOnly } from '../hooks/useIsReadOnly';
 import { useMessageRetry } from '../hooks/useMessageRetry';
 import { styles } from './styles/RetryButton.styles';
 
 export function RetryButton({ messageId }: { messageId: string }) {
   const retryMessage = useMessageRetry(messageId);
+  const isReadOnly = useIsReadOnly();
+  if (isReadOnly) return null;
 
   return (
     <Pressable

@@ -24,7 +24,7 @@ export function useReadTracking() {
   return useCallback(({ viewableItems }: { viewableItems: ViewToken<ListItem | undefined>[] }) => {
     // FlashList reports indices after a delay, so `item` is undefined if the data has shrunk.
     const sequences = viewableItems.map(({ item }) =>
-      item?.type === 'message' ? item.message.sequence : 0,
+      item && 'message' in item ? item.message.sequence : 0,
     );
     setViewedSequence((current) => Math.max(current, ...sequences));
   }, []);

@@ -13,6 +13,10 @@ import { ConnectionBanner } from '../components/ConnectionBanner';
 import { ConversationHeader } from '../components/ConversationHeader';
 import { MessageHistory } from '../components/MessageHistory';
 import type { MessageListHandle } from '../components/MessageList';
+import { NotificationBanner } from '../components/NotificationBanner';
+import { PendingUnpairBanner } from '../components/PendingUnpairBanner';
+import { ReadOnlyBar } from '../components/ReadOnlyBar';
+import { useIsReadOnly } from '../hooks/useIsReadOnly';
 import { buildStyles } from './styles/ChatScreen.styles';
 
 /**
@@ -24,18 +28,30 @@ export function ChatScreen({ navigation }: RootScreenProps<'Chat'>) {
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const listRef = useRef<MessageListHandle>(null);
+  const isReadOnly = useIsReadOnly();
+  const openUnpair = () => navigation.navigate('Unpair');
 
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
       <ConversationHeader onOpenSettings={() => navigation.navigate('Settings')} />
-      <ConnectionBanner />
+      {!isReadOnly && (
+        <>
+          <ConnectionBanner />
+          <PendingUnpairBanner onPress={openUnpair} />
+          <NotificationBanner />
+        </>
+      )}
       <View style={styles.viewport}>
         <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.conversation}>
           <View style={styles.history}>
             <MessageHistory listRef={listRef} />
           </View>
-          <ComposerBar onSent={() => listRef.current?.scrollToLatest()} />
+          {isReadOnly ? (
+            <ReadOnlyBar onOpenUnpair={openUnpair} />
+          ) : (
+            <ComposerBar onSent={() => listRef.current?.scrollToLatest()} />
+          )}
         </KeyboardStickyView>
       </View>
     </View>

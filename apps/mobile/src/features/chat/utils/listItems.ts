@@ -7,6 +7,7 @@ export const MAX_GROUP_GAP_MS = 5 * 60_000;
 export type ListItem =
   | { type: 'dayLabel'; key: string; timestamp: number }
   | { type: 'unreadMarker'; key: string }
+  | { type: 'notice'; key: string; message: Message }
   | { type: 'message'; key: string; message: Message; isLastInGroup: boolean };
 
 interface MessageWindow {
@@ -32,7 +33,11 @@ export function buildListItems({ messages, hasOlder, firstUnreadId }: MessageWin
     if (message.id === firstUnreadId) {
       items.push({ type: 'unreadMarker', key: `unread-${message.id}` });
     }
-    items.push({ type: 'message', key: message.id, message, isLastInGroup });
+    if (message.kind === 'notice') {
+      items.push({ type: 'notice', key: message.id, message });
+    } else {
+      items.push({ type: 'message', key: message.id, message, isLastInGroup });
+    }
   });
 
   return items;
@@ -45,6 +50,7 @@ export function findUnreadMarkerIndex(items: ListItem[]): number | undefined {
 
 function isSameGroup(message: Message, next: Message): boolean {
   return (
+    next.kind !== 'notice' &&
     message.isOutgoing === next.isOutgoing &&
     isSameDay(message.createdAt, next.createdAt) &&
     Math.abs(next.createdAt - message.createdAt) <= MAX_GROUP_GAP_MS

@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+
+import { Notice } from '@/shared/components';
+
+import { styles } from './styles/ActionFailureNotice.styles';
+
+export function ActionFailureNotice() {
+  return (
+    <View style={styles.container}>
+      <Notice
+        tone="danger"
+        message="That couldn't be saved, so nothing has changed. Check that this phone has free space, then try again."
+      />
+    </View>
+  );
+}

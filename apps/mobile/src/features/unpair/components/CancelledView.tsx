@@ -1,0 +1,27 @@
+import { usePeerName } from '@/features/chat';
+import { Button, SealLogo } from '@/shared/components';
+
+import { UnpairLayout } from './UnpairLayout';
+
+interface CancelledViewProps {
+  reason: 'withdrawn' | 'declined' | 'incomingCancelled';
+  onReturnToChat: () => void;
+}
+
+export function CancelledView({ reason, onReturnToChat }: CancelledViewProps) {
+  const { peerName } = usePeerName();
+  const titles = {
+    withdrawn: 'Request withdrawn',
+    declined: `${peerName} declined`,
+    incomingCancelled: 'The request is closed',
+  };
+
+  return (
+    <UnpairLayout
+      title={titles[reason]}
+      description="Nothing was erased. You're still paired."
+      Illustration={SealLogo}
+      footer={<Button label="Back to chat" onPress={onReturnToChat} />}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useStore } from '@nanostores/react';
+import { format } from 'date-fns/format';
+
+import { usePeerName, useTimeFormat } from '@/features/chat';
+import { Button, FeatureRow } from '@/shared/components';
+import { useSession } from '@/shared/hooks';
+
+import { useHasTimePassed } from '../hooks/useHasTimePassed';
+import type { UnpairAction } from '../hooks/useUnpairAction';
+import { LocalEraseView } from './LocalEraseView';
+import { UnpairLayout } from './UnpairLayout';
+
+interface PendingViewProps {
+  request: { requestedAt: number; eraseAllowedAt: number };
+  action: UnpairAction;
+  onReturnToChat: () => void;
+}
+
+export function PendingView({ request, action, onReturnToChat }: PendingViewProps) {
+  const { midSentencePeerName } = usePeerName();
+  const timeFormat = useTimeFormat();
+  const connectionStatus = useStore(useSession().connectionStatus);
+  const isEraseAllowed = useHasTimePassed(request.eraseAllowedAt);
+  const isDisconnected = connectionStatus === 'offline' || connectionStatus === 'unreachable';
+
+  const formatDateTime = (timestamp: number) =>
+    `${format(timestamp, 'd MMMM')} at ${timeFormat.format(timestamp)}`;
+
+  const withdrawButton = (
+    <Button
+      label="Withdraw request"
+      variant={isEraseAllowed ? 'text' : 'neutral'}
+      isLoading={action.runningName === 'withdrawRequest'}
+      onPress={() => action.runAction('withdrawRequest')}
+    />
+  );
+
+  if (isEraseAllowed) {
+    return <LocalEraseView reason="unanswered" action={action} secondaryButton={withdrawButton} />;
+  }
+
+  return (
+    <UnpairLayout
+      title={`Waiting for ${midSentencePeerName}`}
+      description={`You asked on ${formatDateTime(request.requestedAt)}.`}
+      hasActionFailed={action.hasFailed}
+      footer={
+        <>
+          {withdrawButton}
+          <Button label="Back to chat" variant="text" onPress={onReturnToChat} />
+        </>
+      }
+    >
+      {isDisconnected && (
+        <FeatureRow
+          icon="cloud-offline-outline"
+          tone="primary"
+          title="This phone isn't connected"
+          description="Requests and answers wait until it is."
+        />
+      )}
+      <FeatureRow
+        icon="chatbubbles-outline"
+        title="Nothing is erased yet"
+        description="You can still write, or change your mind, until they confirm."
+      />
+      <FeatureRow
+        icon="calendar-outline"
+        title="If they don't answer"
+        description={`From ${formatDateTime(request.eraseAllowedAt)}, you can erase your copy without them.`}
+      />
+    </UnpairLayout>
+  );
+}

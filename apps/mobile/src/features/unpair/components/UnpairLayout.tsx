@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentType, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText, Flame, Halo, Screen } from '@/shared/components';
+import { useAnnouncement, useIsShortWindow } from '@/shared/hooks';
+
+import { ActionFailureNotice } from './ActionFailureNotice';
+import { styles } from './styles/UnpairLayout.styles';
+
+/** In a window shorter than this, the rows need the illustration's space. */
+const MIN_ILLUSTRATED_HEIGHT = 640;
+
+interface UnpairLayoutProps {
+  title: string;
+  description: string;
+  Illustration?: ComponentType<{ size: number }>;
+  hasActionFailed?: boolean;
+  footer: ReactNode;
+  /** Rows below the description. Without them, the content is centred. */
+  children?: ReactNode;
+}
+
+export function UnpairLayout({
+  title,
+  description,
+  Illustration = Flame,
+  hasActionFailed = false,
+  footer,
+  children,
+}: UnpairLayoutProps) {
+  const navigation = useNavigation();
+  const isShort = useIsShortWindow();
+  const hasRows = children !== undefined;
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT || !hasRows;
+  const haloSize = isShort && hasRows ? 112 : 180;
+  useAnnouncement(title);
+
+  return (
+    <Screen
+      isCentered={!hasRows}
+      onBack={() => navigation.goBack()}
+      footer={
+        <>
+          {hasActionFailed && <ActionFailureNotice />}
+          {footer}
+        </>
+      }
+    >
+      {hasIllustration && (
+        <View style={styles.illustration}>
+          <Halo size={haloSize}>
+            <Illustration size={haloSize / 2} />
+          </Halo>
+        </View>
+      )}
+      <AppText role="heading" variant={isShort ? 'subtitle' : 'title'} align="center">
+        {title}
+      </AppText>
+      <AppText color="textMuted" align="center" style={styles.description}>
+        {description}
+      </AppText>
+      <View style={[styles.rows, isShort && styles.compactRows]}>{children}</View>
+    </Screen>
+  );
+}

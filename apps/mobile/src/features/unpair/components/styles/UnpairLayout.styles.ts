@@ -1,0 +1,10 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+export const styles = StyleSheet.create({
+  illustration: { marginBottom: spacing.lg },
+  description: { marginTop: spacing.sm },
+  rows: { gap: 20, marginTop: spacing.xxl },
+  compactRows: { gap: spacing.lg, marginTop: spacing.xl },
+});

@@ -1,0 +1,3 @@
+export { UnpairSheets } from './components/UnpairSheets';
+export { EraseScreen } from './screens/EraseScreen';
+export { UnpairScreen } from './screens/UnpairScreen';

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { Modal, Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FullWindowOverlay } from 'react-native-screens';
+
+interface SheetWindowProps {
+  /** Called for Android's back button, which then reaches no screen below. */
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+/** A layer above every screen, outside which a screen reader cannot move. */
+export function SheetWindow({ onRequestClose, children }: SheetWindowProps) {
+  const content = <GestureHandlerRootView>{children}</GestureHandlerRootView>;
+
+  // iOS refuses to present a Modal while another one, or a system picker, is presented.
+  if (Platform.OS === 'ios') {
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{content}</FullWindowOverlay>
+    );
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onRequestClose}
+    >
+      {content}
+    </Modal>
+  );
+}

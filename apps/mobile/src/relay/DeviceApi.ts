@@ -17,10 +17,11 @@ export class DeviceApi {
     this.params = { path: { deviceId } };
   }
 
-  async registerDevice(pushToken: PushToken | null): Promise<void> {
+  async registerDevice(pushToken: PushToken | null, signal: AbortSignal): Promise<void> {
     const { response } = await this.client.PUT('/v1/devices/{deviceId}', {
       params: this.params,
       body: { pushToken },
+      signal,
     });
     assertSuccess(response);
   }

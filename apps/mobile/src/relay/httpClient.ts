@@ -20,7 +20,10 @@ export function createHttpClient(relayUrl: string, accessToken: string): HttpCli
   return createClient<paths>({
     baseUrl: relayUrl,
     headers: { Authorization: `Bearer ${accessToken}` },
-    fetch: (request) => fetch(request, { signal: AbortSignal.timeout(HTTP_TIMEOUT_MS) }),
+    fetch: (request) =>
+      fetch(request, {
+        signal: AbortSignal.any([request.signal, AbortSignal.timeout(HTTP_TIMEOUT_MS)]),
+      }),
   });
 }
 

@@ -112,16 +112,18 @@ export class AppService {
   }
 
   private async restoreStoredState(): Promise<void> {
-    const record = await this.protector.loadRecord();
     const hasDatabase = await this.options.adapters.sqlDatabase.exists();
 
     // Keys without a database are left over from a previous installation.
     if (!hasDatabase || (await this.eraser.wasEraseInterrupted())) {
       await this.eraseLocalData();
       this.state.set({ status: 'noIdentity' });
-    } else if (!record) {
-      throw new KeyMissingError('storeKeyRecord');
-    } else if (record.protection === 'none') {
+      return;
+    }
+
+    const record = await this.protector.loadRecord();
+    if (!record) throw new KeyMissingError('storeKeyRecord');
+    if (record.protection === 'none') {
       await this.openSession(record.storeKey);
     } else if (this.lock.settings.get().attemptsLeft > 0) {
       this.state.set({ status: 'locked' });

@@ -61,7 +61,8 @@ export class DeviceEraser {
       await secureItems.encryptedSessionKey.delete();
       await secureItems.encryptedDeviceKeyPair.delete();
       await adapters.sqlDatabase.delete();
-      await adapters.notifications.clearNotifications();
+      // A notification holds no content, so a failure here must not block the erase.
+      await adapters.notifications.clearNotifications().catch(() => {});
       // Last, because credentials that have a record mark the erase as unfinished.
       await secureItems.credentials.delete();
     });

@@ -17,7 +17,7 @@ export async function deleteRelayDevice(
     const relay = new RelayConnection({
       relayUrl,
       accessToken: credentials.accessToken,
-      registerDevice: () => deviceApi.registerDevice(null),
+      registerDevice: () => deviceApi.registerDevice(null, signal),
       networkMonitor: adapters.networkMonitor,
       clock: adapters.clock,
     });

@@ -27,6 +27,7 @@ export class LockService {
   readonly biometricType = atom<BiometricType | null>(null);
 
   private pendingCheck: Promise<PasscodeResult> | null = null;
+  private pendingPrompt: Promise<BiometricKeyResult['status']> | null = null;
 
   constructor(private readonly options: LockServiceOptions) {
     this.settings = computed(options.protector.record, getLockSettings);
@@ -40,13 +41,17 @@ export class LockService {
     return this.runWithPasscode(passcode, this.options.openSession);
   }
 
+  /** A call during another shares its prompt. */
   unlockWithBiometrics(): Promise<BiometricKeyResult['status']> {
     const { mutex, protector, openSession } = this.options;
-    return mutex.runExclusive(async () => {
-      const result = await protector.readBiometricCopy();
-      if (result.status === 'accepted') await openSession(result.key);
-      return result.status;
-    });
+    this.pendingPrompt ??= mutex
+      .runExclusive(async () => {
+        const result = await protector.readBiometricCopy();
+        if (result.status === 'accepted') await openSession(result.key);
+        return result.status;
+      })
+      .finally(() => (this.pendingPrompt = null));
+    return this.pendingPrompt;
   }
 
   verifyPasscode(passcode: string): Promise<PasscodeResult> {

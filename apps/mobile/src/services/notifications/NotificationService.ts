@@ -18,7 +18,8 @@ export class NotificationService {
   private platformToken: PushToken | null = null;
   /** Undefined while the relay's copy is unknown. */
   private uploadedToken: PushToken | null | undefined;
-  private isStopped = false;
+  /** A registration that outlived an erase would create the deleted device again. */
+  private readonly lifetime = new AbortController();
 
   constructor(
     private readonly adapters: PlatformAdapters,
@@ -50,7 +51,7 @@ export class NotificationService {
     return () => {
       for (const unsubscribe of unsubscribeFunctions) unsubscribe();
       this.worker.stop();
-      this.isStopped = true;
+      this.lifetime.abort();
     };
   }
 
@@ -73,10 +74,8 @@ export class NotificationService {
 
   /** Registers the device at the relay, or updates it, with the current push token. */
   async registerDevice(): Promise<void> {
-    // After an erase, this request would create the deleted device again.
-    if (this.isStopped) return;
     const token = this.getCurrentToken();
-    await this.deviceApi.registerDevice(token);
+    await this.deviceApi.registerDevice(token, this.lifetime.signal);
     this.uploadedToken = token;
     this.worker.schedule();
   }

@@ -42,6 +42,14 @@ test('two phones pair, chat, and keep their history', async ({ page }) => {
     await expect.poll(() => initiator.readMessageRows()).toEqual(expectedRows);
   });
 
+  await test.step('open a notification from the home screen', async () => {
+    await pressControl(page, 'Phone B', 'Background');
+    await initiator.sendText('Good night');
+    expectedRows.push(expect.stringContaining('Good night'));
+    await page.getByRole('button', { name: 'New knock' }).click();
+    await expect(joiner.getMessageRow('Good night')).toBeVisible();
+  });
+
   await test.step('relaunch one phone from Settings', async () => {
     await initiator.pressButton('Settings');
     await expect(initiator.getField('Message')).toBeHidden();

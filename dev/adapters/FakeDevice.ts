@@ -22,12 +22,12 @@ export class FakeDevice {
   readonly isRunning = atom(false);
   readonly clock = new FakeClock();
   readonly faults = createFaults();
+  readonly secureStorage: FakeSecureStorage;
   readonly biometrics: FakeBiometrics;
   readonly permissions: FakePermissions;
   readonly notifications = new FakeNotifications(() => this.canDisplayNotifications());
 
   private readonly store: KeyValueStore;
-  private readonly secureStorage: FakeSecureStorage;
   private readonly database: FakeSqlDatabase;
   private process: FakeProcess | null = null;
   private durableWriteCount = 0;

@@ -14,7 +14,7 @@ export class FakeNotifications implements Notifications {
   readonly pushToken = atom(generatePushToken());
   /** The displayed notifications, oldest first. */
   readonly tray = atom<PushNotification[]>([]);
-  private readonly receivedIds = new Set<string>();
+  private receivedIds = new Set<string>();
 
   constructor(private readonly canDisplay: () => boolean) {}
 
@@ -33,10 +33,11 @@ export class FakeNotifications implements Notifications {
     const response = await fetch(url);
     if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
     const { notifications } = (await response.json()) as { notifications: PushNotification[] };
-    for (const notification of notifications) {
-      if (this.receivedIds.has(notification.id)) continue;
-      this.receivedIds.add(notification.id);
-      if (this.canDisplay()) this.tray.set([...this.tray.get(), notification]);
+    const newNotifications = notifications.filter(({ id }) => !this.receivedIds.has(id));
+    // Replaced and not extended, because a restarted relay reuses ids.
+    this.receivedIds = new Set(notifications.map(({ id }) => id));
+    if (newNotifications.length > 0 && this.canDisplay()) {
+      this.tray.set([...this.tray.get(), ...newNotifications]);
     }
   }
 

@@ -105,8 +105,12 @@ export class Phone extends PhoneScreen {
   }
 
   /** Includes the pushes that were not displayed. */
-  countReceivedPushes(): Promise<number> {
-    return this.page.evaluate(() => window.deviceControls.device.notifications.receivedCount);
+  countReceivedPushes(relayUrl: string): Promise<number> {
+    return this.page.evaluate(async (relayUrl) => {
+      const { notifications } = window.deviceControls.device;
+      await notifications.fetchPushes(relayUrl);
+      return notifications.receivedCount;
+    }, relayUrl);
   }
 
   /** Returns the body of each notification in the tray. */

@@ -1,4 +1,5 @@
-import { AppService, type Conversation, type Session } from '@/services';
+import { AppService, type AppState, type Conversation, type Session } from '@/services';
+import { createSecureItems } from '@/storage';
 
 import { createNodeDevice } from '../../dev/adapters/createNodeDevice';
 import { registerCleanup } from './cleanup';
@@ -9,6 +10,7 @@ import { waitUntil } from './waitUntil';
 /** The app's real services on a simulated phone, connected to the relay through `proxy`. */
 export class TestClient {
   readonly device = createNodeDevice();
+  readonly secureItems = createSecureItems(this.device.secureStorage);
 
   private runningApp: AppService | null = null;
 
@@ -20,6 +22,10 @@ export class TestClient {
   get app(): AppService {
     if (!this.runningApp) throw new Error('app is not running: call launch()');
     return this.runningApp;
+  }
+
+  get status(): AppState['status'] {
+    return this.app.state.get().status;
   }
 
   get session(): Session {

@@ -6,3 +6,5 @@ export type { Payload } from './SocketTunnel';
 export { createClient, type TestClient } from './TestClient';
 export { waitUntil } from './waitUntil';
 export * from './messagingSteps';
+export * from './eraseSteps';
+export * from './notificationSteps';

@@ -1,0 +1,41 @@
+import { createClient, type RelayProcess, type TestClient } from '../support';
+
+export const PASSCODE = 'abc123';
+export const NEW_PASSCODE = 'def456';
+export const WRONG_PASSCODE = 'abc124';
+
+export async function createClientWithPasscode(
+  relay: RelayProcess,
+  passcode = PASSCODE,
+): Promise<TestClient> {
+  const client = await createClient(relay);
+  await client.app.lock.setPasscode(passcode);
+  return client;
+}
+
+export async function createLockedClient(
+  relay: RelayProcess,
+  { passcode = PASSCODE, isBiometricEnabled = false, failedAttempts = 0 } = {},
+): Promise<TestClient> {
+  const client = await createClientWithPasscode(relay, passcode);
+  if (isBiometricEnabled) await client.app.lock.setBiometricEnabled(true);
+  // Written directly, because each real attempt costs one Argon2id derivation.
+  await client.secureItems.storeKeyRecord.write({
+    ...(await readPasscodeRecord(client)),
+    failedAttempts,
+  });
+  await client.relaunch();
+  return client;
+}
+
+export async function readPasscodeRecord(client: TestClient) {
+  const record = await client.secureItems.storeKeyRecord.read();
+  if (record?.protection !== 'passcode') {
+    throw new Error(`protection is ${record?.protection}, expected passcode`);
+  }
+  return record;
+}
+
+export function getLockSettings(client: TestClient) {
+  return client.app.lock.settings.get();
+}

@@ -5,6 +5,8 @@ import { createLogger } from '../src/shared/utils/logger.js';
 import { registerShutdownHandler, runEntryPoint } from '../src/shared/utils/process.js';
 import { AdjustableClock } from './AdjustableClock.js';
 import { DEFAULT_DATABASE_URL, prepareDatabase } from './database.js';
+import { FakePushGateway } from './FakePushGateway.js';
+import { NotificationLog } from './NotificationLog.js';
 import { createDevRouter } from './routes.js';
 
 await runEntryPoint(async () => {
@@ -16,11 +18,13 @@ await runEntryPoint(async () => {
 
   const logger = createLogger(LOG_LEVEL);
   const clock = new AdjustableClock(systemClock);
-  const devRouter = createDevRouter(clock, () => relay.runExpiryJobs());
+  const notificationLog = new NotificationLog();
+  const devRouter = createDevRouter(clock, notificationLog, () => relay.runScheduledJobs());
   const relay: Relay = createRelay({
     databaseUrl: DATABASE_URL,
     clock,
     logger,
+    createPushGateway: (tokens) => new FakePushGateway(tokens, notificationLog),
     middleware: [devRouter],
   });
   registerShutdownHandler(() => relay.close(), logger);

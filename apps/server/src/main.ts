@@ -1,3 +1,5 @@
+import { loadPushSenders } from './features/push/loadPushSenders.js';
+import { PlatformPushGateway } from './features/push/PlatformPushGateway.js';
 import { createRelay } from './relay.js';
 import { parseEnvironment } from './shared/config/environment.js';
 import { runWithClient } from './shared/database/client.js';
@@ -11,7 +13,13 @@ await runEntryPoint(async () => {
   await runWithClient(DATABASE_URL, (client) => client.query('select 1'));
 
   const logger = createLogger(LOG_LEVEL);
-  const relay = createRelay({ databaseUrl: DATABASE_URL, clock: systemClock, logger });
+  const pushSenders = await loadPushSenders(process.env, logger);
+  const relay = createRelay({
+    databaseUrl: DATABASE_URL,
+    clock: systemClock,
+    logger,
+    createPushGateway: (tokens) => new PlatformPushGateway(tokens, pushSenders, logger),
+  });
   registerShutdownHandler(() => relay.close(), logger);
   await relay.listen(PORT, HOST);
 });

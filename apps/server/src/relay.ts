@@ -9,7 +9,9 @@ import type { Logger } from 'pino';
 import { DeviceService } from './features/devices/DeviceService.js';
 import { EnvelopeService } from './features/envelopes/EnvelopeService.js';
 import { createEnvelopeHandlers } from './features/envelopes/handlers.js';
-import { ExpiryScheduler } from './features/expiry/ExpiryScheduler.js';
+import { PushDispatcher } from './features/push/PushDispatcher.js';
+import type { PushGatewayFactory } from './features/push/PushGateway.js';
+import { PushTokenStore } from './features/push/PushTokenStore.js';
 import { createRoomHandlers } from './features/rooms/handlers.js';
 import { PairingService } from './features/rooms/PairingService.js';
 import { RoomService } from './features/rooms/RoomService.js';
@@ -18,14 +20,17 @@ import { ConnectionRegistry } from './realtime/ConnectionRegistry.js';
 import { EventDispatcher } from './realtime/EventDispatcher.js';
 import { prepareGracefulClose } from './realtime/gracefulClose.js';
 import { attachSocketServer } from './realtime/socketServer.js';
+import { ACKNOWLEDGEMENT_CHECK_INTERVAL_MS, EXPIRY_INTERVAL_MS } from './shared/config/timeouts.js';
 import { createPool } from './shared/database/client.js';
 import type { Clock } from './shared/utils/clock.js';
 import { StartupError } from './shared/utils/errors.js';
+import { JobScheduler } from './shared/utils/JobScheduler.js';
 
 interface RelayOptions {
   databaseUrl: string;
   clock: Clock;
   logger: Logger;
+  createPushGateway: PushGatewayFactory;
   /** Runs before the relay's own routes. */
   middleware?: RequestHandler[];
 }
@@ -33,28 +38,40 @@ interface RelayOptions {
 export interface Relay {
   /** Resolves with the bound port, which the operating system chooses if `port` is 0. */
   listen(port: number, host?: string): Promise<number>;
-  runExpiryJobs(): Promise<void>;
+  runScheduledJobs(): Promise<void>;
   /** Finishes running work, then closes every client and database connection. */
   close(): Promise<void>;
 }
 
 /** The composition root, shared by the production entry point, the dev entry point and tests. */
-export function createRelay({ databaseUrl, clock, logger, middleware = [] }: RelayOptions): Relay {
+export function createRelay({
+  databaseUrl,
+  clock,
+  logger,
+  createPushGateway,
+  middleware = [],
+}: RelayOptions): Relay {
   const pool = createPool(databaseUrl, logger);
   const database = drizzle(pool);
   const connections = new ConnectionRegistry(database, logger);
+  const pushGateway = createPushGateway(new PushTokenStore(database));
+  const pushDispatcher = new PushDispatcher(pushGateway, database, connections, clock, logger);
 
-  const devices = new DeviceService(database, connections, clock);
+  const devices = new DeviceService(database, connections, pushGateway, clock);
   const rooms = new RoomService(database, connections, clock);
   const pairing = new PairingService(database, connections, clock);
-  const envelopes = new EnvelopeService(database, connections, clock);
+  const envelopes = new EnvelopeService(database, connections, pushDispatcher, clock);
 
   const expiryJobs = {
     rooms: () => rooms.expireRooms(),
     envelopes: () => envelopes.expireEnvelopes(),
     devices: () => devices.expireDevices(),
   };
-  const scheduler = new ExpiryScheduler(expiryJobs, logger);
+  const pushJobs = { notifications: () => pushDispatcher.notifyOverdueRecipients() };
+  const schedulers = [
+    new JobScheduler(expiryJobs, EXPIRY_INTERVAL_MS, logger),
+    new JobScheduler(pushJobs, ACKNOWLEDGEMENT_CHECK_INTERVAL_MS, logger),
+  ];
 
   const handlers = { ...createRoomHandlers(rooms, pairing), ...createEnvelopeHandlers(envelopes) };
   const dispatcher = new EventDispatcher(handlers, logger);
@@ -67,17 +84,19 @@ export function createRelay({ databaseUrl, clock, logger, middleware = [] }: Rel
       await once(httpServer.listen(port, host), 'listening').catch((error: Error) => {
         throw new StartupError(`Cannot listen on PORT ${port}: ${error.message}`);
       });
-      scheduler.start();
+      for (const scheduler of schedulers) scheduler.start();
 
       const address = httpServer.address() as AddressInfo;
       logger.info({ port: address.port }, 'listening');
       return address.port;
     },
 
-    runExpiryJobs: () => scheduler.runJobs(),
+    async runScheduledJobs() {
+      for (const scheduler of schedulers) await scheduler.runJobs();
+    },
 
     async close() {
-      await Promise.all([dispatcher.stop(), scheduler.stop()]);
+      await Promise.all([dispatcher.stop(), ...schedulers.map((scheduler) => scheduler.stop())]);
       await closeServers();
       await pool.end();
       logger.info('closed');

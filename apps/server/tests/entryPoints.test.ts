@@ -71,6 +71,16 @@ describe('the production entry point', () => {
     expect(await server.errorOutput).toContain('DATABASE_URL: expected a postgres:// URL');
   });
 
+  it('exits with code 1 if the push credentials are partial', async () => {
+    const server = spawnServer('src/main.ts', {
+      DATABASE_URL: database.url,
+      APNS_KEY_ID: 'KEY1234567',
+    });
+
+    expect(await server.exitCode).toBe(1);
+    expect(await server.errorOutput).toMatch(/^Invalid environment: APNS_KEY_FILE: required.*\n$/);
+  });
+
   it('reports a failed database connection in one line that names the host', async () => {
     const missingDatabase = new TestDatabase();
 
@@ -87,5 +97,16 @@ describe('the production entry point', () => {
     const server = spawnServer('src/main.ts', { DATABASE_URL: database.url, PORT: port });
 
     expect(await server.errorOutput).toContain(`Cannot listen on PORT ${port}`);
+  });
+});
+
+describe('the shutdown handler', () => {
+  it('exits with code 0 although a socket is still open', async () => {
+    const server = spawnServer('tests/support/openSocketMain.ts', {});
+    await server.waitForUrl();
+
+    server.sendSignal('SIGTERM');
+
+    expect(await server.exitCode).toBe(0);
   });
 });

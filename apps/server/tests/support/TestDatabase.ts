@@ -28,6 +28,19 @@ export class TestDatabase {
     return rows.length;
   }
 
+  /** Covers every table of the schema, and omits the empty ones. */
+  async countRowsByTable(): Promise<Record<string, number>> {
+    const tables = await this.queryRows<{ name: string }>(
+      `select tablename as name from pg_tables where schemaname = 'public'`,
+    );
+    const rowCounts: Record<string, number> = {};
+    for (const { name } of tables) {
+      const rowCount = await this.countRows(name);
+      if (rowCount > 0) rowCounts[name] = rowCount;
+    }
+    return rowCounts;
+  }
+
   /** Makes each insert into `tableName` fail during `task`, with an error that quotes the row. */
   async runWithFailingInserts<Result>(tableName: string, task: () => Promise<Result>) {
     await this.queryRows(`alter table ${tableName} add constraint fault check (false) not valid`);

@@ -2,6 +2,9 @@ import supertest from 'supertest';
 
 import { AdjustableClock } from '../../dev/AdjustableClock.js';
 import { prepareDatabase } from '../../dev/database.js';
+import { FakePushGateway } from '../../dev/FakePushGateway.js';
+import { NotificationLog } from '../../dev/NotificationLog.js';
+import type { PushGatewayFactory } from '../../src/features/push/PushGateway.js';
 import { createRelay, type Relay } from '../../src/relay.js';
 import { createLogger } from '../../src/shared/utils/logger.js';
 import { TestClient, type Credentials } from './TestClient.js';
@@ -17,13 +20,20 @@ export class TestRelay {
   url = '';
   private relay?: Relay;
 
+  constructor(private readonly createPushGateway: PushGatewayFactory) {}
+
   get http() {
     return supertest(this.url);
   }
 
   async start(): Promise<void> {
     const logger = createLogger('trace', { write: (line) => this.logLines.push(line) });
-    this.relay = createRelay({ databaseUrl: this.database.url, clock: this.clock, logger });
+    this.relay = createRelay({
+      databaseUrl: this.database.url,
+      clock: this.clock,
+      logger,
+      createPushGateway: this.createPushGateway,
+    });
     this.url = `http://127.0.0.1:${await this.relay.listen(0, '127.0.0.1')}`;
   }
 
@@ -43,10 +53,10 @@ export class TestRelay {
     await this.database.queryRows('delete from envelopes; delete from rooms; delete from devices');
   }
 
-  /** Advances the clock and runs the expiry jobs. */
+  /** Advances the clock and runs the scheduled jobs. */
   async advanceTime(durationMs: number): Promise<void> {
     this.clock.advanceBy(durationMs);
-    await this.relay?.runExpiryJobs();
+    await this.relay?.runScheduledJobs();
   }
 
   putDevice({ deviceId, token }: Credentials, body: object | string = { pushToken: null }) {
@@ -71,8 +81,11 @@ export class TestRelay {
 }
 
 /** Registers Jest hooks that give each test of a file a running relay with empty tables. */
-export function setUpRelay(): TestRelay {
-  const relay = new TestRelay();
+export function setUpRelay(
+  createPushGateway: PushGatewayFactory = (tokens) =>
+    new FakePushGateway(tokens, new NotificationLog()),
+): TestRelay {
+  const relay = new TestRelay(createPushGateway);
   beforeAll(() => prepareDatabase(relay.database.url));
   beforeEach(async () => {
     await relay.resetState();

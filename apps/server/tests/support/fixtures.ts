@@ -63,6 +63,13 @@ export async function createPairedRoom(relay: TestRelay): Promise<TestRoom> {
   return room;
 }
 
+/** Restarts the relay, because a client cannot observe when the relay registers its disconnect. */
+export async function createRoomWithDisconnectedJoiner(relay: TestRelay): Promise<TestRoom> {
+  const room = await createPairedRoom(relay);
+  await relay.restart();
+  return { ...room, initiator: await relay.connectDevice(room.initiator) };
+}
+
 export function buildPairingMessage(roomId: string, stepIndex = 0): PairingMessage {
   return { roomId, stepIndex, payload: randomBytes(48).toString('base64') };
 }

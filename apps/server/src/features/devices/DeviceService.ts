@@ -9,6 +9,7 @@ import { runTransaction, type PooledDatabase } from '../../shared/database/clien
 import type { Clock } from '../../shared/utils/clock.js';
 import { HttpError } from '../../shared/utils/errors.js';
 import { failEnvelopesForRecipient } from '../envelopes/receiptRepository.js';
+import type { PushGateway } from '../push/PushGateway.js';
 import { lockMembership, removeDeletedMember } from '../rooms/membership.js';
 import * as repository from './repository.js';
 
@@ -22,6 +23,7 @@ export class DeviceService {
   constructor(
     private readonly database: PooledDatabase,
     private readonly connections: ConnectionRegistry,
+    private readonly pushGateway: PushGateway,
     private readonly clock: Clock,
   ) {}
 
@@ -33,10 +35,10 @@ export class DeviceService {
     const isStored = await repository.upsertDevice(this.database, {
       id: deviceId,
       tokenHash: hashToken(token),
-      pushToken,
       lastSeenAt: this.clock.now(),
     });
     if (!isStored) throw new HttpError('unauthorized', 'The token does not match deviceId');
+    await this.pushGateway.register(deviceId, pushToken);
   }
 
   /** Returns the id of the device that owns `token`, if any, and restarts its retention period. */

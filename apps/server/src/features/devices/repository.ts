@@ -6,11 +6,14 @@ import { devices } from '../../shared/database/schema.js';
 type Device = typeof devices.$inferSelect;
 
 /** Returns false if `id` or `tokenHash` already belongs to another device. */
-export async function upsertDevice(database: Database, device: Device): Promise<boolean> {
+export async function upsertDevice(
+  database: Database,
+  device: Omit<Device, 'pushToken'>,
+): Promise<boolean> {
   await database.insert(devices).values(device).onConflictDoNothing();
   const { rowCount } = await database
     .update(devices)
-    .set({ pushToken: device.pushToken, lastSeenAt: device.lastSeenAt })
+    .set({ lastSeenAt: device.lastSeenAt })
     .where(and(eq(devices.id, device.id), eq(devices.tokenHash, device.tokenHash)));
   return rowCount === 1;
 }

@@ -6,6 +6,7 @@ import { ENVELOPE_RETENTION_MS } from '../../shared/config/timeouts.js';
 import type { Database } from '../../shared/database/client.js';
 import type { Clock } from '../../shared/utils/clock.js';
 import { EventError } from '../../shared/utils/errors.js';
+import type { PushDispatcher } from '../push/PushDispatcher.js';
 import { assertRoomMember } from '../rooms/membership.js';
 import { findMembership } from '../rooms/repository.js';
 import * as receiptRepository from './receiptRepository.js';
@@ -22,6 +23,7 @@ export class EnvelopeService {
   constructor(
     private readonly database: Database,
     private readonly connections: ConnectionRegistry,
+    private readonly pushDispatcher: PushDispatcher,
     private readonly clock: Clock,
   ) {}
 
@@ -46,7 +48,9 @@ export class EnvelopeService {
       // The first insert may have committed without delivery, if the database's reply was lost.
       this.connections.syncEnvelopes(envelope.recipientDeviceId);
     } else {
-      this.connections.deliverEnvelope({ ...envelope, sequence });
+      const storedEnvelope = { ...envelope, sequence };
+      this.connections.deliverEnvelope(storedEnvelope);
+      this.pushDispatcher.scheduleNotification(storedEnvelope);
     }
     this.connections.deliverEvent(senderDeviceId, 'envelope:accepted', { envelopeId: envelope.id });
   }

@@ -9,6 +9,13 @@ export const FIRST_STEP_TIMEOUT_MS = 10 * MINUTE_MS;
 /** Between two steps of a comparison that has started. */
 export const COMPARISON_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 
+/** From storing an envelope for a connected recipient to notifying it by push. */
+export const ACKNOWLEDGEMENT_TIMEOUT_MS = 5_000;
+export const PUSH_REQUEST_TIMEOUT_MS = 10_000;
+
+export const ACKNOWLEDGEMENT_CHECK_INTERVAL_MS = 500;
+export const EXPIRY_INTERVAL_MS = 5_000;
+
 export const CODE_HASH_RETENTION_MS = HOUR_MS;
 export const FAILED_ROOM_RETENTION_MS = HOUR_MS;
 export const ENVELOPE_RETENTION_MS = 30 * DAY_MS;

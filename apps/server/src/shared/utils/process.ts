@@ -29,6 +29,8 @@ export function registerShutdownHandler(close: () => Promise<void>, logger: Logg
       process.exit(1);
     }, SHUTDOWN_TIMEOUT_MS).unref();
     await close();
+    // The APNs connection and pending push requests would keep the process running.
+    process.exit(0);
   }
 
   process.on('SIGINT', (signal) => void handleSignal(signal));

@@ -1,22 +1,21 @@
 import { Mutex } from 'async-mutex';
 import type { Logger } from 'pino';
 
-const EXPIRY_INTERVAL_MS = 5_000;
-
-/** Runs the expiry jobs at a fixed interval. Runs never overlap. */
-export class ExpiryScheduler {
+/** Runs `jobs` every `intervalMs`. Runs never overlap. */
+export class JobScheduler {
   private readonly mutex = new Mutex();
   private timer?: NodeJS.Timeout;
 
   constructor(
     private readonly jobs: Record<string, () => Promise<void>>,
+    private readonly intervalMs: number,
     private readonly logger: Logger,
   ) {}
 
   start(): void {
     this.timer = setInterval(() => {
       if (!this.mutex.isLocked()) void this.runJobs();
-    }, EXPIRY_INTERVAL_MS);
+    }, this.intervalMs);
   }
 
   /** A job that fails is logged and retried by the next run; it does not stop the others. */
@@ -26,7 +25,7 @@ export class ExpiryScheduler {
         try {
           await runJob();
         } catch (error) {
-          this.logger.error({ err: error, jobName }, 'expiry job failed');
+          this.logger.error({ err: error, jobName }, 'scheduled job failed');
         }
       }
     });

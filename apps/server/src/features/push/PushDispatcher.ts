@@ -1,0 +1,73 @@
+import type { Logger } from 'pino';
+
+import type { ConnectionRegistry } from '../../realtime/ConnectionRegistry.js';
+import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '../../shared/config/timeouts.js';
+import type { Database } from '../../shared/database/client.js';
+import type { Clock } from '../../shared/utils/clock.js';
+import {
+  listPendingRecipientIds,
+  type EnvelopeKey,
+  type StoredEnvelope,
+} from '../envelopes/repository.js';
+import type { PushGateway } from './PushGateway.js';
+
+interface AcknowledgementDeadline extends EnvelopeKey {
+  dueAtMs: number;
+}
+
+/** Decides when to call `PushGateway.notify`. No method waits for that call. */
+export class PushDispatcher {
+  private readonly deadlines = new Set<AcknowledgementDeadline>();
+  private readonly inFlightDeviceIds = new Set<string>();
+  private readonly queuedDeviceIds = new Set<string>();
+
+  constructor(
+    private readonly gateway: PushGateway,
+    private readonly database: Database,
+    private readonly connections: ConnectionRegistry,
+    private readonly clock: Clock,
+    private readonly logger: Logger,
+  ) {}
+
+  scheduleNotification({ id, recipientDeviceId, isSilent, createdAt }: StoredEnvelope): void {
+    if (isSilent) return;
+
+    if (this.connections.isConnected(recipientDeviceId)) {
+      // The socket of a suspended app stays open until its heartbeat times out.
+      const dueAtMs = createdAt.getTime() + ACKNOWLEDGEMENT_TIMEOUT_MS;
+      this.deadlines.add({ id, recipientDeviceId, dueAtMs });
+    } else {
+      this.enqueueNotification(recipientDeviceId);
+    }
+  }
+
+  /** Reads the database, because an acknowledgement may have reached another server process. */
+  async notifyOverdueRecipients(): Promise<void> {
+    const nowMs = this.clock.now().getTime();
+    const dueDeadlines = [...this.deadlines].filter(({ dueAtMs }) => dueAtMs <= nowMs);
+    if (dueDeadlines.length === 0) return;
+
+    const deviceIds = await listPendingRecipientIds(this.database, dueDeadlines);
+    for (const deadline of dueDeadlines) this.deadlines.delete(deadline);
+    for (const deviceId of deviceIds) this.enqueueNotification(deviceId);
+  }
+
+  /** A device has at most one call in flight and one queued, however many envelopes arrive. */
+  private enqueueNotification(deviceId: string): void {
+    this.queuedDeviceIds.add(deviceId);
+    if (!this.inFlightDeviceIds.has(deviceId)) void this.flushNotifications(deviceId);
+  }
+
+  private async flushNotifications(deviceId: string): Promise<void> {
+    this.inFlightDeviceIds.add(deviceId);
+    while (this.queuedDeviceIds.has(deviceId)) {
+      this.queuedDeviceIds.delete(deviceId);
+      try {
+        await this.gateway.notify(deviceId);
+      } catch (error) {
+        this.logger.warn({ err: error }, 'push notification failed');
+      }
+    }
+    this.inFlightDeviceIds.delete(deviceId);
+  }
+}

@@ -64,6 +64,7 @@ export function ListRow({
           accessibilityLabel={label}
           value={isOn}
           onValueChange={onToggle}
+          ios_backgroundColor={colors.outline}
           thumbColor={colors.onPrimary}
           trackColor={{ false: colors.outline, true: colors.accentDark }}
         />

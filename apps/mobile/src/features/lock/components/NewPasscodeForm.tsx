@@ -38,7 +38,10 @@ export function NewPasscodeForm({ title, onSubmit, onBack }: NewPasscodeFormProp
       onBack={onBack}
       footer={<Button label="Save passcode" isLoading={isSubmitting} onPress={submitForm} />}
     >
-      <FormHeader title={title} description="It opens Sotto on this phone only." />
+      <FormHeader
+        title={title}
+        description={`Nobody can reset it, and ${MAX_PASSCODE_ATTEMPTS} wrong attempts erase the conversation on this phone.`}
+      />
       <View style={styles.fields}>
         <Controller
           control={control}
@@ -75,11 +78,7 @@ export function NewPasscodeForm({ title, onSubmit, onBack }: NewPasscodeFormProp
             />
           )}
         />
-        <Notice
-          tone="info"
-          icon="key-outline"
-          message={`Nobody can reset it, and ${MAX_PASSCODE_ATTEMPTS} wrong attempts erase the conversation on this phone.`}
-        />
+        <Notice tone="info" message="It never leaves this phone." />
       </View>
     </Screen>
   );

@@ -16,9 +16,9 @@ export function BiometricOfferScreen() {
       <IllustratedHeader
         icon={label.icon}
         title={`Unlock with ${label.name}?`}
-        description="Your passcode is set. Here is a quicker way in."
+        description="Your passcode is set. This is a shortcut."
       />
-      <ListSection footer="Your passcode always works too, so keep it in mind.">
+      <ListSection footer="Remember your passcode all the same. It is the only other way in.">
         <BiometricRow label={label} />
       </ListSection>
     </Screen>

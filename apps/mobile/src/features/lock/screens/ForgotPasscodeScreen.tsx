@@ -15,8 +15,8 @@ export function ForgotPasscodeScreen({ navigation }: RootScreenProps<'ForgotPass
     <Screen onBack={() => navigation.goBack()} footer={<EraseButton variant="danger" />}>
       <IllustratedHeader
         icon="key-outline"
-        title="It can't be reset"
-        description="Only your passcode opens this history. Without it, all you can do is start over."
+        title="Forgot your passcode?"
+        description="Nobody can reset it, not even us. Without it, all you can do is start over."
       />
       <View style={isShortWindow ? styles.compactFeatures : styles.features}>
         <FeatureRow

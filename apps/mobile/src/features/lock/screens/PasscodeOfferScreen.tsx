@@ -41,12 +41,12 @@ export function PasscodeOfferScreen({ navigation }: RootScreenProps<'PasscodeOff
         <FeatureRow
           icon="eye-off-outline"
           title="For your eyes only"
-          description="It encrypts your history on this phone."
+          description="It encrypts your history."
         />
         <FeatureRow
           icon="key-outline"
           title="Nobody can reset it"
-          description="Forget it, and your history is lost."
+          description="Pick one you won't forget."
         />
         <FeatureRow
           icon="flame-outline"

@@ -49,7 +49,7 @@ export function UnlockScreen({ navigation }: RootScreenProps<'Unlock'>) {
   return (
     <Screen footer={footer}>
       <View style={styles.content}>
-        <View style={styles.header}>
+        <View style={!isShortWindow && styles.header}>
           {/* On a short phone, the space above the keyboard is needed for the attempts warning. */}
           {!isShortWindow && <SealLogo size={76} />}
           <AppText role="heading" variant={isShortWindow ? 'subtitle' : 'title'} align="center">

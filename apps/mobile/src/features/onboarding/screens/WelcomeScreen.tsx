@@ -31,11 +31,19 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
       <Screen footer={footer}>
         <View style={[styles.content, isShortWindow && styles.compactGap]}>
           <View style={styles.header}>
-            <SealLogo size={isShortWindow ? 64 : 112} />
-            <AppText role="heading" variant="display" style={!isShortWindow && styles.title}>
+            <SealLogo size={isShortWindow ? 56 : 112} />
+            <AppText
+              role="heading"
+              variant={isShortWindow ? 'title' : 'display'}
+              style={!isShortWindow && styles.title}
+            >
               Sotto
             </AppText>
-            <AppText color="textMuted" align="center">
+            <AppText
+              variant={isShortWindow ? 'secondary' : 'body'}
+              color="textMuted"
+              align="center"
+            >
               One person. One private conversation.
             </AppText>
           </View>

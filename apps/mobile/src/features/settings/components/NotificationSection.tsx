@@ -6,8 +6,7 @@ import { useSession, useToast } from '@/shared/hooks';
 const FOOTER_BY_PERMISSION = {
   granted: 'A notification only ever reads “New knock”.',
   undetermined: 'Tap to turn them on. They only ever read “New knock”.',
-  denied:
-    "To know when a message arrives, tap to open your phone's settings and allow notifications for Sotto.",
+  denied: "To turn them on, tap the row and allow notifications in your phone's settings.",
 };
 
 export function NotificationSection() {

@@ -56,3 +56,15 @@ test('denied notification permission does not block pairing', async ({ createPho
 
   await expect(joiner.getMessageRow('It works')).toBeVisible();
 });
+
+test('Settings opens the system settings when notification permission is denied', async ({
+  pairedPhones: { initiator },
+}) => {
+  await initiator.setPermission('notifications', 'denied');
+  await initiator.relaunch();
+  await initiator.pressButton('Settings');
+
+  await initiator.pressButton('Notifications, Off');
+
+  await expect.poll(() => initiator.countSystemSettingsOpenings()).toBe(1);
+});

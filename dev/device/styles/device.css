@@ -28,3 +28,26 @@ textarea {
 body > [style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }
+
+/* react-native-web draws a small switch with a teal thumb. These rules give it the iOS geometry. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+
+div:has(> input[role='switch']) > div:first-child {
+  height: 100% !important;
+  border-radius: 16px !important;
+}
+
+div:has(+ input[role='switch']) {
+  inset-inline-start: 2px !important;
+  width: 27px !important;
+  height: 27px !important;
+  margin: 0 !important;
+  background-color: white !important;
+}
+
+div:has(+ input[role='switch']:checked) {
+  inset-inline-start: 22px !important;
+}

@@ -195,3 +195,12 @@ describe('erasing', () => {
     expect(await isDeviceRegistered(relay, await readDeviceId(client))).toBe(true);
   });
 });
+
+it('deletes the database on a full disk when the user erases', async () => {
+  const client = await createLockedClient(relay);
+  client.device.faults.isDiskFull.set(true);
+
+  await client.app.eraseAndStartOver();
+
+  expect(await readStorageKeys(client)).not.toContain('database');
+});

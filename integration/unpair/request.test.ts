@@ -100,3 +100,16 @@ describe('simultaneous requests', () => {
     expect([initiator, joiner].map(getUnpairStatus)).toEqual(['sealed', 'sealed']);
   });
 });
+
+it('seals both phones when a withdrawal crosses a decline of simultaneous requests', async () => {
+  const { initiator, joiner } = await createClientsWithRequest(relay);
+  await initiator.goOffline();
+  await initiator.conversation.unpair.withdrawRequest();
+  await joiner.conversation.unpair.requestUnpair();
+  await joiner.conversation.unpair.declineRequest();
+
+  await initiator.goOnline();
+  await Promise.all([deliverText(initiator), deliverText(joiner)]);
+
+  expect([initiator, joiner].map(getUnpairStatus)).toEqual(['sealed', 'sealed']);
+});

@@ -51,22 +51,26 @@ export class DeviceEraser {
   async eraseLocalData(finalEnvelope?: FinalEnvelope): Promise<void> {
     const { secureItems, adapters } = this.options;
     await this.mutex.runExclusive(async () => {
-      const credentials = await secureItems.credentials.read();
-      if (credentials && !(await this.wasEraseInterrupted())) {
-        const record = { ...credentials, finalEnvelope };
-        await secureItems.erasedDevices.write([...(await this.readRecords()), record]);
-      }
+      await this.addRecord(finalEnvelope).catch(async () => {
+        // A full disk must not prevent the erase, and deleting the data makes room for the record.
+        await this.deleteFiles();
+        await this.addRecord(finalEnvelope);
+      });
       await secureItems.storeKeyRecord.delete();
       await adapters.biometrics.deleteKey();
       await secureItems.encryptedSessionKey.delete();
       await secureItems.encryptedDeviceKeyPair.delete();
-      await adapters.sqlDatabase.delete();
+      await this.deleteFiles();
       // A notification holds no content, so a failure here must not block the erase.
       await adapters.notifications.clearNotifications().catch(() => {});
       // Last, because credentials that have a record mark the erase as unfinished.
       await secureItems.credentials.delete();
     });
     this.startRelayCleanup();
+  }
+
+  private async deleteFiles(): Promise<void> {
+    await this.options.adapters.sqlDatabase.delete();
   }
 
   private async deleteNextDevice(signal: AbortSignal): Promise<boolean> {
@@ -82,6 +86,16 @@ export class DeviceEraser {
 
   private async readRecords(): Promise<ErasedDevice[]> {
     return (await this.options.secureItems.erasedDevices.read()) ?? [];
+  }
+
+  private async addRecord(finalEnvelope?: FinalEnvelope): Promise<void> {
+    const { secureItems } = this.options;
+    const credentials = await secureItems.credentials.read();
+    if (!credentials || (await this.wasEraseInterrupted())) return;
+    await secureItems.erasedDevices.write([
+      ...(await this.readRecords()),
+      { ...credentials, finalEnvelope },
+    ]);
   }
 
   private async removeRecord(deviceId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { invariant } from 'es-toolkit';
 import { computed, type ReadableAtom } from 'nanostores';
 
-import type { FinalEnvelope, UnpairRecord } from '@/storage';
+import type { FinalEnvelope, Repositories, UnpairRecord } from '@/storage';
 
 import type { ConversationContext } from '../messaging/context';
 import { insertNotice, type NoticeCode } from '../messaging/notices';
@@ -47,16 +47,29 @@ export class UnpairService {
   }
 
   withdrawRequest(): Promise<void> {
-    return this.cancelRequest('unpairWithdrawn', (record) => record.outgoingRequest?.id, {
-      outgoingRequest: null,
+    return this.context.database.runTransaction(async (repositories) => {
+      const record = await repositories.preferences.get('unpair');
+      if (!record.outgoingRequest) return;
+      await repositories.preferences.set('unpair', { ...record, outgoingRequest: null });
+      const header = await this.enqueueDecline(repositories, record.outgoingRequest.id);
+      await insertNotice(repositories, header, { code: 'unpairWithdrawn', isOutgoing: true });
     });
   }
 
-  /** Also clears this phone's own request, if the two requests crossed. */
+  /** Also withdraws this phone's own request, if the two requests crossed. */
   declineRequest(): Promise<void> {
-    return this.cancelRequest('unpairDeclined', (record) => record.incomingRequestId, {
-      outgoingRequest: null,
-      incomingRequestId: null,
+    return this.context.database.runTransaction(async (repositories) => {
+      const { incomingRequestId, outgoingRequest, outcome } =
+        await repositories.preferences.get('unpair');
+      if (!incomingRequestId) return;
+      await repositories.preferences.set('unpair', {
+        incomingRequestId: null,
+        outgoingRequest: null,
+        outcome,
+      });
+      const header = await this.enqueueDecline(repositories, incomingRequestId);
+      await insertNotice(repositories, header, { code: 'unpairDeclined', isOutgoing: true });
+      if (outgoingRequest) await this.enqueueDecline(repositories, outgoingRequest.id);
     });
   }
 
@@ -75,24 +88,10 @@ export class UnpairService {
     await this.eraseWithFinalPayload({ ...header, type: 'eraseNotice' });
   }
 
-  private cancelRequest(
-    code: NoticeCode,
-    selectRequestId: (record: UnpairRecord) => string | null | undefined,
-    changes: Partial<UnpairRecord>,
-  ): Promise<void> {
+  private async enqueueDecline(repositories: Repositories, requestId: string) {
     const header = createPayloadHeader(this.context.clock);
-    return this.context.database.runTransaction(async (repositories) => {
-      const record = await repositories.preferences.get('unpair');
-      const requestId = selectRequestId(record);
-      if (!requestId) return;
-      await repositories.preferences.set('unpair', { ...record, ...changes });
-      await this.outbox.enqueuePayload(repositories, {
-        ...header,
-        type: 'unpairDecline',
-        requestId,
-      });
-      await insertNotice(repositories, header, { code, isOutgoing: true });
-    });
+    await this.outbox.enqueuePayload(repositories, { ...header, type: 'unpairDecline', requestId });
+    return header;
   }
 
   private async eraseWithFinalPayload(payload: Payload): Promise<void> {

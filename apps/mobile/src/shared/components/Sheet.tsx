@@ -57,7 +57,6 @@ export function Sheet({ isVisible, onDismiss, children }: SheetProps) {
         opacity={1}
         pressBehavior={isDismissible ? 'close' : 'none'}
         accessible={isDismissible}
-        accessibilityRole={isDismissible ? 'button' : null}
         accessibilityLabel={isDismissible ? 'Close' : null}
         accessibilityHint="Closes the sheet"
         style={[backdropProps.style, styles.scrim]}

@@ -4,7 +4,11 @@ import type { Message } from '@/services';
 
 import { useEntranceStyle } from '../hooks/useEntranceStyle';
 import { buildMessage } from '../test-support/buildMessage';
-import { createMockConversation, renderChatScreen } from '../test-support/renderChatScreen';
+import {
+  createMockConversation,
+  createMockNotifications,
+  renderChatScreen,
+} from '../test-support/renderChatScreen';
 
 // Each MessageRow render calls this hook once with its message's sequence.
 jest.mock('../hooks/useEntranceStyle');
@@ -97,4 +101,43 @@ it('shows the history when a failed load is retried', async () => {
   await pressButton('Try again');
 
   expect(screen.getByText('hi')).toBeOnTheScreen();
+});
+
+it('shows a notice as a line outside any bubble', async () => {
+  await renderMessages([buildMessage(1, { kind: 'notice', body: 'unpairDeclined' })]);
+
+  expect(screen.getByText('Your person declined to end the pairing')).toBeOnTheScreen();
+  expect(screen.queryByTestId('message-row')).toBeNull();
+});
+
+it.each(['endedByPeer', 'peerDeleted'] as const)('offers no way to send in %s', async (status) => {
+  const failedMessage = buildMessage(1, { isOutgoing: true, status: 'failed' });
+  const conversation = createMockConversation([failedMessage]);
+  conversation.unpair.state.set({ status });
+
+  await renderChatScreen(conversation);
+
+  expect(screen.getByLabelText('Failed')).toBeOnTheScreen();
+  expect(screen.queryByText('Retry')).toBeNull();
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+describe('notification banner', () => {
+  it('asks the service to enable notifications', async () => {
+    const notifications = createMockNotifications('denied');
+    await renderChatScreen(createMockConversation(), 'connected', notifications);
+
+    await pressButton('Turn on notifications');
+
+    expect(notifications.enableNotifications).toHaveBeenCalledTimes(1);
+  });
+
+  it('disappears when dismissed', async () => {
+    const notifications = createMockNotifications('denied');
+    await renderChatScreen(createMockConversation(), 'connected', notifications);
+
+    await pressButton('Dismiss');
+
+    expect(screen.queryByText('Notifications are off')).toBeNull();
+  });
 });

@@ -4,7 +4,7 @@ import { act } from '@testing-library/react-native';
 import { atom } from 'nanostores';
 
 import type { RootStackParamList } from '@/navigation/routes';
-import type { AppService, ConnectionStatus, Message, TimelineState } from '@/services';
+import type { AppService, ConnectionStatus, Message, TimelineState, UnpairState } from '@/services';
 
 import { renderWithProviders } from '../../../../test-support/renderWithProviders';
 import { ChatScreen } from '../screens/ChatScreen';
@@ -32,14 +32,30 @@ export function createMockConversation(messages: Message[] = []) {
     },
     sender: { sendText: createAsyncMock(), retryMessage: createAsyncMock() },
     drafts: { loadDraft: () => Promise.resolve(''), saveDraft: createAsyncMock() },
+    unpair: { state: atom<UnpairState>({ status: 'sealed' }) },
+  };
+}
+
+export function createMockNotifications(permission: 'granted' | 'denied') {
+  const isReminderDismissed = atom(false);
+  return {
+    permission: atom(permission),
+    isReminderDismissed,
+    enableNotifications: createAsyncMock(),
+    dismissReminder: async () => isReminderDismissed.set(true),
   };
 }
 
 export async function renderChatScreen(
   conversation: ReturnType<typeof createMockConversation>,
   connectionStatus: ConnectionStatus = 'connected',
+  notifications = createMockNotifications('granted'),
 ) {
-  const session = { connectionStatus: atom(connectionStatus), conversation: atom(conversation) };
+  const session = {
+    connectionStatus: atom(connectionStatus),
+    conversation: atom(conversation),
+    notifications,
+  };
   const appService = {
     state: atom({ status: 'ready', session }),
     visibility: atom('active'),

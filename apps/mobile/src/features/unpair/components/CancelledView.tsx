@@ -19,7 +19,7 @@ export function CancelledView({ reason, onReturnToChat }: CancelledViewProps) {
   return (
     <UnpairLayout
       title={titles[reason]}
-      description="Nothing was erased. You're still paired."
+      description={"Nothing was erased.\nYou're still paired."}
       Illustration={SealLogo}
       footer={<Button label="Back to chat" onPress={onReturnToChat} />}
     />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Flame } from '@/shared/components';
@@ -6,6 +6,9 @@ import { useAnnouncement } from '@/shared/hooks';
 
 import { ActionFailureNotice } from './ActionFailureNotice';
 import { styles } from './styles/SheetPrompt.styles';
+
+/** The sheet appears unprompted where the keyboard was, so a tap meant for a key must not erase. */
+const INPUT_DELAY_MS = 1200;
 
 interface SheetPromptProps {
   title: string;
@@ -16,12 +19,18 @@ interface SheetPromptProps {
 }
 
 export function SheetPrompt({ title, description, hasActionFailed, children }: SheetPromptProps) {
+  const [acceptsInput, setAcceptsInput] = useState(false);
   useAnnouncement(title);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setAcceptsInput(true), INPUT_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   return (
     <View style={styles.container}>
       <View style={styles.summary}>
-        <Flame size={72} />
+        {!hasActionFailed && <Flame size={72} />}
         <AppText role="heading" variant="subtitle" align="center" style={styles.title}>
           {title}
         </AppText>
@@ -30,7 +39,7 @@ export function SheetPrompt({ title, description, hasActionFailed, children }: S
         </AppText>
       </View>
       {hasActionFailed && <ActionFailureNotice />}
-      {children}
+      <View style={[styles.buttons, !acceptsInput && styles.inert]}>{children}</View>
     </View>
   );
 }

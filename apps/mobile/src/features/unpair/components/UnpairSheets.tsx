@@ -62,7 +62,7 @@ function EndedByPeerPrompt({ onDismiss }: { onDismiss: () => void }) {
   return (
     <SheetPrompt
       title={`${peerName} has ended the pairing`}
-      description="Their copy is gone, and nothing more can be sent. Yours stays until you erase it, which can't be undone."
+      description="Their copy is gone. Yours stays readable until you erase it. There is no undo."
       hasActionFailed={hasFailed}
     >
       <Button

@@ -17,8 +17,8 @@ export function useHistorySummary(): string {
     [unpair, timeline],
   );
 
-  if (messageCount === null) return 'Every message, and the keys that open them.';
-  if (messageCount === 0) return 'There are no messages yet, only the keys you share.';
-  if (messageCount === 1) return '1 message, and the keys that open it.';
-  return `${messageCount.toLocaleString()} messages, and the keys that open them.`;
+  if (messageCount === null) return 'Every message between you.';
+  if (messageCount === 0) return 'There are no messages yet.';
+  if (messageCount === 1) return 'The one message between you.';
+  return `The ${messageCount.toLocaleString()} messages between you.`;
 }

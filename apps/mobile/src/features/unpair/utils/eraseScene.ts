@@ -83,7 +83,7 @@ export function layOutParticles(bubble: BubbleLayout, sceneHeight: number): Part
       startProgress,
       endProgress: startProgress + 0.28 + 0.2 * getNoise(2),
       distanceX: 90 * (getNoise(3) - 0.5),
-      distanceY: -90 - 280 * getNoise(4),
+      distanceY: -140 - 380 * getNoise(4),
       phase: 2 * Math.PI * getNoise(5),
     };
   });

@@ -1,16 +1,11 @@
-import { View } from 'react-native';
-
 import type { RootScreenProps } from '@/navigation/routes';
 import { FeatureRow, Screen } from '@/shared/components';
-import { useIsShortWindow } from '@/shared/hooks';
 
 import { EraseButton } from '../components/EraseButton';
+import { FeatureList } from '../components/FeatureList';
 import { IllustratedHeader } from '../components/IllustratedHeader';
-import { styles } from './styles/FeatureList.styles';
 
 export function ForgotPasscodeScreen({ navigation }: RootScreenProps<'ForgotPasscode'>) {
-  const isShortWindow = useIsShortWindow();
-
   return (
     <Screen onBack={() => navigation.goBack()} footer={<EraseButton variant="danger" />}>
       <IllustratedHeader
@@ -18,7 +13,7 @@ export function ForgotPasscodeScreen({ navigation }: RootScreenProps<'ForgotPass
         title="Forgot your passcode?"
         description="Nobody can reset it, not even us. Without it, all you can do is start over."
       />
-      <View style={isShortWindow ? styles.compactFeatures : styles.features}>
+      <FeatureList>
         <FeatureRow
           icon="flame-outline"
           tone="danger"
@@ -35,7 +30,7 @@ export function ForgotPasscodeScreen({ navigation }: RootScreenProps<'ForgotPass
           title="You can pair again"
           description="It starts from nothing."
         />
-      </View>
+      </FeatureList>
     </Screen>
   );
 }

@@ -1,21 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { View } from 'react-native';
 
 import type { RootScreenProps } from '@/navigation/routes';
 import { MAX_PASSCODE_ATTEMPTS } from '@/services';
 import { Button, FeatureRow, Screen } from '@/shared/components';
-import { useIsShortWindow, useSession } from '@/shared/hooks';
+import { useSession } from '@/shared/hooks';
 
+import { FeatureList } from '../components/FeatureList';
 import { IllustratedHeader } from '../components/IllustratedHeader';
 import { useLock } from '../hooks/useLock';
-import { styles } from './styles/FeatureList.styles';
 
 export function PasscodeOfferScreen({ navigation }: RootScreenProps<'PasscodeOffer'>) {
   const { pairing } = useSession();
   const { hasPasscode } = useLock().settings;
   const isFocused = useIsFocused();
-  const isShortWindow = useIsShortWindow();
 
   // Back navigation can return here after the passcode is saved.
   useEffect(() => {
@@ -37,7 +35,7 @@ export function PasscodeOfferScreen({ navigation }: RootScreenProps<'PasscodeOff
         title="Add a passcode?"
         description="You can also do this later, in Settings."
       />
-      <View style={isShortWindow ? styles.compactFeatures : styles.features}>
+      <FeatureList>
         <FeatureRow
           icon="eye-off-outline"
           title="For your eyes only"
@@ -54,7 +52,7 @@ export function PasscodeOfferScreen({ navigation }: RootScreenProps<'PasscodeOff
           title="No room for guessing"
           description={`${MAX_PASSCODE_ATTEMPTS} wrong attempts erase your copy.`}
         />
-      </View>
+      </FeatureList>
     </Screen>
   );
 }

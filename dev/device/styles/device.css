@@ -44,10 +44,20 @@ div:has(+ input[role='switch']) {
   inset-inline-start: 2px !important;
   width: 27px !important;
   height: 27px !important;
-  margin: 0 !important;
+  margin: 2px 0 !important;
   background-color: white !important;
 }
 
 div:has(+ input[role='switch']:checked) {
   inset-inline-start: 22px !important;
+}
+
+/* A Modal focuses its first button, which in a sheet is the backdrop. */
+[aria-modal] button:empty {
+  outline: none;
+}
+
+/* A browser scrolls a clipped view to reveal a focused child, which displaces a sheet. */
+[aria-modal] [style*='overflow: hidden'] {
+  overflow: clip !important;
 }

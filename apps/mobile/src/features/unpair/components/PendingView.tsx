@@ -55,8 +55,8 @@ export function PendingView({ request, action, onReturnToChat }: PendingViewProp
         <FeatureRow
           icon="cloud-offline-outline"
           tone="primary"
-          title="This phone isn't connected"
-          description="Requests and answers wait until it is."
+          title="You're not connected"
+          description="This waits until you are."
         />
       )}
       <FeatureRow

@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
+import { GRANTED_PERMISSIONS } from './adapters';
 import { createBrowserDevice } from './adapters/createBrowserDevice';
 import { DeviceApp } from './device/DeviceApp';
 import { DeviceControls } from './device/DeviceControls';
@@ -21,8 +22,8 @@ if (deviceName) {
   const controls = new DeviceControls(() => createBrowserDevice(deviceName));
   window.deviceControls = controls;
   window.addEventListener('keydown', keepFocusOnSubmit, { capture: true });
-  // Permissions are not stored, and a page reload must not turn notifications off.
-  controls.device.permissions.statuses.setKey('notifications', 'granted');
+  // Permissions are not stored, and a page reload must not revoke them.
+  controls.device.permissions.statuses.set(GRANTED_PERMISSIONS);
   pollPushes(controls, relayUrl);
   // `launch=manual` lets a test prepare the storage first.
   if (query.get('launch') !== 'manual') controls.launchApp();

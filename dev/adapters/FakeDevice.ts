@@ -1,18 +1,34 @@
 import { atom } from 'nanostores';
 
-import type { AppVisibility, PlatformAdapters, SqlDatabase, SqlValue } from '@/platform';
+import type {
+  AppVisibility,
+  PlatformAdapters,
+  PrivateFiles,
+  SqlDatabase,
+  SqlValue,
+} from '@/platform';
 
 import { FakeBiometrics } from './FakeBiometrics';
 import { FakeClock } from './FakeClock';
 import { FakeNotifications } from './FakeNotifications';
 import { FakePermissions } from './FakePermissions';
+import { FakePrivateFiles } from './FakePrivateFiles';
 import { FakeProcess } from './FakeProcess';
 import { FakeSecureStorage } from './FakeSecureStorage';
 import { FakeSqlDatabase, type FakeDatabaseOptions } from './FakeSqlDatabase';
+import { FakeTemporaryFiles } from './FakeTemporaryFiles';
 import { createFaults } from './faults';
 import type { KeyValueStore, StorageEntry } from './keyValueStore';
-import { deriveArgon2id } from './sodiumCrypto';
+import { FakeAudioRecorder } from './media/FakeAudioRecorder';
+import { FakeMediaPicker } from './media/FakeMediaPicker';
+import { FakeMediaProcessor } from './media/FakeMediaProcessor';
+import type { MediaBackend } from './media/mediaBackend';
+import { decryptChunk, deriveArgon2id, encryptChunk } from './sodiumCrypto';
 import { showSystemPrompt } from './systemPrompt';
+
+interface FakeDeviceOptions extends FakeDatabaseOptions {
+  media: MediaBackend;
+}
 
 /** A simulated phone. Its storage, clock, network and faults outlive each launch of the app. */
 export class FakeDevice {
@@ -23,6 +39,11 @@ export class FakeDevice {
   readonly clock = new FakeClock();
   readonly faults = createFaults();
   readonly secureStorage: FakeSecureStorage;
+  readonly privateFiles: FakePrivateFiles;
+  readonly temporaryFiles: FakeTemporaryFiles;
+  readonly mediaPicker: FakeMediaPicker;
+  readonly mediaProcessor: FakeMediaProcessor;
+  readonly audioRecorder: FakeAudioRecorder;
   readonly biometrics: FakeBiometrics;
   readonly permissions: FakePermissions;
   readonly notifications = new FakeNotifications(() => this.canDisplayNotifications());
@@ -33,7 +54,7 @@ export class FakeDevice {
   private durableWriteCount = 0;
   private killAtWriteCount: number | null = null;
 
-  constructor(options: FakeDatabaseOptions) {
+  constructor({ media, ...options }: FakeDeviceOptions) {
     const onDurableWrite = () => this.countDurableWrite();
     const showPrompt = () => showSystemPrompt(this.visibility);
     this.store = options.store;
@@ -41,9 +62,19 @@ export class FakeDevice {
     this.permissions = new FakePermissions(showPrompt);
     this.secureStorage = new FakeSecureStorage(options.store, this.faults, onDurableWrite);
     this.database = new FakeSqlDatabase(options, this.faults, onDurableWrite);
+    this.privateFiles = new FakePrivateFiles(options.store, this.faults, onDurableWrite);
+    this.temporaryFiles = new FakeTemporaryFiles(
+      options.store,
+      media.uriRegistry,
+      this.faults,
+      onDurableWrite,
+    );
+    this.mediaPicker = new FakeMediaPicker(media.chooseFiles, this.temporaryFiles, this.visibility);
+    this.mediaProcessor = new FakeMediaProcessor(media.codec, this.temporaryFiles);
+    this.audioRecorder = new FakeAudioRecorder(media.microphone, this.temporaryFiles);
   }
 
-  /** Writes of keys and items, commits that wrote, and database deletions, over all launches. */
+  /** Writes and deletions of keys, items and files, and commits that wrote, over all launches. */
   get writeCount(): number {
     return this.durableWriteCount;
   }
@@ -61,7 +92,13 @@ export class FakeDevice {
         deleteItem: process.bindFunction((key) => this.secureStorage.deleteItem(key)),
       },
       sqlDatabase: bindSqlDatabase(process, this.database),
-      nativeCrypto: { deriveArgon2id: process.bindFunction(deriveArgon2id) },
+      privateFiles: bindPrivateFiles(process, this.privateFiles),
+      temporaryFiles: this.temporaryFiles.createAdapter(process),
+      nativeCrypto: {
+        deriveArgon2id: process.bindFunction(deriveArgon2id),
+        encryptChunk: process.bindFunction(encryptChunk),
+        decryptChunk: process.bindFunction(decryptChunk),
+      },
       biometrics: {
         getEnrolledType: process.bindFunction(() => this.biometrics.getEnrolledType()),
         writeKey: process.bindFunction((key) => this.biometrics.writeKey(key)),
@@ -79,6 +116,9 @@ export class FakeDevice {
           process.bindSubscription(this.notifications.onPushToken(listener)),
         clearNotifications: process.bindFunction(() => this.notifications.clearNotifications()),
       },
+      mediaPicker: this.mediaPicker.createAdapter(process),
+      mediaProcessor: this.mediaProcessor.createAdapter(process),
+      audioRecorder: this.audioRecorder.createAdapter(process),
       networkMonitor: { isConnected: process.bindNetwork(this.isConnected) },
       appStateMonitor: { visibility: process.bindAtom(this.visibility) },
       clock: process.bindClock(this.clock),
@@ -108,7 +148,10 @@ export class FakeDevice {
     return this.database.queryOpenConnection(sql, parameters);
   }
 
-  /** Everything at rest: `database`, `biometric-key`, and a `secure-storage/<key>` for each item. */
+  /**
+   * Everything at rest: `database`, `biometric-key`, and each `secure-storage/<key>`,
+   * `private/<path>` and `temporary/<uri>`.
+   */
   async readStorage(): Promise<StorageEntry[]> {
     await this.database.flushFile();
     return this.store.entries();
@@ -130,6 +173,15 @@ export class FakeDevice {
     this.durableWriteCount += 1;
     if (this.durableWriteCount === this.killAtWriteCount) this.kill();
   }
+}
+
+function bindPrivateFiles(process: FakeProcess, files: PrivateFiles): PrivateFiles {
+  return {
+    writeFile: process.bindFunction((path, bytes) => files.writeFile(path, bytes)),
+    readFile: process.bindFunction((path) => files.readFile(path)),
+    listDirectory: process.bindFunction((path) => files.listDirectory(path)),
+    deleteDirectory: process.bindFunction((path) => files.deleteDirectory(path)),
+  };
 }
 
 function bindSqlDatabase(process: FakeProcess, database: SqlDatabase): SqlDatabase {

@@ -4,8 +4,20 @@ import type { PermissionName, Permissions, PermissionStatus } from '@/platform';
 
 export type PermissionStatuses = Record<PermissionName, PermissionStatus>;
 
+export const GRANTED_PERMISSIONS: PermissionStatuses = {
+  notifications: 'granted',
+  camera: 'granted',
+  microphone: 'granted',
+  photoLibrary: 'granted',
+};
+
 export class FakePermissions implements Permissions {
-  readonly statuses = map<PermissionStatuses>({ notifications: 'undetermined' });
+  readonly statuses = map<PermissionStatuses>({
+    notifications: 'undetermined',
+    camera: 'undetermined',
+    microphone: 'undetermined',
+    photoLibrary: 'undetermined',
+  });
   /** The user's answer to each prompt from now on. */
   readonly promptAnswer = atom<'granted' | 'denied'>('granted');
   settingsOpenCount = 0;

@@ -26,9 +26,10 @@ export class FakeProcess {
     };
   }
 
-  /** Calls `unsubscribe` on a kill, and returns it. */
+  /** Calls `unsubscribe` on a kill, or at once after one, and returns it. */
   bindSubscription(unsubscribe: () => void): () => void {
-    this.disposers.add(unsubscribe);
+    if (this.isKilled) unsubscribe();
+    else this.disposers.add(unsubscribe);
     return unsubscribe;
   }
 

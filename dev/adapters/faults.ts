@@ -2,7 +2,7 @@ import { atom } from 'nanostores';
 
 export function createFaults() {
   return {
-    /** Writes to the database and to secure storage reject. Reads still work. */
+    /** Writes to the database, secure storage and files reject. Reads still work. */
     isDiskFull: atom(false),
     /** `SecureStorage.getItem` rejects, as the Keychain does before the first unlock. */
     isSecureStorageUnreadable: atom(false),

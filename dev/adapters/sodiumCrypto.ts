@@ -2,6 +2,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import sodium from 'libsodium-wrappers-sumo';
 
 import type { Argon2idFunction } from '@/crypto';
+import type { NativeCrypto } from '@/platform';
 
 const ARGON2ID_OUTPUT_LENGTH = 32;
 
@@ -18,6 +19,20 @@ export const deriveArgon2id: Argon2idFunction = async (password, salt, parameter
     parameters.memoryKib * 1024,
     sodium.crypto_pwhash_ALG_ARGON2ID13,
   );
+};
+
+export const encryptChunk: NativeCrypto['encryptChunk'] = async (plaintext, nonce, key) => {
+  await sodium.ready;
+  return sodium.crypto_secretbox_easy(plaintext, nonce, key);
+};
+
+export const decryptChunk: NativeCrypto['decryptChunk'] = async (ciphertext, nonce, key) => {
+  await sodium.ready;
+  try {
+    return sodium.crypto_secretbox_open_easy(ciphertext, nonce, key);
+  } catch {
+    return null;
+  }
 };
 
 /** Returns the nonce followed by the secretbox. Requires `sodium.ready`. */

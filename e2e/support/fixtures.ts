@@ -1,14 +1,12 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import type { PermissionStatuses, StorageEntry } from '../../dev/adapters';
+import { GRANTED_PERMISSIONS, type StorageEntry } from '../../dev/adapters';
 import { startRelayProcess, type RelayProcess } from '../../integration/support/relayProcess';
 import { createPairedStorage, type HistoryMessage } from './createPairedStorage';
 import { DevicePagePool, type PhoneOptions } from './DevicePagePool';
 import { Phone } from './Phone';
 
 export { expect };
-
-const GRANTED_PERMISSIONS: PermissionStatuses = { notifications: 'granted' };
 
 export interface PairedPhones {
   initiator: Phone;

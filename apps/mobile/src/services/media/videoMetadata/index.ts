@@ -1,0 +1,1 @@
+export { removeVideoMetadata } from './removeVideoMetadata';

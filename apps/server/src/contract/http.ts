@@ -25,7 +25,16 @@ export const healthSchema = z.object({ status: z.literal('ok') }).meta({ id: 'He
 
 export const httpErrorSchema = z
   .object({
-    error: z.enum(['invalid_payload', 'unauthorized', 'not_found', 'unavailable']),
+    error: z.enum([
+      'invalid_payload',
+      'unauthorized',
+      'quota_exceeded',
+      'not_found',
+      'invalid_room_state',
+      'attachment_in_use',
+      'payload_too_large',
+      'unavailable',
+    ]),
     message: z.string(),
   })
   .meta({ id: 'HttpError' });

@@ -8,7 +8,11 @@ import { formatIssues, HttpError } from '../utils/errors.js';
 const STATUS_BY_CODE: Record<HttpErrorCode, number> = {
   invalid_payload: 400,
   unauthorized: 401,
+  quota_exceeded: 403,
   not_found: 404,
+  invalid_room_state: 409,
+  attachment_in_use: 409,
+  payload_too_large: 413,
   unavailable: 503,
 };
 

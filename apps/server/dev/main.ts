@@ -10,7 +10,7 @@ import { NotificationLog } from './NotificationLog.js';
 import { createDevRouter } from './routes.js';
 
 await runEntryPoint(async () => {
-  const { DATABASE_URL, HOST, PORT, LOG_LEVEL } = parseEnvironment({
+  const { DATABASE_URL, HOST, PORT, LOG_LEVEL, ATTACHMENT_QUOTA_BYTES } = parseEnvironment({
     DATABASE_URL: DEFAULT_DATABASE_URL,
     ...process.env,
   });
@@ -22,6 +22,7 @@ await runEntryPoint(async () => {
   const devRouter = createDevRouter(clock, notificationLog, () => relay.runScheduledJobs());
   const relay: Relay = createRelay({
     databaseUrl: DATABASE_URL,
+    attachmentQuotaBytes: ATTACHMENT_QUOTA_BYTES,
     clock,
     logger,
     createPushGateway: (tokens) => new FakePushGateway(tokens, notificationLog),

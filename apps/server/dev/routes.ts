@@ -7,6 +7,7 @@ import type { AdjustableClock } from './AdjustableClock.js';
 import type { NotificationLog } from './NotificationLog.js';
 
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+const PREFLIGHT_MAX_AGE_SECONDS = 2 * 60 * 60;
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
 const MAX_DURATION_MS = 10 * 365 * 24 * 60 * 60 * 1000;
 
@@ -27,7 +28,7 @@ export function createDevRouter(
   runScheduledJobs: () => Promise<void>,
 ): Router {
   const router = Router();
-  router.use(cors({ origin: PREVIEW_ORIGIN_PATTERN }));
+  router.use(cors({ origin: PREVIEW_ORIGIN_PATTERN, maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
   router.use('/dev', requireLoopbackClient, json());
 
   router.post('/dev/clock/advance', async (request, response) => {

@@ -33,7 +33,11 @@ function registerDeviceRoutes(registry: OpenAPIRegistry): void {
       params: deviceParamsSchema,
       body: { required: true, ...describeJson('The push token.', deviceRegistrationSchema) },
     },
-    responses: { 204: { description: 'The device is registered.' }, ...errorResponses },
+    responses: {
+      204: { description: 'The device is registered.' },
+      413: describeError('The body is too large.'),
+      ...errorResponses,
+    },
   });
   registry.registerPath({
     ...route,

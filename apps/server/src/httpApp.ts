@@ -2,6 +2,8 @@ import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 
+import type { AttachmentService } from './features/attachments/AttachmentService.js';
+import { createAttachmentRouter } from './features/attachments/routes.js';
 import type { DeviceService } from './features/devices/DeviceService.js';
 import { createDeviceRouter } from './features/devices/routes.js';
 import { createHealthRouter } from './features/health/routes.js';
@@ -12,6 +14,7 @@ import { HttpError } from './shared/utils/errors.js';
 interface HttpAppDependencies {
   database: Database;
   devices: DeviceService;
+  attachments: AttachmentService;
   middleware: RequestHandler[];
   logger: Logger;
 }
@@ -19,13 +22,17 @@ interface HttpAppDependencies {
 export function buildHttpApp({
   database,
   devices,
+  attachments,
   middleware,
   logger,
 }: HttpAppDependencies): Express {
   const app = express();
+  // No response is cacheable, and an ETag would cost one hash per downloaded chunk.
+  app.disable('etag');
   app.use(helmet(), ...middleware);
   app.use('/health', createHealthRouter(database));
   app.use('/v1/devices', createDeviceRouter(devices));
+  app.use('/v1/attachments', createAttachmentRouter(attachments, devices));
   app.use((request) => {
     throw new HttpError('not_found', `No route matches ${request.method} ${request.path}`);
   });

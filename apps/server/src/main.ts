@@ -8,7 +8,9 @@ import { createLogger } from './shared/utils/logger.js';
 import { registerShutdownHandler, runEntryPoint } from './shared/utils/process.js';
 
 await runEntryPoint(async () => {
-  const { DATABASE_URL, HOST, PORT, LOG_LEVEL } = parseEnvironment(process.env);
+  const { DATABASE_URL, HOST, PORT, LOG_LEVEL, ATTACHMENT_QUOTA_BYTES } = parseEnvironment(
+    process.env,
+  );
   // Reports a wrong DATABASE_URL at start-up instead of at the first request.
   await runWithClient(DATABASE_URL, (client) => client.query('select 1'));
 
@@ -16,6 +18,7 @@ await runEntryPoint(async () => {
   const pushSenders = await loadPushSenders(process.env, logger);
   const relay = createRelay({
     databaseUrl: DATABASE_URL,
+    attachmentQuotaBytes: ATTACHMENT_QUOTA_BYTES,
     clock: systemClock,
     logger,
     createPushGateway: (tokens) => new PlatformPushGateway(tokens, pushSenders, logger),

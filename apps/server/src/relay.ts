@@ -6,6 +6,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 
+import { AttachmentService } from './features/attachments/AttachmentService.js';
 import { DeviceService } from './features/devices/DeviceService.js';
 import { EnvelopeService } from './features/envelopes/EnvelopeService.js';
 import { createEnvelopeHandlers } from './features/envelopes/handlers.js';
@@ -28,6 +29,8 @@ import { JobScheduler } from './shared/utils/JobScheduler.js';
 
 interface RelayOptions {
   databaseUrl: string;
+  /** The limit on the total size of the chunks stored for one recipient. */
+  attachmentQuotaBytes: number;
   clock: Clock;
   logger: Logger;
   createPushGateway: PushGatewayFactory;
@@ -46,6 +49,7 @@ export interface Relay {
 /** The composition root, shared by the production entry point, the dev entry point and tests. */
 export function createRelay({
   databaseUrl,
+  attachmentQuotaBytes,
   clock,
   logger,
   createPushGateway,
@@ -61,10 +65,12 @@ export function createRelay({
   const rooms = new RoomService(database, connections, clock);
   const pairing = new PairingService(database, connections, clock);
   const envelopes = new EnvelopeService(database, connections, pushDispatcher, clock);
+  const attachments = new AttachmentService(database, clock, attachmentQuotaBytes);
 
   const expiryJobs = {
     rooms: () => rooms.expireRooms(),
     envelopes: () => envelopes.expireEnvelopes(),
+    attachments: () => attachments.expireUploads(),
     devices: () => devices.expireDevices(),
   };
   const pushJobs = { notifications: () => pushDispatcher.notifyOverdueRecipients() };
@@ -75,7 +81,8 @@ export function createRelay({
 
   const handlers = { ...createRoomHandlers(rooms, pairing), ...createEnvelopeHandlers(envelopes) };
   const dispatcher = new EventDispatcher(handlers, logger);
-  const httpServer = createServer(buildHttpApp({ database, devices, middleware, logger }));
+  const httpApp = buildHttpApp({ database, devices, attachments, middleware, logger });
+  const httpServer = createServer(httpApp);
   const socketServer = attachSocketServer(httpServer, { devices, connections, dispatcher, logger });
   const closeServers = prepareGracefulClose(httpServer, socketServer);
 

@@ -31,6 +31,22 @@ describe('dev routes', () => {
 
     expect(response.status).toBe(expectedStatus);
   });
+
+  it('give the preview a cacheable preflight response for a chunk upload', async () => {
+    const app = buildAppWithClientAddress('::1');
+
+    const response = await supertest(app).options('/v1/attachments/id/chunks/0').set({
+      Origin: 'http://localhost:8082',
+      'Access-Control-Request-Method': 'PUT',
+      'Access-Control-Request-Headers': 'authorization,content-type',
+    });
+
+    expect(response.headers).toMatchObject({
+      'access-control-allow-origin': 'http://localhost:8082',
+      'access-control-allow-headers': 'authorization,content-type',
+      'access-control-max-age': '7200',
+    });
+  });
 });
 
 describe('GET /dev/push-notifications', () => {

@@ -57,12 +57,19 @@ describe('PUT /v1/devices/:deviceId', () => {
     ['a missing field', {}],
     ['an unknown platform', { pushToken: { platform: 'web', value: 'token' } }],
     ['a NUL byte', { pushToken: { platform: 'ios', value: 'to\0ken' } }],
-    ['an oversized body', { pushToken: null, padding: 'a'.repeat(10_000) }],
   ])('rejects %s with invalid_payload', async (_description, body) => {
     const response = await relay.putDevice(createCredentials(), body);
 
     expect(response).toMatchObject({ status: 400, body: { error: 'invalid_payload' } });
     expect(await relay.database.countRows('devices')).toBe(0);
+  });
+
+  it('rejects an oversized body with payload_too_large', async () => {
+    const body = { pushToken: null, padding: 'a'.repeat(10_000) };
+
+    const response = await relay.putDevice(createCredentials(), body);
+
+    expect(response).toMatchObject({ status: 413, body: { error: 'payload_too_large' } });
   });
 
   it.each(['not-a-uuid', '%00', '%E0%A4%A'])('rejects the device id %s', async (deviceId) => {

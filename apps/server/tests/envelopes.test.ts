@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { CONTROL_EVENT_NAMES, MAX_CIPHERTEXT_LENGTH } from '../src/contract/envelopes.js';
+import { uploadAttachment } from './support/attachments.js';
 import {
   buildEnvelope,
   connectClient,
@@ -15,7 +16,8 @@ const relay = setUpRelay();
 describe('envelope:send', () => {
   it('delivers every field, and the creation time', async () => {
     const room = await createPairedRoom(relay);
-    const envelope = { ...buildEnvelope(room), attachmentId: randomUUID(), isSilent: true };
+    const attachmentId = await uploadAttachment(relay, room.initiator);
+    const envelope = { ...buildEnvelope(room), attachmentId, isSilent: true };
 
     await room.initiator.emitWithAck('envelope:send', envelope);
 

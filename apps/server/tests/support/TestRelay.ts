@@ -6,6 +6,7 @@ import { FakePushGateway } from '../../dev/FakePushGateway.js';
 import { NotificationLog } from '../../dev/NotificationLog.js';
 import type { PushGatewayFactory } from '../../src/features/push/PushGateway.js';
 import { createRelay, type Relay } from '../../src/relay.js';
+import { DEFAULT_ATTACHMENT_QUOTA_BYTES } from '../../src/shared/config/environment.js';
 import { createLogger } from '../../src/shared/utils/logger.js';
 import { TestClient, type Credentials } from './TestClient.js';
 import { TestDatabase } from './TestDatabase.js';
@@ -26,10 +27,11 @@ export class TestRelay {
     return supertest(this.url);
   }
 
-  async start(): Promise<void> {
+  async start({ attachmentQuotaBytes = DEFAULT_ATTACHMENT_QUOTA_BYTES } = {}): Promise<void> {
     const logger = createLogger('trace', { write: (line) => this.logLines.push(line) });
     this.relay = createRelay({
       databaseUrl: this.database.url,
+      attachmentQuotaBytes,
       clock: this.clock,
       logger,
       createPushGateway: this.createPushGateway,
@@ -42,9 +44,9 @@ export class TestRelay {
     this.relay = undefined;
   }
 
-  async restart(): Promise<void> {
+  async restart(options?: { attachmentQuotaBytes: number }): Promise<void> {
     await this.stop();
-    await this.start();
+    await this.start(options);
   }
 
   async resetState(): Promise<void> {

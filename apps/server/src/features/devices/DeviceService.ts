@@ -8,6 +8,7 @@ import { INACTIVE_DEVICE_RETENTION_MS } from '../../shared/config/timeouts.js';
 import { runTransaction, type PooledDatabase } from '../../shared/database/client.js';
 import type { Clock } from '../../shared/utils/clock.js';
 import { HttpError } from '../../shared/utils/errors.js';
+import { deleteUnsentAttachmentsByDevice } from '../attachments/repository.js';
 import { failEnvelopesForRecipient } from '../envelopes/receiptRepository.js';
 import type { PushGateway } from '../push/PushGateway.js';
 import { lockMembership, removeDeletedMember } from '../rooms/membership.js';
@@ -46,6 +47,12 @@ export class DeviceService {
     return repository.updateLastSeen(this.database, hashToken(token), this.clock.now());
   }
 
+  async authenticateRequest(token: string): Promise<repository.AuthenticatedDevice> {
+    const device = await repository.findDeviceByTokenHash(this.database, hashToken(token));
+    if (!device) throw new HttpError('unauthorized', 'No device has this token');
+    return device;
+  }
+
   /** Succeeds for an unknown device, so that a client can repeat the request. */
   async unregisterDevice(deviceId: string, token: string): Promise<void> {
     const device = await repository.findDevice(this.database, deviceId);
@@ -73,6 +80,8 @@ export class DeviceService {
     const { peer, receipts } = await runTransaction(this.database, async (transaction) => {
       // Locking the room first prevents a deadlock when both members are deleted at once.
       const membership = await lockMembership(transaction, deviceId, this.clock.now());
+      // Attachments are locked before the device, in the same order as by insertEnvelope.
+      await deleteUnsentAttachmentsByDevice(transaction, deviceId);
       await repository.lockDevice(transaction, deviceId);
 
       if (membership) await removeDeletedMember(transaction, membership, this.clock.now());

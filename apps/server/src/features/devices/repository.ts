@@ -1,9 +1,15 @@
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 
 import type { Database } from '../../shared/database/client.js';
 import { devices } from '../../shared/database/schema.js';
 
 type Device = typeof devices.$inferSelect;
+
+export type AuthenticatedDevice = {
+  deviceId: string;
+  /** Null unless the device's room is `paired`. */
+  peerDeviceId: string | null;
+};
 
 /** Returns false if `id` or `tokenHash` already belongs to another device. */
 export async function upsertDevice(
@@ -24,6 +30,21 @@ export async function findDevice(
 ): Promise<Device | undefined> {
   const [device] = await database.select().from(devices).where(eq(devices.id, deviceId));
   return device;
+}
+
+export async function findDeviceByTokenHash(
+  database: Database,
+  tokenHash: string,
+): Promise<AuthenticatedDevice | undefined> {
+  const { rows } = await database.execute<AuthenticatedDevice>(sql`
+    select devices.id as "deviceId", peer.device_id as "peerDeviceId"
+    from devices
+    left join room_members member on member.device_id = devices.id
+    left join rooms on rooms.id = member.room_id and rooms.state = 'paired'
+    left join room_members peer on peer.room_id = rooms.id and peer.role <> member.role
+    where devices.token_hash = ${tokenHash}
+  `);
+  return rows[0];
 }
 
 /** Returns the id of the device that has `tokenHash`, if there is one. */

@@ -6,6 +6,7 @@ import { ENVELOPE_RETENTION_MS } from '../../shared/config/timeouts.js';
 import type { Database } from '../../shared/database/client.js';
 import type { Clock } from '../../shared/utils/clock.js';
 import { EventError } from '../../shared/utils/errors.js';
+import { findAttachmentStatus } from '../attachments/repository.js';
 import type { PushDispatcher } from '../push/PushDispatcher.js';
 import { assertRoomMember } from '../rooms/membership.js';
 import { findMembership } from '../rooms/repository.js';
@@ -17,7 +18,8 @@ import {
   type StoredEnvelope,
 } from './repository.js';
 
-const EXPIRY_BATCH_SIZE = 1_000;
+/** Small, because each envelope can cascade to 100 MiB of chunks and a statement has a timeout. */
+const EXPIRY_BATCH_SIZE = 20;
 
 export class EnvelopeService {
   constructor(
@@ -85,7 +87,7 @@ export class EnvelopeService {
 
   /** Returns if `envelope` was accepted earlier; otherwise throws why it was not inserted. */
   private async assertDuplicate(envelope: Omit<StoredEnvelope, 'sequence'>): Promise<void> {
-    const { id, roomId, senderDeviceId, recipientDeviceId } = envelope;
+    const { id, roomId, senderDeviceId, recipientDeviceId, attachmentId } = envelope;
     if (await hasEnvelope(this.database, envelope)) return;
     if (await receiptRepository.hasReceipt(this.database, senderDeviceId, id)) return;
 
@@ -93,7 +95,11 @@ export class EnvelopeService {
     assertRoomMember(membership, roomId);
     if (membership.room.state !== 'paired') throw new EventError('invalid_room_state');
     if (membership.peer?.deviceId !== recipientDeviceId) throw new EventError('not_room_member');
-    // The room became paired after the insert, so a retry succeeds.
+    if (attachmentId) {
+      const status = await findAttachmentStatus(this.database, senderDeviceId, attachmentId);
+      if (status !== 'unsent') throw new EventError('invalid_payload');
+    }
+    // The pairing or the upload was committed after the insert, so a retry succeeds.
     throw new EventError('unavailable');
   }
 }

@@ -18,5 +18,7 @@ export const EXPIRY_INTERVAL_MS = 5_000;
 
 export const CODE_HASH_RETENTION_MS = HOUR_MS;
 export const FAILED_ROOM_RETENTION_MS = HOUR_MS;
+/** From the latest chunk of an attachment that no envelope names. */
+export const UNSENT_ATTACHMENT_RETENTION_MS = DAY_MS;
 export const ENVELOPE_RETENTION_MS = 30 * DAY_MS;
 export const INACTIVE_DEVICE_RETENTION_MS = 365 * DAY_MS;

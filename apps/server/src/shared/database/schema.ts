@@ -2,6 +2,8 @@ import { isNotNull } from 'drizzle-orm';
 import {
   bigint,
   boolean,
+  customType,
+  foreignKey,
   index,
   jsonb,
   pgEnum,
@@ -17,6 +19,8 @@ import {
 import { CONTROL_EVENT_NAMES } from '../../contract/envelopes.js';
 import type { PushToken } from '../../contract/http.js';
 import { failureReasonSchema } from '../../contract/rooms.js';
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 export const roomState = pgEnum('room_state', [
   'waiting',
@@ -110,6 +114,54 @@ export const envelopes = pgTable(
     primaryKey({ columns: [table.recipientDeviceId, table.id] }),
     index().on(table.recipientDeviceId, table.sequence),
     index().on(table.eventName, table.createdAt),
+  ],
+);
+
+/** Keyed like `envelopes`. Deleting an envelope cascades to its attachment and the chunks. */
+export const attachments = pgTable(
+  'attachments',
+  {
+    id: uuid('id').notNull(),
+    // Not a foreign key, because a sent attachment outlives its sender.
+    senderDeviceId: uuid('sender_device_id').notNull(),
+    recipientDeviceId: uuid('recipient_device_id')
+      .notNull()
+      .references(() => devices.id, { onDelete: 'cascade' }),
+    /** Null until an envelope names the attachment. */
+    envelopeId: uuid('envelope_id'),
+  },
+  (table) => [
+    primaryKey({ columns: [table.recipientDeviceId, table.id] }),
+    foreignKey({
+      name: 'attachments_envelope_fk',
+      columns: [table.recipientDeviceId, table.envelopeId],
+      foreignColumns: [envelopes.recipientDeviceId, envelopes.id],
+    }).onDelete('cascade'),
+    index().on(table.envelopeId),
+    index().on(table.senderDeviceId, table.id),
+  ],
+);
+
+export const attachmentChunks = pgTable(
+  'attachment_chunks',
+  {
+    recipientDeviceId: uuid('recipient_device_id').notNull(),
+    attachmentId: uuid('attachment_id').notNull(),
+    chunkIndex: smallint('chunk_index').notNull(),
+    /** The migration sets STORAGE EXTERNAL, which Drizzle cannot declare. */
+    ciphertext: bytea('ciphertext').notNull(),
+    uploadedAt: timestamp('uploaded_at', { withTimezone: true }).notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'attachment_chunks_pk',
+      columns: [table.recipientDeviceId, table.attachmentId, table.chunkIndex],
+    }),
+    foreignKey({
+      name: 'attachment_chunks_attachment_fk',
+      columns: [table.recipientDeviceId, table.attachmentId],
+      foreignColumns: [attachments.recipientDeviceId, attachments.id],
+    }).onDelete('cascade'),
   ],
 );
 

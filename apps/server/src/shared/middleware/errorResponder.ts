@@ -24,9 +24,11 @@ function toHttpError(error: unknown): HttpError {
   if (error instanceof ZodError) return new HttpError('invalid_payload', formatIssues(error));
 
   const requestError = requestErrorSchema.safeParse(error);
-  return requestError.success
-    ? new HttpError('invalid_payload', requestError.data.message)
-    : new HttpError('unavailable', 'The request could not be completed; retry later');
+  if (!requestError.success) {
+    return new HttpError('unavailable', 'The request could not be completed; retry later');
+  }
+  const { status, message } = requestError.data;
+  return new HttpError(status === 413 ? 'payload_too_large' : 'invalid_payload', message);
 }
 
 export function createErrorResponder(logger: Logger): ErrorRequestHandler {

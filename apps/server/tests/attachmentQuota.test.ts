@@ -1,0 +1,75 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import { parseEnvironment } from '../src/shared/config/environment.js';
+import { CHUNK, createSentAttachment, createUpload } from './support/attachments.js';
+import { setUpRelay } from './support/TestRelay.js';
+
+const relay = setUpRelay();
+
+describe('the attachment quota', () => {
+  const REMAINING_BYTES = 50;
+
+  beforeEach(() => relay.restart({ attachmentQuotaBytes: CHUNK.length + REMAINING_BYTES }));
+
+  it('accepts a chunk that reaches it exactly', async () => {
+    const { senderApi, attachmentId } = await createUpload(relay);
+
+    const response = await senderApi.putChunk(attachmentId, 1, randomBytes(REMAINING_BYTES));
+
+    expect(response.status).toBe(204);
+  });
+
+  it('refuses a chunk that exceeds it, and stores nothing', async () => {
+    const { senderApi } = await createUpload(relay);
+    const rowCounts = await relay.database.countRowsByTable();
+
+    const response = await senderApi.putChunk(randomUUID(), 0, randomBytes(REMAINING_BYTES + 1));
+
+    expect(response).toMatchObject({ status: 403, body: { error: 'quota_exceeded' } });
+    expect(await relay.database.countRowsByTable()).toEqual(rowCounts);
+  });
+
+  it('counts a repeated chunk once', async () => {
+    const { senderApi, attachmentId } = await createUpload(relay);
+
+    const response = await senderApi.putChunk(attachmentId, 0);
+
+    expect(response.status).toBe(204);
+  });
+
+  it('counts an attachment that awaits delivery', async () => {
+    const { senderApi } = await createSentAttachment(relay);
+
+    const response = await senderApi.putChunk(randomUUID(), 0);
+
+    expect(response.status).toBe(403);
+  });
+
+  it('stops counting a delivered attachment', async () => {
+    const { room, envelope, senderApi } = await createSentAttachment(relay);
+    await room.joiner.emitWithAck('envelope:ack', { id: envelope.id });
+
+    const response = await senderApi.putChunk(randomUUID(), 0);
+
+    expect(response.status).toBe(204);
+  });
+
+  it('applies to each recipient separately', async () => {
+    const { recipientApi } = await createUpload(relay);
+
+    const response = await recipientApi.putChunk(randomUUID(), 0);
+
+    expect(response.status).toBe(204);
+  });
+});
+
+describe('ATTACHMENT_QUOTA_BYTES', () => {
+  it.each([
+    [undefined, 2_147_483_648],
+    ['1000', 1000],
+  ])('parses %s as %d', (value, expectedBytes) => {
+    const variables = { DATABASE_URL: relay.database.url, ATTACHMENT_QUOTA_BYTES: value };
+
+    expect(parseEnvironment(variables).ATTACHMENT_QUOTA_BYTES).toBe(expectedBytes);
+  });
+});

@@ -1,3 +1,4 @@
+export { buildChunkNonce, deriveFileKey } from './attachment';
 export { decryptEnvelope, encryptEnvelope } from './envelope/envelope';
 export { AuthenticationError, MalformedDataError } from './errors';
 export { runHandshake } from './pairing/handshake';

@@ -1,5 +1,7 @@
 import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
+import type { PrivateFiles, TemporaryFiles } from './fileStorage';
+import type { AudioRecorder, MediaPicker, MediaProcessor } from './media';
 import type { AppStateMonitor, NetworkMonitor } from './monitors';
 import type { NativeCrypto } from './nativeCrypto';
 import type { Notifications } from './notifications';
@@ -9,6 +11,8 @@ import type { SqlDatabase } from './sqlDatabase';
 
 export type * from './biometrics';
 export type * from './clock';
+export type * from './fileStorage';
+export type * from './media';
 export type * from './monitors';
 export type * from './nativeCrypto';
 export type * from './notifications';
@@ -20,10 +24,15 @@ export type * from './sqlDatabase';
 export interface PlatformAdapters {
   secureStorage: SecureStorage;
   sqlDatabase: SqlDatabase;
+  privateFiles: PrivateFiles;
+  temporaryFiles: TemporaryFiles;
   nativeCrypto: NativeCrypto;
   biometrics: Biometrics;
   permissions: Permissions;
   notifications: Notifications;
+  mediaPicker: MediaPicker;
+  mediaProcessor: MediaProcessor;
+  audioRecorder: AudioRecorder;
   networkMonitor: NetworkMonitor;
   appStateMonitor: AppStateMonitor;
   clock: Clock;

@@ -1,4 +1,4 @@
-export type PermissionName = 'notifications';
+export type PermissionName = 'notifications' | 'camera' | 'microphone' | 'photoLibrary';
 
 /** After `denied`, only the system settings can grant the permission. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';

@@ -2,6 +2,8 @@ import type { PushToken } from '@/platform';
 
 import { assertSuccess, createHttpClient, type HttpClient } from './httpClient';
 
+const HTTP_TIMEOUT_MS = 30_000;
+
 export interface DeviceCredentials {
   deviceId: string;
   accessToken: string;
@@ -13,7 +15,7 @@ export class DeviceApi {
   private readonly params: { path: { deviceId: string } };
 
   constructor(relayUrl: string, { deviceId, accessToken }: DeviceCredentials) {
-    this.client = createHttpClient(relayUrl, accessToken);
+    this.client = createHttpClient(relayUrl, accessToken, HTTP_TIMEOUT_MS);
     this.params = { path: { deviceId } };
   }
 

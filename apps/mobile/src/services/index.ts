@@ -1,13 +1,20 @@
 export { MAX_PASSCODE_LENGTH, MIN_PASSCODE_LENGTH, normalizePasscode } from '@/crypto';
-export type { BiometricType, PermissionStatus } from '@/platform';
+export type { BiometricType, MediaSource, PermissionStatus } from '@/platform';
 export type { ConnectionStatus } from '@/relay';
-export type { Message } from '@/storage';
+export type { Attachment, Message, StoredFile } from '@/storage';
 
 export { AppService } from './app/AppService';
 export type { AppState, EraseReason, LaunchFailureReason } from './app/appState';
 export type { Session } from './app/Session';
+export { MEDIA_LIMITS } from './attachments/limits';
+export { isMediaMessage, type MediaMessage } from './attachments/mediaMessage';
+export type { TransferProgress } from './attachments/TransferWorker';
 export type { LockService, PasscodeResult } from './lock/LockService';
 export { MAX_PASSCODE_ATTEMPTS, type LockSettings } from './lock/lockSettings';
+export type { MediaError } from './media/mediaError';
+export type { MediaPermission, SelectedItem } from './media/MediaSelection';
+export { isSendableItem } from './media/MediaSender';
+export type { RecordingStartResult, VoiceRecorderState } from './media/VoiceRecorder';
 export type { NoticeCode } from './messaging/notices';
 export type { Conversation } from './messaging/Conversation';
 export { countCharacters, MAX_TEXT_LENGTH, TextTooLongError } from './messaging/text';

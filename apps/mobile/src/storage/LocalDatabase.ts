@@ -12,6 +12,7 @@ import { PairingRepository } from './PairingRepository';
 import { PreferenceRepository, type Preferences } from './PreferenceRepository';
 import { ReceivedEnvelopeRepository } from './ReceivedEnvelopeRepository';
 import { runSqlTransaction } from './sqlTransaction';
+import { TransferRepository } from './TransferRepository';
 
 interface TransactionChanges {
   messages: MessageChange[];
@@ -34,6 +35,7 @@ function createRepositories(orm: SqliteRemoteDatabase, changes: TransactionChang
     pairing: new PairingRepository(orm),
     messages: new MessageRepository(orm, changes.messages),
     outbox: new OutboxRepository(orm),
+    transfers: new TransferRepository(orm),
     receivedEnvelopes: new ReceivedEnvelopeRepository(orm),
     preferences: new PreferenceRepository(orm, changes.preferences),
   };

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gt, isNull, lt, lte, ne } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, inArray, isNotNull, isNull, lt, lte, ne } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { messages } from './schema';
@@ -7,7 +7,7 @@ export type Message = typeof messages.$inferSelect;
 export type NewMessage = typeof messages.$inferInsert;
 
 export interface MessageChange {
-  type: 'inserted' | 'updated';
+  type: 'inserted' | 'updated' | 'deleted';
   message: Message;
 }
 
@@ -37,8 +37,28 @@ export class MessageRepository {
     return this.orm.$count(messages, isNull(messages.readAt));
   }
 
-  async countHistory(): Promise<{ messageCount: number }> {
-    return { messageCount: await this.orm.$count(messages, ne(messages.kind, 'notice')) };
+  async countHistory(): Promise<{ messageCount: number; mediaCount: number }> {
+    return {
+      messageCount: await this.orm.$count(messages, ne(messages.kind, 'notice')),
+      mediaCount: await this.orm.$count(messages, isNotNull(messages.attachment)),
+    };
+  }
+
+  async listIdsWithAttachment(): Promise<string[]> {
+    const rows = await this.orm
+      .select({ id: messages.id })
+      .from(messages)
+      .where(isNotNull(messages.attachment));
+    return rows.map((row) => row.id);
+  }
+
+  /** The media messages of `kinds`, oldest first. */
+  async listByKinds(kinds: Message['kind'][]): Promise<Message[]> {
+    return this.orm
+      .select()
+      .from(messages)
+      .where(and(isNotNull(messages.attachment), inArray(messages.kind, kinds)))
+      .orderBy(asc(messages.sequence));
   }
 
   /** The `limit` messages directly before `sequence`, oldest first. */
@@ -71,6 +91,11 @@ export class MessageRepository {
   async update(id: string, values: Partial<NewMessage>): Promise<void> {
     const rows = await this.orm.update(messages).set(values).where(eq(messages.id, id)).returning();
     this.recordChanges('updated', rows);
+  }
+
+  async delete(id: string): Promise<void> {
+    const rows = await this.orm.delete(messages).where(eq(messages.id, id)).returning();
+    this.recordChanges('deleted', rows);
   }
 
   async markRead(throughSequence: number, readAt: number): Promise<void> {

@@ -4,12 +4,13 @@ import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { outbox } from './schema';
 
 export type OutboxEntry = typeof outbox.$inferSelect;
+export type NewOutboxEntry = typeof outbox.$inferInsert;
 export type EncryptedPayload = NonNullable<OutboxEntry['encryptedPayload']>;
 
 export class OutboxRepository {
   constructor(private readonly orm: SqliteRemoteDatabase) {}
 
-  async insert(entry: typeof outbox.$inferInsert): Promise<void> {
+  async insert(entry: NewOutboxEntry): Promise<void> {
     await this.orm.insert(outbox).values(entry);
   }
 

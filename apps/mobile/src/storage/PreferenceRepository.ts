@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
+import type { StoredFile } from './attachment';
 import { preferences } from './schema';
 
 export interface UnpairRecord {
@@ -13,12 +14,14 @@ export interface UnpairRecord {
 /** Single values that stay on this phone. */
 export interface Preferences {
   draftText: string;
+  voiceDraft: StoredFile | null;
   isNotificationReminderDismissed: boolean;
   unpair: UnpairRecord;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
   draftText: '',
+  voiceDraft: null,
   isNotificationReminderDismissed: false,
   unpair: { outgoingRequest: null, incomingRequestId: null, outcome: null },
 };

@@ -3,19 +3,26 @@ import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { receivedEnvelopes } from './schema';
 
-/** The ids of processed envelopes. A redelivered one cannot be decrypted: its key is gone. */
+/** Processed envelopes. A redelivered one cannot be decrypted again: its key is gone. */
 export class ReceivedEnvelopeRepository {
   constructor(private readonly orm: SqliteRemoteDatabase) {}
 
-  async has(id: string): Promise<boolean> {
-    const rows = await this.orm
+  async findById(id: string): Promise<typeof receivedEnvelopes.$inferSelect | null> {
+    const [row] = await this.orm
       .select()
       .from(receivedEnvelopes)
       .where(eq(receivedEnvelopes.id, id));
-    return rows.length > 0;
+    return row ?? null;
   }
 
   async insert(id: string): Promise<void> {
-    await this.orm.insert(receivedEnvelopes).values({ id });
+    await this.orm.insert(receivedEnvelopes).values({ id, isRejected: false });
+  }
+
+  async markRejected(id: string): Promise<void> {
+    await this.orm
+      .update(receivedEnvelopes)
+      .set({ isRejected: true })
+      .where(eq(receivedEnvelopes.id, id));
   }
 }

@@ -8,6 +8,8 @@ import {
   type RatchetState,
 } from '@/crypto';
 
+import type { Attachment } from './attachment';
+
 // The current shape of the tables that ./migrations creates. Times are epoch milliseconds.
 
 export const SEND_EVENT_NAMES = [
@@ -48,15 +50,17 @@ export const messages = sqliteTable('messages', {
   sequence: integer().primaryKey({ autoIncrement: true }),
   id: text().notNull(),
   isOutgoing: integer({ mode: 'boolean' }).notNull(),
-  kind: text({ enum: ['text', 'notice', 'unsupported'] }).notNull(),
-  status: text({ enum: ['queued', 'sent', 'delivered', 'failed'] }).notNull(),
+  kind: text({ enum: ['text', 'photo', 'video', 'voice', 'notice', 'unsupported'] }).notNull(),
+  /** An incoming message is `queued` or `paused` until its file is complete. */
+  status: text({ enum: ['queued', 'paused', 'sent', 'delivered', 'failed'] }).notNull(),
   /** By the sender's clock. */
   createdAt: integer().notNull(),
   deliveredAt: integer(),
   /** When this phone first displayed the message. Never sent to the peer. */
   readAt: integer(),
-  /** The text, the code of a notice, or the verbatim payload of an unsupported message. */
+  /** The text or caption, the code of a notice, or the verbatim payload of an unsupported message. */
   body: text(),
+  attachment: text({ mode: 'json' }).$type<Attachment>(),
 });
 
 /** A row lives from the moment of sending until its receipt arrives. */
@@ -66,14 +70,27 @@ export const outbox = sqliteTable('outbox', {
   eventName: text({ enum: SEND_EVENT_NAMES }).notNull(),
   /** Null for a payload that has no status to show. */
   messageId: text(),
+  attachmentId: text(),
   acceptedAt: integer(),
   payload: text().notNull(),
   /** Null until the first transmission. Every later one repeats these bytes. */
   encryptedPayload: text({ mode: 'json' }).$type<{ ciphertext: string; nonce: string }>(),
 });
 
+/** Unfinished uploads and downloads. A row outlives a deleted message until the relay is told. */
+export const transfers = sqliteTable('transfers', {
+  sequence: integer().primaryKey({ autoIncrement: true }),
+  messageId: text().notNull(),
+  attachmentId: text().notNull(),
+  /** The envelope to acknowledge after a download. Null for an upload. */
+  envelopeId: text(),
+  isOutgoing: integer({ mode: 'boolean' }).notNull(),
+  isVideo: integer({ mode: 'boolean' }).notNull(),
+});
+
 export const receivedEnvelopes = sqliteTable('received_envelopes', {
   id: text().primaryKey(),
+  isRejected: integer({ mode: 'boolean' }).notNull(),
 });
 
 export const preferences = sqliteTable('preferences', {

@@ -13,9 +13,12 @@ import {
 import { DeviceEraser } from '../erase/DeviceEraser';
 import { LockService } from '../lock/LockService';
 import { StoreKeyProtector } from '../lock/StoreKeyProtector';
+import { MediaSelection } from '../media/MediaSelection';
 import { classifyLaunchError, type AppState, type EraseReason } from './appState';
 import { generateIdentity } from './identity';
 import { Session } from './Session';
+
+const LOCK_SEND_TIMEOUT_MS = 3_000;
 
 interface AppServiceOptions {
   adapters: PlatformAdapters;
@@ -28,6 +31,7 @@ export class AppService {
   readonly clock: Clock;
   readonly visibility: ReadableAtom<AppVisibility>;
   readonly lock: LockService;
+  readonly mediaSelection: MediaSelection;
 
   /** Runs state transitions one at a time. The private methods expect it to be held. */
   private readonly mutex = new Mutex();
@@ -41,6 +45,7 @@ export class AppService {
     const { adapters } = options;
     this.clock = adapters.clock;
     this.visibility = adapters.appStateMonitor.visibility;
+    this.mediaSelection = new MediaSelection(adapters);
     this.secureItems = createSecureItems(adapters.secureStorage);
     this.protector = new StoreKeyProtector(adapters, this.secureItems);
     this.eraser = new DeviceEraser({ ...options, secureItems: this.secureItems });
@@ -61,7 +66,7 @@ export class AppService {
         if (visibility === 'active') void this.lock.refreshBiometricType();
         this.lockIfInBackground();
       });
-      await this.lock.refreshBiometricType();
+      await Promise.all([this.lock.refreshBiometricType(), this.deleteUnusedPlaintext()]);
       await this.reportFailure(() => this.restoreStoredState());
       this.eraser.startRelayCleanup();
     });
@@ -83,6 +88,10 @@ export class AppService {
   /** Leaves `erasing`, once the deletion is complete. */
   finishErase(): Promise<void> {
     return this.runTransition(['erasing'], async () => this.state.set({ status: 'noIdentity' }));
+  }
+
+  openSystemSettings(): Promise<void> {
+    return this.options.adapters.permissions.openSystemSettings();
   }
 
   /** Disconnects and closes the local store. `launch` may follow. */
@@ -141,19 +150,23 @@ export class AppService {
     this.state.set({ status: 'locked' });
     void this.runTransition(['locked'], () =>
       this.reportFailure(async () => {
-        await state.session.flushOutbox();
+        await state.session.finishPendingWork(LOCK_SEND_TIMEOUT_MS);
         await this.closeSession();
+        await this.deleteUnusedPlaintext();
       }),
     );
   }
 
   private async eraseDevice(reason: EraseReason, finalEnvelope?: FinalEnvelope): Promise<void> {
     this.state.set({ status: 'erasing', reason });
-    await this.reportFailure(() => this.eraseLocalData(finalEnvelope));
+    await this.eraseLocalData(finalEnvelope).catch(() =>
+      this.state.set({ status: 'launchFailed', reason: 'eraseIncomplete' }),
+    );
   }
 
   private async eraseLocalData(finalEnvelope?: FinalEnvelope): Promise<void> {
     await this.closeSession();
+    this.mediaSelection.clear();
     await this.eraser.eraseLocalData(finalEnvelope);
     await this.protector.loadRecord();
   }
@@ -178,6 +191,7 @@ export class AppService {
     const session = await Session.open({
       ...this.options,
       secureItems: this.secureItems,
+      mediaSelection: this.mediaSelection,
       identity: { credentials, storeKey },
       resetDevice: () => this.runTransition(['ready'], () => this.resetDevice()),
       eraseDevice: (finalEnvelope) =>
@@ -193,6 +207,12 @@ export class AppService {
     const session = this.openStore?.session;
     this.openStore = null;
     await session?.close();
+  }
+
+  /** A failure must not keep the user from their history. The next launch or lock tries again. */
+  private async deleteUnusedPlaintext(): Promise<void> {
+    if (this.mediaSelection.holdsFiles) return;
+    await this.options.adapters.temporaryFiles.deleteAllFiles().catch(() => {});
   }
 
   private getStoreKey(): Uint8Array {

@@ -1,22 +1,24 @@
 import { atom, type ReadableAtom } from 'nanostores';
 
 import type { PlatformAdapters } from '@/platform';
-import { DeviceApi, RelayConnection, type ConnectionStatus } from '@/relay';
+import { AttachmentApi, DeviceApi, RelayConnection, type ConnectionStatus } from '@/relay';
 import { KeyStore, LocalDatabase, type FinalEnvelope, type SecureItems } from '@/storage';
 
+import type { MediaSelection } from '../media/MediaSelection';
 import { Conversation } from '../messaging/Conversation';
 import { EnvelopeQueue } from '../messaging/EnvelopeQueue';
 import { NotificationService } from '../notifications/NotificationService';
 import { PairingService, type SealedPairing } from '../pairing';
 import type { Identity } from './identity';
 
-const OUTBOX_FLUSH_TIMEOUT_MS = 3_000;
+const BACKGROUND_SEND_TIMEOUT_MS = 30_000;
 
 interface SessionOptions {
   adapters: PlatformAdapters;
   relayUrl: string;
   secureItems: SecureItems;
   identity: Identity;
+  mediaSelection: MediaSelection;
   resetDevice: () => Promise<void>;
   eraseDevice: (finalEnvelope?: FinalEnvelope) => Promise<void>;
 }
@@ -31,6 +33,7 @@ export class Session {
 
   private readonly relay: RelayConnection;
   private readonly envelopeQueue: EnvelopeQueue;
+  private readonly lifetime = new AbortController();
   private unsubscribeFunctions: (() => void)[] = [];
 
   private constructor(
@@ -79,23 +82,21 @@ export class Session {
     return session;
   }
 
-  /** Resolves when the outbox is idle, or after OUTBOX_FLUSH_TIMEOUT_MS. */
-  async flushOutbox(): Promise<void> {
+  /** Saves a recording in progress as a draft, and gives unsent messages up to `timeoutMs`. */
+  async finishPendingWork(timeoutMs: number): Promise<void> {
     const conversation = this.conversation.get();
     if (!conversation) return;
-    await new Promise<void>((resolve) => {
-      const cancelTimeout = this.options.adapters.clock.startTimer(
-        resolve,
-        OUTBOX_FLUSH_TIMEOUT_MS,
-      );
-      void conversation.waitForOutbox().then(cancelTimeout).then(resolve);
+    const sending = new Promise<void>((resolve) => {
+      const cancelTimeout = this.options.adapters.clock.startTimer(resolve, timeoutMs);
+      void conversation.waitUntilSent().then(cancelTimeout).then(resolve);
     });
+    await Promise.all([conversation.voiceRecorder.interruptRecording(), sending]);
   }
 
   async close(): Promise<void> {
     for (const unsubscribe of this.unsubscribeFunctions) unsubscribe();
     this.pairing.stop();
-    this.conversation.get()?.stop();
+    this.lifetime.abort();
     this.relay.stop();
     await this.database.close();
   }
@@ -116,14 +117,25 @@ export class Session {
 
   private openConversation(pairing: SealedPairing): void {
     if (this.conversation.get()) return;
-    const { clock, appStateMonitor } = this.options.adapters;
-    const context = { pairing, database: this.database, relay: this.relay, clock, appStateMonitor };
-    this.conversation.set(new Conversation(context, this.envelopeQueue, this.options.eraseDevice));
+    const { adapters, relayUrl, identity, mediaSelection, eraseDevice } = this.options;
+    const { database, relay, envelopeQueue } = this;
+    const context = {
+      pairing,
+      database,
+      relay,
+      attachmentApi: new AttachmentApi(relayUrl, identity.credentials.accessToken),
+      adapters,
+      clock: adapters.clock,
+      stopSignal: this.lifetime.signal,
+    };
+    this.conversation.set(
+      new Conversation(context, { envelopeQueue, mediaSelection, eraseDevice }),
+    );
   }
 
   /** The relay pushes at once to a disconnected phone, so the socket closes in the background. */
   private async disconnectAfterFlush(): Promise<void> {
-    await this.flushOutbox();
+    await this.finishPendingWork(BACKGROUND_SEND_TIMEOUT_MS);
     if (this.options.adapters.appStateMonitor.visibility.get() === 'background') this.relay.stop();
   }
 }

@@ -2,7 +2,8 @@ import { KeyMissingError, SecureStorageUnreadableError } from '@/storage';
 
 import type { Session } from './Session';
 
-export type LaunchFailureReason = 'storageUnreadable' | 'keyMissing' | 'unexpected';
+export type LaunchFailureReason =
+  'storageUnreadable' | 'keyMissing' | 'eraseIncomplete' | 'unexpected';
 export type EraseReason = 'attemptsExhausted' | 'userRequested' | 'unpaired';
 
 export type AppState =

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { PlatformAdapters } from '@/platform';
 import type { ErasedDevice, FinalEnvelope, SecureItems } from '@/storage';
 
+import { ATTACHMENTS_DIRECTORY } from '../attachments/EncryptedFile';
 import { BackgroundWorker } from '../shared/BackgroundWorker';
 import { deleteRelayDevice } from './deleteRelayDevice';
 
@@ -70,7 +71,10 @@ export class DeviceEraser {
   }
 
   private async deleteFiles(): Promise<void> {
-    await this.options.adapters.sqlDatabase.delete();
+    const { sqlDatabase, privateFiles, temporaryFiles } = this.options.adapters;
+    await sqlDatabase.delete();
+    await privateFiles.deleteDirectory(ATTACHMENTS_DIRECTORY);
+    await temporaryFiles.deleteAllFiles();
   }
 
   private async deleteNextDevice(signal: AbortSignal): Promise<boolean> {

@@ -1,5 +1,5 @@
 import type { PlatformAdapters } from '@/platform';
-import { DeviceApi, HttpStatusError, RelayConnection } from '@/relay';
+import { DeviceApi, isFinalRefusal, RelayConnection } from '@/relay';
 import type { ErasedDevice } from '@/storage';
 
 /**
@@ -32,7 +32,6 @@ export async function deleteRelayDevice(
   try {
     await deviceApi.deleteDevice();
   } catch (error) {
-    const isFinal = error instanceof HttpStatusError && !error.isRetryable;
-    if (!isFinal) throw error;
+    if (!isFinalRefusal(error)) throw error;
   }
 }

@@ -1,5 +1,11 @@
 import type { FinalEnvelope } from '@/storage';
 
+import { FileCleaner } from '../attachments/FileCleaner';
+import { TransferService } from '../attachments/TransferService';
+import { MediaReader } from '../media/MediaReader';
+import type { MediaSelection } from '../media/MediaSelection';
+import { MediaSender } from '../media/MediaSender';
+import { VoiceRecorder } from '../media/VoiceRecorder';
 import type { SealedPairing } from '../pairing';
 import { UnpairService } from '../unpair/UnpairService';
 import type { ConversationContext } from './context';
@@ -11,43 +17,56 @@ import { Outbox } from './Outbox';
 import { ReceiptProcessor } from './ReceiptProcessor';
 import { Timeline } from './Timeline';
 
-/** Wires up and runs the messaging services of a sealed pairing. */
+interface ConversationOptions {
+  envelopeQueue: EnvelopeQueue;
+  mediaSelection: MediaSelection;
+  eraseDevice: (finalEnvelope?: FinalEnvelope) => Promise<void>;
+}
+
+/** Wires up the services of a sealed pairing, and runs them until the session closes. */
 export class Conversation {
   readonly pairing: SealedPairing;
   readonly timeline: Timeline;
   readonly sender: MessageSender;
   readonly drafts: DraftStore;
+  readonly transfers: TransferService;
+  readonly mediaSender: MediaSender;
+  readonly mediaReader: MediaReader;
+  readonly voiceRecorder: VoiceRecorder;
   readonly unpair: UnpairService;
 
   private readonly outbox: Outbox;
-  private readonly stopFunctions: (() => void)[];
 
-  constructor(
-    context: ConversationContext,
-    queue: EnvelopeQueue,
-    eraseDevice: (finalEnvelope?: FinalEnvelope) => Promise<void>,
-  ) {
+  constructor(context: ConversationContext, options: ConversationOptions) {
     this.pairing = context.pairing;
     this.outbox = new Outbox(context);
     this.timeline = new Timeline(context);
     this.sender = new MessageSender(context, this.outbox);
     this.drafts = new DraftStore(context.database);
-    this.unpair = new UnpairService(context, this.outbox, eraseDevice);
-    this.stopFunctions = [
-      this.unpair.start(),
-      this.timeline.start(),
-      this.outbox.start(),
-      new Inbox(context, queue).start(),
-      new ReceiptProcessor(context).start(),
+    this.transfers = new TransferService(context, this.outbox);
+    this.mediaSender = new MediaSender(context, options.mediaSelection, this.sender);
+    this.mediaReader = new MediaReader(context);
+    this.voiceRecorder = new VoiceRecorder(context, this.sender);
+    this.unpair = new UnpairService(context, this.outbox, options.eraseDevice);
+
+    const runningServices = [
+      this.unpair,
+      this.timeline,
+      this.outbox,
+      this.transfers,
+      new Inbox(context, options.envelopeQueue),
+      new ReceiptProcessor(context),
+      new FileCleaner(context),
     ];
+    for (const service of runningServices) {
+      const stopService = service.start();
+      context.stopSignal.addEventListener('abort', stopService);
+    }
   }
 
-  /** Resolves when the outbox is empty or cannot make progress. */
-  waitForOutbox(): Promise<void> {
-    return this.outbox.waitUntilIdle();
-  }
-
-  stop(): void {
-    for (const stopService of this.stopFunctions) stopService();
+  /** Resolves when the uploads and the outbox are done, or cannot make progress. */
+  async waitUntilSent(): Promise<void> {
+    await this.transfers.waitForUploads();
+    await this.outbox.waitUntilIdle();
   }
 }

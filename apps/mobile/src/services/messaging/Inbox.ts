@@ -29,7 +29,7 @@ export class Inbox {
   start(): () => void {
     const unsubscribeFunctions = [
       this.queue.onEnvelopeAdded(() => this.worker.schedule()),
-      this.context.appStateMonitor.visibility.subscribe(() => this.worker.schedule()),
+      this.context.adapters.appStateMonitor.visibility.subscribe(() => this.worker.schedule()),
     ];
     return () => {
       for (const unsubscribe of unsubscribeFunctions) unsubscribe();
@@ -39,7 +39,7 @@ export class Inbox {
 
   private async processBatch(): Promise<boolean> {
     // An acknowledgement from the background would suppress the relay's push notification.
-    if (this.context.appStateMonitor.visibility.get() === 'background') return false;
+    if (this.context.adapters.appStateMonitor.visibility.get() === 'background') return false;
     const batch = this.queue.peekOldest(BATCH_SIZE);
     if (batch.length === 0) return false;
 
@@ -47,7 +47,11 @@ export class Inbox {
     const acknowledgements: Acknowledgement[] = [];
     await database.runTransaction(async (repositories) => {
       for (const envelope of batch) {
-        acknowledgements.push(await this.receiveEnvelope(repositories, envelope));
+        const acknowledgement = await this.receiveEnvelope(repositories, envelope);
+        // The download acknowledges its envelope, when the whole file is stored.
+        const isDownloading =
+          envelope.attachmentId && (await repositories.transfers.hasEnvelope(envelope.id));
+        if (!isDownloading) acknowledgements.push(acknowledgement);
       }
     });
     this.queue.removeOldest(batch.length);
@@ -60,12 +64,16 @@ export class Inbox {
     envelope: IncomingEnvelope,
   ): Promise<Acknowledgement> {
     const { id } = envelope;
-    if (await repositories.receivedEnvelopes.has(id)) return { id };
+    const earlierResult = await repositories.receivedEnvelopes.findById(id);
+    if (earlierResult) return earlierResult;
 
     const payload = await decryptPayload(repositories, this.context.pairing, envelope);
     if (!payload) return { id, isRejected: true };
 
-    await applyPayload(repositories, payload, this.context.clock.now());
+    await applyPayload(repositories, payload, {
+      envelopeId: id,
+      receivedAt: this.context.clock.now(),
+    });
     await repositories.receivedEnvelopes.insert(id);
     return { id };
   }

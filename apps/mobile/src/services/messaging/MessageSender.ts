@@ -1,15 +1,11 @@
 import { v4 as generateUuid } from 'uuid';
 
-import type { NewMessage } from '@/storage';
+import type { NewMessage, Repositories } from '@/storage';
 
 import type { ConversationContext } from './context';
 import type { Outbox } from './Outbox';
-import { PAYLOAD_VERSION, type Payload } from './payload';
+import { buildTextPayload } from './payload';
 import { normalizeText } from './text';
-
-function buildPayload({ id, createdAt, body }: NewMessage): Payload {
-  return { version: PAYLOAD_VERSION, type: 'text', id, sentAt: createdAt, text: body ?? '' };
-}
 
 export class MessageSender {
   constructor(
@@ -21,21 +17,9 @@ export class MessageSender {
   async sendText(input: string): Promise<void> {
     const body = normalizeText(input);
     if (body === '') return;
-
-    const now = this.context.clock.now();
-    const message: NewMessage = {
-      id: generateUuid(),
-      isOutgoing: true,
-      kind: 'text',
-      body,
-      status: 'queued',
-      createdAt: now,
-      readAt: now,
-    };
     await this.context.database.runTransaction(async (repositories) => {
-      await repositories.messages.insert(message);
       await repositories.preferences.set('draftText', '');
-      await this.outbox.enqueuePayload(repositories, buildPayload(message));
+      await this.queueNewMessage(repositories, { id: generateUuid(), kind: 'text', body });
     });
   }
 
@@ -45,7 +29,36 @@ export class MessageSender {
       const message = await repositories.messages.findById(messageId);
       if (!message?.isOutgoing || message.status !== 'failed') return;
       await repositories.messages.update(messageId, { status: 'queued' });
-      await this.outbox.enqueuePayload(repositories, buildPayload(message));
+      await this.queueMessage(repositories, message);
+    });
+  }
+
+  /** Stores and queues an outgoing message in the caller's transaction. */
+  async queueNewMessage(
+    repositories: Repositories,
+    content: Pick<NewMessage, 'id' | 'kind' | 'body' | 'attachment'>,
+  ): Promise<void> {
+    const now = this.context.clock.now();
+    const message: NewMessage = {
+      ...content,
+      isOutgoing: true,
+      status: 'queued',
+      createdAt: now,
+      readAt: now,
+    };
+    await repositories.messages.insert(message);
+    await this.queueMessage(repositories, message);
+  }
+
+  /** A media message reaches the outbox only when its upload is complete. */
+  private queueMessage(repositories: Repositories, message: NewMessage): Promise<void> {
+    if (!message.attachment)
+      return this.outbox.enqueuePayload(repositories, buildTextPayload(message));
+    return repositories.transfers.replace({
+      messageId: message.id,
+      attachmentId: generateUuid(),
+      isOutgoing: true,
+      isVideo: message.kind === 'video',
     });
   }
 }

@@ -1,7 +1,13 @@
 import { v4 as generateUuid } from 'uuid';
 
 import { isRetryableError, type RequestResult } from '@/relay';
-import type { EncryptedPayload, FinalEnvelope, OutboxEntry, Repositories } from '@/storage';
+import type {
+  EncryptedPayload,
+  FinalEnvelope,
+  NewOutboxEntry,
+  OutboxEntry,
+  Repositories,
+} from '@/storage';
 
 import { BackgroundWorker } from '../shared/BackgroundWorker';
 import type { ConversationContext } from './context';
@@ -105,11 +111,17 @@ export class Outbox {
   }
 
   private buildRequest(
-    { envelopeId, eventName }: Pick<OutboxEntry, 'envelopeId' | 'eventName'>,
+    { envelopeId, eventName, attachmentId }: NewOutboxEntry,
     encrypted: EncryptedPayload,
   ) {
     const { roomId, peerDeviceId } = this.context.pairing;
-    const envelope = { id: envelopeId, roomId, recipientDeviceId: peerDeviceId, ...encrypted };
+    const envelope = {
+      id: envelopeId,
+      roomId,
+      recipientDeviceId: peerDeviceId,
+      attachmentId: attachmentId ?? undefined,
+      ...encrypted,
+    };
     return { eventName, envelope };
   }
 

@@ -59,10 +59,10 @@ export class Timeline {
 
   /** Returns the function that stops following changes. */
   start(): () => void {
-    const { database, appStateMonitor, clock } = this.context;
+    const { database, adapters, clock } = this.context;
     const unsubscribeFunctions = [
       database.onMessagesChanged((changes) => this.applyChanges(changes)),
-      appStateMonitor.visibility.subscribe((visibility) => {
+      adapters.appStateMonitor.visibility.subscribe((visibility) => {
         if (visibility !== 'background') this.returnedAt = clock.now();
       }),
     ];
@@ -135,7 +135,8 @@ export class Timeline {
     const messagesById = new Map(state.messages.map((message) => [message.id, message]));
     for (const { type, message } of changes) {
       const isInWindow = type === 'inserted' ? !state.hasNewer : messagesById.has(message.id);
-      if (isInWindow) messagesById.set(message.id, message);
+      if (type === 'deleted') messagesById.delete(message.id);
+      else if (isInWindow) messagesById.set(message.id, message);
       if (!message.isOutgoing) this.unreadCounter.schedule();
     }
     const firstUnreadId = this.moveUnreadMarker(state.firstUnreadId, changes);

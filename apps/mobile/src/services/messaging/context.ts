@@ -1,5 +1,5 @@
-import type { AppStateMonitor, Clock } from '@/platform';
-import type { RelayConnection } from '@/relay';
+import type { Clock, PlatformAdapters } from '@/platform';
+import type { AttachmentApi, RelayConnection } from '@/relay';
 import type { LocalDatabase } from '@/storage';
 
 import type { SealedPairing } from '../pairing';
@@ -9,6 +9,9 @@ export interface ConversationContext {
   pairing: SealedPairing;
   database: LocalDatabase;
   relay: RelayConnection;
+  attachmentApi: AttachmentApi;
+  adapters: PlatformAdapters;
   clock: Clock;
-  appStateMonitor: AppStateMonitor;
+  /** Aborts when the session closes. */
+  stopSignal: AbortSignal;
 }

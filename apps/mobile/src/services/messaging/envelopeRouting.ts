@@ -1,21 +1,29 @@
-import type { OutboxEntry } from '@/storage';
+import type { NewOutboxEntry } from '@/storage';
 
 import type { Payload } from './payload';
 
-type EnvelopeRouting = Pick<OutboxEntry, 'eventName' | 'messageId'>;
+type EnvelopeRouting = Pick<NewOutboxEntry, 'eventName' | 'messageId' | 'attachmentId'>;
 
 /** The relay event that carries a payload, and the message whose status its receipt sets. */
 export function getEnvelopeRouting(payload: Payload): EnvelopeRouting {
   switch (payload.type) {
     case 'text':
       return { eventName: 'envelope:send', messageId: payload.id };
+    case 'photo':
+    case 'video':
+    case 'voice':
+      return {
+        eventName: 'envelope:send',
+        messageId: payload.id,
+        attachmentId: payload.attachmentId,
+      };
     case 'unpairRequest':
-      return { eventName: 'unpair:request', messageId: null };
+      return { eventName: 'unpair:request' };
     case 'unpairDecline':
-      return { eventName: 'unpair:decline', messageId: null };
+      return { eventName: 'unpair:decline' };
     case 'unpairConfirm':
-      return { eventName: 'unpair:confirm', messageId: null };
+      return { eventName: 'unpair:confirm' };
     case 'eraseNotice':
-      return { eventName: 'burn:notice', messageId: null };
+      return { eventName: 'burn:notice' };
   }
 }

@@ -30,6 +30,11 @@ export class BackgroundWorker {
     await this.currentRun;
   }
 
+  /** Lets a long batch report progress, so that its next failure is retried promptly. */
+  resetBackoff(): void {
+    this.failureCount = 0;
+  }
+
   stop(): void {
     this.isStopped = true;
     this.cancelRetry?.();
@@ -40,7 +45,7 @@ export class BackgroundWorker {
       while (this.hasPendingWork && !this.isStopped) {
         this.hasPendingWork = false;
         if (await this.processBatch()) this.hasPendingWork = true;
-        this.failureCount = 0;
+        this.resetBackoff();
       }
     } catch {
       if (this.isStopped) return;

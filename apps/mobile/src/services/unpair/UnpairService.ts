@@ -31,7 +31,8 @@ export class UnpairService {
     });
   }
 
-  countHistory(): Promise<{ messageCount: number }> {
+  /** `messageCount` includes the media messages. */
+  countHistory(): Promise<{ messageCount: number; mediaCount: number }> {
     return this.context.database.runTransaction(({ messages }) => messages.countHistory());
   }
 

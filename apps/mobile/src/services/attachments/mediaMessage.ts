@@ -1,0 +1,9 @@
+import type { Message, StoredFile } from '@/storage';
+
+import type { MediaKind } from './limits';
+
+export type MediaMessage = Message & StoredFile & { kind: MediaKind };
+
+export function isMediaMessage(message: Message | null): message is MediaMessage {
+  return Boolean(message?.attachment);
+}

@@ -1,0 +1,106 @@
+import { atom } from 'nanostores';
+
+import type { MediaSource, PermissionName, PickedFile, PlatformAdapters } from '@/platform';
+
+import { MEDIA_LIMITS } from '../attachments/limits';
+import {
+  assertSizeWithinLimit,
+  assertVideoDurationWithinLimit,
+  getMediaError,
+  MediaImportError,
+  type MediaError,
+} from './mediaError';
+import { deleteTemporaryFiles, readTemporaryFile } from './temporaryFiles';
+
+export type MediaPermission = Exclude<PermissionName, 'notifications'>;
+
+const PERMISSIONS_BY_SOURCE: Record<MediaSource, MediaPermission[]> = {
+  library: ['photoLibrary'],
+  cameraPhoto: ['camera'],
+  cameraVideo: ['camera', 'microphone'],
+};
+
+export interface SelectedItem extends PickedFile {
+  durationMs?: number;
+  error: MediaError | null;
+}
+
+/**
+ * The photos and videos that are picked but not yet sent. It belongs to the app and not to the
+ * session, because Android's picker moves the app to the background, which can lock it.
+ */
+export class MediaSelection {
+  readonly state = atom<{ items: SelectedItem[]; caption: string }>({ items: [], caption: '' });
+
+  private isPicking = false;
+
+  constructor(private readonly adapters: PlatformAdapters) {}
+
+  /** Whether any temporary file belongs to the selection or to an open picker. */
+  get holdsFiles(): boolean {
+    return this.isPicking || this.state.get().items.length > 0;
+  }
+
+  /** Appends what the user picks. An item that cannot be sent is kept, with its `error`. */
+  async pickMedia(source: MediaSource): Promise<{ deniedPermission: MediaPermission } | null> {
+    if (this.isPicking) return null;
+    const { permissions, mediaPicker } = this.adapters;
+    this.isPicking = true;
+    try {
+      for (const permission of PERMISSIONS_BY_SOURCE[source]) {
+        const status = await permissions.requestPermission(permission);
+        if (status !== 'granted') return { deniedPermission: permission };
+      }
+      const { maxDurationMs } = MEDIA_LIMITS.video;
+      const files = await mediaPicker.pickMedia(source, { maxDurationMs });
+      const newItems = await Promise.all(files.map((file) => this.inspectFile(file)));
+      this.setItems([...this.state.get().items, ...newItems]);
+      return null;
+    } finally {
+      this.isPicking = false;
+    }
+  }
+
+  setCaption(caption: string): void {
+    this.state.set({ ...this.state.get(), caption });
+  }
+
+  setItemError(uri: string, error: MediaError): void {
+    this.setItems(
+      this.state.get().items.map((item) => (item.uri === uri ? { ...item, error } : item)),
+    );
+  }
+
+  removeItem(uri: string): void {
+    this.setItems(this.state.get().items.filter((item) => item.uri !== uri));
+    void deleteTemporaryFiles(this.adapters.temporaryFiles, [uri]);
+  }
+
+  clear(): void {
+    const uris = this.state.get().items.map((item) => item.uri);
+    this.state.set({ items: [], caption: '' });
+    void deleteTemporaryFiles(this.adapters.temporaryFiles, uris);
+  }
+
+  private setItems(items: SelectedItem[]): void {
+    this.state.set({ ...this.state.get(), items });
+  }
+
+  /** Makes the quick checks. A video's size is checked after compression. */
+  private async inspectFile(file: PickedFile): Promise<SelectedItem> {
+    const { temporaryFiles, mediaProcessor } = this.adapters;
+    try {
+      const sizeBytes = await readTemporaryFile(temporaryFiles, file.uri, (reader) => reader.size);
+      if (file.kind === 'photo') {
+        assertSizeWithinLimit('photo', sizeBytes);
+        return { ...file, error: null };
+      }
+      if (sizeBytes === 0) throw new MediaImportError({ cause: 'empty' });
+      const durationMs = await mediaProcessor.readVideoDurationMs(file.uri);
+      assertVideoDurationWithinLimit(durationMs);
+      return { ...file, durationMs, error: null };
+    } catch (error) {
+      return { ...file, error: getMediaError(error) };
+    }
+  }
+}

@@ -1,0 +1,63 @@
+import { atom } from 'nanostores';
+
+import type { ConversationContext } from '../messaging/context';
+import type { MessageSender } from '../messaging/MessageSender';
+import { normalizeText } from '../messaging/text';
+import { getMediaError } from './mediaError';
+import { MediaImport } from './MediaImport';
+import type { MediaSelection, SelectedItem } from './MediaSelection';
+
+/** A full disk can pass. Every other error is a property of the file. */
+export function isSendableItem({ error }: SelectedItem): boolean {
+  return error === null || error.cause === 'storageFull';
+}
+
+/** Turns the selection into queued messages. */
+export class MediaSender {
+  readonly preparation = atom<{ itemUri: string; fraction: number } | null>(null);
+
+  constructor(
+    private readonly context: ConversationContext,
+    private readonly selection: MediaSelection,
+    private readonly sender: MessageSender,
+  ) {}
+
+  /**
+   * Each item leaves the selection when it is queued, and the first takes the caption with it.
+   * One that fails stays, with its error. Rejects only with TextTooLongError, before any work.
+   */
+  async sendSelection(cancelSignal: AbortSignal): Promise<void> {
+    if (this.preparation.get()) return;
+    const signal = AbortSignal.any([cancelSignal, this.context.stopSignal]);
+    for (const item of this.selection.state.get().items.filter(isSendableItem)) {
+      if (!signal.aborted) await this.sendItem(item, signal);
+    }
+    this.preparation.set(null);
+  }
+
+  private async sendItem(item: SelectedItem, signal: AbortSignal): Promise<void> {
+    const caption = normalizeText(this.selection.state.get().caption);
+    const onProgress = (fraction: number) => this.preparation.set({ itemUri: item.uri, fraction });
+    const mediaImport = new MediaImport(this.context, {
+      signal,
+      onProgress,
+      saveReference: (file) =>
+        this.context.database.runTransaction((repositories) =>
+          this.sender.queueNewMessage(repositories, {
+            ...file,
+            kind: item.kind,
+            body: caption || null,
+          }),
+        ),
+    });
+
+    onProgress(0);
+    try {
+      await mediaImport.importItem(item);
+      this.selection.setCaption('');
+      this.selection.removeItem(item.uri);
+    } catch (error) {
+      if (!signal.aborted) this.selection.setItemError(item.uri, getMediaError(error));
+    }
+  }
+}

@@ -1,0 +1,166 @@
+import { Mutex } from 'async-mutex';
+import { atom } from 'nanostores';
+
+import type { ActiveRecording, EncodedFile } from '@/platform';
+import type { StoredFile } from '@/storage';
+
+import { getFileDirectory } from '../attachments/EncryptedFile';
+import { MEDIA_LIMITS } from '../attachments/limits';
+import type { ConversationContext } from '../messaging/context';
+import type { MessageSender } from '../messaging/MessageSender';
+import { storeFile } from './storeFile';
+import { deleteTemporaryFiles, readTemporaryFile } from './temporaryFiles';
+import { computeWaveform } from './waveform';
+
+const MIN_DURATION_MS = 500;
+const RECENT_LEVEL_COUNT = 40;
+const { maxDurationMs } = MEDIA_LIMITS.voice;
+
+type Recording = EncodedFile & { durationMs: number };
+
+/** In `review` the draft is encrypted and durable. In `unsaved` it could not be written. */
+export type VoiceRecorderState =
+  | { status: 'idle' }
+  | { status: 'recording'; durationMs: number; levels: number[] }
+  | { status: 'review'; draft: StoredFile }
+  | ({ status: 'unsaved' } & Recording);
+
+/** `permissionGranted`: the system prompt interrupted the press, so nothing is recording. */
+export type RecordingStartResult = 'started' | 'permissionGranted' | 'permissionDenied';
+
+/** Records voice notes. Calls run in turn, so a release can safely follow a pending start. */
+export class VoiceRecorder {
+  readonly state = atom<VoiceRecorderState>({ status: 'idle' });
+
+  private readonly mutex = new Mutex();
+  private activeRecording: ActiveRecording | null = null;
+  private levels: number[] = [];
+
+  constructor(
+    private readonly context: ConversationContext,
+    private readonly sender: MessageSender,
+  ) {
+    const { voiceDraft } = context.database.preferences.get();
+    if (voiceDraft) this.state.set({ status: 'review', draft: voiceDraft });
+  }
+
+  startRecording(): Promise<RecordingStartResult> {
+    const { permissions, audioRecorder } = this.context.adapters;
+    return this.mutex.runExclusive(async () => {
+      if ((await permissions.getStatus('microphone')) !== 'granted') {
+        const status = await permissions.requestPermission('microphone');
+        return status === 'granted' ? 'permissionGranted' : 'permissionDenied';
+      }
+      if (this.state.get().status === 'idle') {
+        this.levels = [];
+        this.activeRecording = await audioRecorder.startRecording({
+          onLevel: (level, durationMs) => this.handleLevel(level, durationMs),
+          onInterrupted: () => void this.interruptRecording(),
+        });
+        this.state.set({ status: 'recording', durationMs: 0, levels: [] });
+      }
+      return 'started';
+    });
+  }
+
+  /** Keeps the recording for review. */
+  stopRecording(): Promise<void> {
+    return this.mutex.runExclusive(() => this.finishRecording());
+  }
+
+  /** As `stopRecording`, for a stop that the user did not ask for. A failure shows in `state`. */
+  interruptRecording(): Promise<void> {
+    return this.stopRecording().catch(() => {});
+  }
+
+  sendRecording(): Promise<'sent' | 'tooShort'> {
+    return this.mutex.runExclusive(async () => {
+      const previousState = this.state.get();
+      if (previousState.status === 'unsaved') await this.saveDraft(previousState);
+      else await this.finishRecording();
+
+      const state = this.state.get();
+      if (state.status !== 'review') return 'tooShort';
+      await this.context.database.runTransaction(async (repositories) => {
+        await repositories.preferences.set('voiceDraft', null);
+        await this.sender.queueNewMessage(repositories, { ...state.draft, kind: 'voice' });
+      });
+      this.state.set({ status: 'idle' });
+      return 'sent';
+    });
+  }
+
+  discardRecording(): Promise<void> {
+    const { database, adapters } = this.context;
+    return this.mutex.runExclusive(async () => {
+      const state = this.state.get();
+      if (state.status === 'review') {
+        await database.runTransaction(({ preferences }) => preferences.set('voiceDraft', null));
+        this.state.set({ status: 'idle' });
+        await adapters.privateFiles.deleteDirectory(getFileDirectory(state.draft.id));
+      } else {
+        await this.deleteRecording(
+          state.status === 'unsaved' ? state : await this.releaseMicrophone(),
+        );
+      }
+    });
+  }
+
+  private handleLevel(level: number, durationMs: number): void {
+    if (!this.activeRecording) return;
+    this.levels.push(level);
+    this.state.set({
+      status: 'recording',
+      durationMs,
+      levels: this.levels.slice(-RECENT_LEVEL_COUNT),
+    });
+    if (durationMs >= maxDurationMs) void this.interruptRecording();
+  }
+
+  private async finishRecording(): Promise<void> {
+    const recording = await this.releaseMicrophone();
+    if (!recording) return;
+    if (recording.durationMs < MIN_DURATION_MS) await this.deleteRecording(recording);
+    else await this.saveDraft(recording);
+  }
+
+  private async releaseMicrophone(): Promise<Recording | undefined> {
+    const { activeRecording } = this;
+    this.activeRecording = null;
+    try {
+      return await activeRecording?.stop();
+    } catch (error) {
+      this.state.set({ status: 'idle' });
+      throw error;
+    }
+  }
+
+  private async deleteRecording(recording: Recording | undefined): Promise<void> {
+    this.state.set({ status: 'idle' });
+    if (recording)
+      await deleteTemporaryFiles(this.context.adapters.temporaryFiles, [recording.uri]);
+  }
+
+  private async saveDraft(recording: Recording): Promise<void> {
+    const { database, adapters } = this.context;
+    const description = {
+      mediaType: recording.mediaType,
+      durationMs: Math.min(Math.round(recording.durationMs), maxDurationMs),
+      waveform: computeWaveform(this.levels),
+    };
+    const saveReference = async (draft: StoredFile) => {
+      await database.runTransaction(({ preferences }) => preferences.set('voiceDraft', draft));
+      this.state.set({ status: 'review', draft });
+    };
+
+    try {
+      await readTemporaryFile(adapters.temporaryFiles, recording.uri, (content) =>
+        storeFile(this.context, { kind: 'voice', content, description, saveReference }),
+      );
+    } catch (error) {
+      this.state.set({ ...recording, status: 'unsaved' });
+      throw error;
+    }
+    await deleteTemporaryFiles(adapters.temporaryFiles, [recording.uri]);
+  }
+}

@@ -12,6 +12,7 @@ import {
   SetPasscodeScreen,
   UnlockScreen,
 } from '@/features/lock';
+import { MediaPreviewScreen, MediaViewerScreen } from '@/features/media';
 import { WelcomeScreen } from '@/features/onboarding';
 import {
   EnterCodeScreen,
@@ -30,6 +31,9 @@ import type { RouteGroup } from './useRouteGroup';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const FADE = { animation: 'fade' } as const;
+// Not modals: iOS presents those above toasts, and dismisses them with an animation on lock.
+// The back swipe would compete with paging and seeking.
+const MEDIA_OPTIONS = { ...FADE, animationDuration: 200, gestureEnabled: false };
 
 /**
  * Registers only the routes of `routeGroup`, so no gesture or stale call can reach the others.
@@ -76,6 +80,16 @@ export function RootStack({ routeGroup }: { routeGroup: RouteGroup }) {
         {routeGroup === 'conversation' && (
           <>
             <Stack.Screen name="Chat" component={ChatScreen} options={FADE} />
+            <Stack.Screen
+              name="MediaPreview"
+              component={MediaPreviewScreen}
+              options={MEDIA_OPTIONS}
+            />
+            <Stack.Screen
+              name="MediaViewer"
+              component={MediaViewerScreen}
+              options={MEDIA_OPTIONS}
+            />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Fingerprint" component={FingerprintScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -9,6 +9,8 @@ export type RootStackParamList = {
   PairingSuccess: undefined;
   PairingFailure: undefined;
   Chat: undefined;
+  MediaPreview: undefined;
+  MediaViewer: { messageId: string };
   Settings: undefined;
   Fingerprint: undefined;
   Unpair: undefined;

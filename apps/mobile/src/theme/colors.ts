@@ -11,6 +11,10 @@ const constantColors = {
   accentShadow: 'rgba(203, 74, 49, 0.35)',
   halo: 'rgba(228, 108, 83, 0.09)',
   focusRing: 'rgba(228, 108, 83, 0.18)',
+  mediaBackground: '#000000',
+  /** Dark enough for `onPrimary` text over a white photo. */
+  mediaScrim: 'rgba(0, 0, 0, 0.6)',
+  mediaTrack: 'rgba(255, 255, 255, 0.3)',
 };
 
 export const lightColors = {

@@ -1,7 +1,10 @@
 export { useAnnouncement } from './useAnnouncement';
 export { useAppService } from './useAppService';
 export { useConversation } from './useConversation';
+export { useDayLabel } from './useDayLabel';
 export { useIsShortWindow } from './useIsShortWindow';
+export { usePeerName } from './usePeerName';
 export { useSession } from './useSession';
 export { useStyles } from './useStyles';
+export { useTimeFormat } from './useTimeFormat';
 export { useToast } from './useToast';

@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Icon, IconButton } from '@/shared/components';
-import { useStyles } from '@/shared/hooks';
+import { usePeerName, useStyles } from '@/shared/hooks';
 import { useTheme } from '@/theme';
 
-import { usePeerName } from '../hooks/usePeerName';
 import { buildStyles } from './styles/ConversationHeader.styles';
 
 interface ConversationHeaderProps {

@@ -2,9 +2,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/shared/components';
-import { useStyles } from '@/shared/hooks';
+import { useDayLabel, useStyles } from '@/shared/hooks';
 
-import { useDayLabel } from '../hooks/useDayLabel';
 import { buildStyles } from './styles/DayLabel.styles';
 
 export const DayLabel = memo(function DayLabel({ timestamp }: { timestamp: number }) {

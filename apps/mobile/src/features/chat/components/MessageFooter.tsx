@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import type { Message } from '@/services';
 import { AppText } from '@/shared/components';
+import { usePeerName } from '@/shared/hooks';
 
-import { usePeerName } from '../hooks/usePeerName';
 import { StatusIndicator } from './StatusIndicator';
 import { styles } from './styles/MessageFooter.styles';
 
@@ -12,20 +12,24 @@ export interface MessageFooterProps {
   timeLabel: string;
 }
 
-export function MessageFooter({ message, timeLabel }: MessageFooterProps) {
+export function MessageFooter({
+  message,
+  timeLabel,
+  isOverMedia = false,
+}: MessageFooterProps & { isOverMedia?: boolean }) {
   const { midSentencePeerName } = usePeerName();
   const senderName = message.isOutgoing ? 'you' : midSentencePeerName;
 
   return (
-    <View style={styles.footer}>
+    <View accessible={message.attachment !== null} style={styles.footer}>
       <AppText
         variant="caption"
-        color="textMuted"
+        color={isOverMedia ? 'onPrimary' : 'textMuted'}
         aria-label={`From ${senderName} at ${timeLabel}`}
       >
         {timeLabel}
       </AppText>
-      {message.isOutgoing && <StatusIndicator message={message} />}
+      {message.isOutgoing && <StatusIndicator message={message} isOverMedia={isOverMedia} />}
     </View>
   );
 }

@@ -2,12 +2,12 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useImperativeHandle, useMemo, useState, type Ref } from 'react';
 
 import type { TimelineState } from '@/services';
+import { useTimeFormat } from '@/shared/hooks';
 
 import { useAutoScroll } from '../hooks/useAutoScroll';
 import type { NewMessagePredicate } from '../hooks/useNewMessageDetector';
 import { usePaging } from '../hooks/usePaging';
 import { useReadTracking } from '../hooks/useReadTracking';
-import { useTimeFormat } from '../hooks/useTimeFormat';
 import { buildListItems, findUnreadMarkerIndex, type ListItem } from '../utils/listItems';
 import { DayLabel } from './DayLabel';
 import { JumpToLatestButton } from './JumpToLatestButton';
@@ -87,7 +87,7 @@ export function MessageList({ ref, timelineState, isNewMessage }: MessageListPro
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
+        getItemType={(item) => (item.type === 'message' ? item.message.kind : item.type)}
         drawDistance={DRAW_DISTANCE}
         initialScrollIndex={remountCount === 0 ? findUnreadMarkerIndex(items) : undefined}
         maintainVisibleContentPosition={CONTENT_POSITION}

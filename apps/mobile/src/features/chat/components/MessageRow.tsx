@@ -36,7 +36,11 @@ export const MessageRow = memo(function MessageRow({
         entranceStyle,
       ]}
     >
-      <MessageFrame isOutgoing={message.isOutgoing} isLastInGroup={isLastInGroup}>
+      <MessageFrame
+        isOutgoing={message.isOutgoing}
+        isLastInGroup={isLastInGroup}
+        hasControls={message.attachment !== null}
+      >
         <MessageContent message={message} timeLabel={timeFormat.format(message.createdAt)} />
       </MessageFrame>
       {message.isOutgoing && message.status === 'failed' && <RetryButton messageId={message.id} />}

@@ -3,10 +3,10 @@ import Animated from 'react-native-reanimated';
 
 import type { Message, NoticeCode } from '@/services';
 import { AppText } from '@/shared/components';
+import { usePeerName } from '@/shared/hooks';
 
 import { useEntranceStyle } from '../hooks/useEntranceStyle';
 import type { NewMessagePredicate } from '../hooks/useNewMessageDetector';
-import { usePeerName } from '../hooks/usePeerName';
 import { styles } from './styles/NoticeRow.styles';
 
 const NOTICE_TEXTS: Record<NoticeCode, string> = {

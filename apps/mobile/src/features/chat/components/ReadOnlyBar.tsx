@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Button } from '@/shared/components';
-import { useAnnouncement, useConversation, useStyles } from '@/shared/hooks';
+import { useAnnouncement, useConversation, usePeerName, useStyles } from '@/shared/hooks';
 import { spacing } from '@/theme';
 
-import { usePeerName } from '../hooks/usePeerName';
 import { buildStyles } from './styles/ReadOnlyBar.styles';
 
 /** Replaces the composer in the unpair statuses `endedByPeer` and `peerDeleted`. */

@@ -10,6 +10,7 @@ import { STATUS_ICON_SIZE, styles } from './styles/StatusIndicator.styles';
 
 const STATUS_LABELS: Record<Message['status'], string> = {
   queued: 'Queued',
+  paused: 'Paused',
   sent: 'Sent',
   delivered: 'Delivered',
   failed: 'Failed',
@@ -17,21 +18,32 @@ const STATUS_LABELS: Record<Message['status'], string> = {
 
 const STATUS_ICONS: Record<Message['status'], ComponentProps<typeof Icon>> = {
   queued: { name: 'time-outline', color: 'textMuted', size: STATUS_ICON_SIZE - 2 },
+  paused: { name: 'pause', color: 'textMuted', size: STATUS_ICON_SIZE - 2 },
   sent: { name: 'checkmark', color: 'textMuted', size: STATUS_ICON_SIZE },
   delivered: { name: 'checkmark-done', color: 'secondary', size: STATUS_ICON_SIZE },
   failed: { name: 'alert-circle', color: 'danger', size: STATUS_ICON_SIZE },
 };
 
-export function StatusIndicator({ message }: { message: Message }) {
+interface StatusIndicatorProps {
+  message: Message;
+  isOverMedia: boolean;
+}
+
+export function StatusIndicator({ message, isOverMedia }: StatusIndicatorProps) {
   const { previousStatus, fadeInStyle, fadeOutStyle } = useStatusCrossFade(message);
+
+  function renderIcon(status: Message['status']) {
+    const { color, ...iconProps } = STATUS_ICONS[status];
+    return <Icon {...iconProps} color={isOverMedia ? 'onPrimary' : color} />;
+  }
 
   return (
     <View role="img" aria-label={STATUS_LABELS[message.status]} style={styles.container}>
       <Animated.View style={[styles.layer, fadeOutStyle]}>
-        {previousStatus && <Icon {...STATUS_ICONS[previousStatus]} />}
+        {previousStatus && renderIcon(previousStatus)}
       </Animated.View>
       <Animated.View style={[styles.layer, fadeInStyle]}>
-        <Icon {...STATUS_ICONS[message.status]} />
+        {renderIcon(message.status)}
       </Animated.View>
     </View>
   );

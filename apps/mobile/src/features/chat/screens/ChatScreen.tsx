@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useImageCacheCleanup, usePreviewPresentation } from '@/features/media';
+import { VoicePlayerProvider } from '@/features/voice';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useStyles } from '@/shared/hooks';
 
@@ -30,6 +32,10 @@ export function ChatScreen({ navigation }: RootScreenProps<'Chat'>) {
   const listRef = useRef<MessageListHandle>(null);
   const isReadOnly = useIsReadOnly();
   const openUnpair = () => navigation.navigate('Unpair');
+  const scrollToLatest = () => listRef.current?.scrollToLatest();
+  usePreviewPresentation(scrollToLatest);
+  // Chat is the root of the session's stack, so it unmounts only on a lock or an erase.
+  useImageCacheCleanup();
 
   return (
     <View style={styles.screen}>
@@ -44,14 +50,16 @@ export function ChatScreen({ navigation }: RootScreenProps<'Chat'>) {
       )}
       <View style={styles.viewport}>
         <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.conversation}>
-          <View style={styles.history}>
-            <MessageHistory listRef={listRef} />
-          </View>
-          {isReadOnly ? (
-            <ReadOnlyBar onOpenUnpair={openUnpair} />
-          ) : (
-            <ComposerBar onSent={() => listRef.current?.scrollToLatest()} />
-          )}
+          <VoicePlayerProvider>
+            <View style={styles.history}>
+              <MessageHistory listRef={listRef} />
+            </View>
+            {isReadOnly ? (
+              <ReadOnlyBar onOpenUnpair={openUnpair} />
+            ) : (
+              <ComposerBar onSent={scrollToLatest} />
+            )}
+          </VoicePlayerProvider>
         </KeyboardStickyView>
       </View>
     </View>

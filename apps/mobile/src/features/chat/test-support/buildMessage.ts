@@ -9,6 +9,7 @@ export function buildMessage(sequence: number, overrides: Partial<Message> = {})
     isOutgoing: false,
     kind: 'text',
     body: `Text ${sequence}`,
+    attachment: null,
     status: 'delivered',
     createdAt: NOON,
     deliveredAt: null,

@@ -32,6 +32,8 @@ export function createMockConversation(messages: Message[] = []) {
     },
     sender: { sendText: createAsyncMock(), retryMessage: createAsyncMock() },
     drafts: { loadDraft: () => Promise.resolve(''), saveDraft: createAsyncMock() },
+    voiceRecorder: { state: atom({ status: 'idle' }) },
+    mediaSender: { preparation: atom(null) },
     unpair: { state: atom<UnpairState>({ status: 'sealed' }) },
   };
 }
@@ -58,6 +60,7 @@ export async function renderChatScreen(
   };
   const appService = {
     state: atom({ status: 'ready', session }),
+    mediaSelection: { state: atom({ items: [], caption: '' }) },
     visibility: atom('active'),
     clock: { now: () => NOON, startTimer: () => jest.fn() },
   } as unknown as AppService;

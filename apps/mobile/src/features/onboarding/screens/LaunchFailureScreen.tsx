@@ -20,6 +20,12 @@ const CONTENT_BY_REASON: Record<
     message:
       "Your conversation is on this phone, but the key that opens it isn't. If trying again doesn't help, you can only erase it and start over.",
   },
+  eraseIncomplete: {
+    icon: 'flame-outline',
+    title: "Erasing isn't finished",
+    message:
+      "Some of the conversation couldn't be removed from this phone yet. Try again, or restart your phone.",
+  },
   unexpected: {
     icon: 'alert-circle-outline',
     title: 'Something went wrong',

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 
 import { AppText, Icon } from '@/shared/components';
 import { useStyles } from '@/shared/hooks';
+import { formatSeconds } from '@/shared/utils';
 
 import { useRemainingSeconds } from '../hooks/useRemainingSeconds';
-import { formatCountdown } from '../utils/formatCountdown';
 import { buildStyles } from './styles/CountdownBadge.styles';
 
 export function CountdownBadge({ expiresAt }: { expiresAt: number }) {
@@ -15,7 +15,7 @@ export function CountdownBadge({ expiresAt }: { expiresAt: number }) {
     <View accessible role="timer" style={styles.container}>
       <Icon name="time-outline" size={18} color="secondary" />
       <AppText variant="bodyStrong" color="secondary" style={styles.time}>
-        {`${formatCountdown(remainingSeconds)} left`}
+        {`${formatSeconds(remainingSeconds)} left`}
       </AppText>
     </View>
   );

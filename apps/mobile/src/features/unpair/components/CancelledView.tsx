@@ -1,5 +1,5 @@
-import { usePeerName } from '@/features/chat';
 import { Button, SealLogo } from '@/shared/components';
+import { usePeerName } from '@/shared/hooks';
 
 import { UnpairLayout } from './UnpairLayout';
 

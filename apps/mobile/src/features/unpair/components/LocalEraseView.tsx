@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { usePeerName } from '@/features/chat';
 import { FeatureRow } from '@/shared/components';
+import { usePeerName } from '@/shared/hooks';
 
 import { useHistorySummary } from '../hooks/useHistorySummary';
 import type { UnpairAction } from '../hooks/useUnpairAction';

@@ -1,9 +1,8 @@
 import { useStore } from '@nanostores/react';
 import { format } from 'date-fns/format';
 
-import { usePeerName, useTimeFormat } from '@/features/chat';
 import { Button, FeatureRow } from '@/shared/components';
-import { useSession } from '@/shared/hooks';
+import { usePeerName, useSession, useTimeFormat } from '@/shared/hooks';
 
 import { useHasTimePassed } from '../hooks/useHasTimePassed';
 import type { UnpairAction } from '../hooks/useUnpairAction';

@@ -1,5 +1,5 @@
-import { usePeerName } from '@/features/chat';
 import { Button, FeatureRow } from '@/shared/components';
+import { usePeerName } from '@/shared/hooks';
 
 import { useHistorySummary } from '../hooks/useHistorySummary';
 import type { UnpairAction } from '../hooks/useUnpairAction';

@@ -1,9 +1,8 @@
 import { useStore } from '@nanostores/react';
 import { useState } from 'react';
 
-import { usePeerName } from '@/features/chat';
 import { Button, Sheet } from '@/shared/components';
-import { useConversation } from '@/shared/hooks';
+import { useConversation, usePeerName } from '@/shared/hooks';
 
 import { useUnpairAction } from '../hooks/useUnpairAction';
 import { SheetPrompt } from './SheetPrompt';

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { MediaMessage } from '@/services';
+import { AppText } from '@/shared/components';
+import { useDayLabel, usePeerName, useStyles, useTimeFormat } from '@/shared/hooks';
+import { spacing } from '@/theme';
+
+import { MediaTopBar } from './MediaTopBar';
+import { buildStyles } from './styles/Viewer.styles';
+
+interface ViewerOverlayProps {
+  message: MediaMessage;
+  isVisible: boolean;
+  onClose: () => void;
+  /** The video controls. They stay mounted while the overlay is hidden. */
+  children: ReactNode;
+}
+
+export function ViewerOverlay({ message, isVisible, onClose, children }: ViewerOverlayProps) {
+  const styles = useStyles(buildStyles);
+  const insets = useSafeAreaInsets();
+  const { peerName } = usePeerName();
+  const dayLabel = useDayLabel(message.createdAt);
+  const timeLabel = useTimeFormat().format(message.createdAt);
+  const barStyle = [styles.bar, !isVisible && styles.hidden];
+
+  return (
+    <>
+      <View style={[barStyle, styles.topBar]}>
+        <MediaTopBar
+          title={message.isOutgoing ? 'You' : peerName}
+          subtitle={`${dayLabel}, ${timeLabel}`}
+          onClose={onClose}
+        />
+      </View>
+      {(message.body !== null || message.kind === 'video') && (
+        <View style={[barStyle, styles.bottomBar, { paddingBottom: insets.bottom + spacing.sm }]}>
+          {message.body !== null && (
+            <ScrollView key={message.id} alwaysBounceVertical={false} style={styles.caption}>
+              <AppText color="onPrimary" align="center">
+                {message.body}
+              </AppText>
+            </ScrollView>
+          )}
+          {children}
+        </View>
+      )}
+    </>
+  );
+}

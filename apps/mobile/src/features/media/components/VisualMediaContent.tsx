@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { millisecondsInSecond } from 'date-fns/constants';
+import { compact, upperFirst } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
+
+import type { RootScreenProps } from '@/navigation/routes';
+import type { MediaMessage } from '@/services';
+import { AppText, Icon } from '@/shared/components';
+import { useStyles } from '@/shared/hooks';
+import { formatByteProgress, formatByteSize, formatSeconds } from '@/shared/utils';
+
+import { useTransfer, type Transfer } from '../hooks/useTransfer';
+import { computeBubbleSize, getAspectRatio } from '../utils/mediaSize';
+import { hasCompleteFile } from '../utils/transferStatus';
+import { buildStyles, FRAME_PADDING } from './styles/VisualMediaContent.styles';
+import { Thumbnail } from './Thumbnail';
+import { TransferButton } from './TransferButton';
+
+interface VisualMediaContentProps {
+  /** A message of kind `photo` or `video`. */
+  message: MediaMessage;
+  /** Drawn below the picture, with its own footer. */
+  caption: ReactNode;
+  /** Drawn over the picture when `caption` is null. */
+  overlayFooter: ReactNode;
+}
+
+export function VisualMediaContent({ message, caption, overlayFooter }: VisualMediaContentProps) {
+  const styles = useStyles(buildStyles);
+  const navigation = useNavigation<RootScreenProps<'Chat'>['navigation']>();
+  const size = computeBubbleSize(getAspectRatio(message), useWindowDimensions().width);
+  const transfer = useTransfer(message);
+  const isVideo = message.kind === 'video';
+  const badgeText = buildBadgeText(message, transfer);
+  const errorText = buildErrorText(message, transfer);
+
+  function openViewer() {
+    Keyboard.dismiss();
+    navigation.navigate('MediaViewer', { messageId: message.id });
+  }
+
+  return (
+    <View style={{ width: size.width + 2 * FRAME_PADDING }}>
+      <View style={[styles.picture, size]}>
+        <Pressable
+          role="button"
+          aria-label={compact([upperFirst(message.kind), badgeText]).join(', ')}
+          disabled={!hasCompleteFile(message)}
+          onPress={openViewer}
+          style={({ pressed }) => [styles.openButton, pressed && styles.pressed]}
+        >
+          <Thumbnail message={message} transferredBytes={transfer.transferredBytes} />
+          {badgeText !== '' && (
+            <View style={[styles.badge, styles.topBadge]}>
+              {isVideo && <Icon name="videocam" size={14} color="onPrimary" />}
+              <AppText
+                variant="caption"
+                color="onPrimary"
+                maxFontSizeMultiplier={1.3}
+                style={styles.badgeText}
+              >
+                {badgeText}
+              </AppText>
+            </View>
+          )}
+          {isVideo && transfer.status === 'idle' && (
+            <View style={[styles.circle, styles.playCircle]}>
+              <Icon name="play" size={24} color="onPrimary" />
+            </View>
+          )}
+          {transfer.status === 'downloadFailed' && (
+            <View style={styles.circle}>
+              <Icon name="alert" size={24} color="onPrimary" />
+            </View>
+          )}
+        </Pressable>
+        <TransferButton transfer={transfer} sizeBytes={message.attachment.sizeBytes} />
+        {caption === null && (
+          <View style={[styles.badge, styles.footerBadge]}>{overlayFooter}</View>
+        )}
+      </View>
+      {errorText !== null && (
+        <AppText variant="secondary" color="danger" style={styles.errorText}>
+          {errorText}
+        </AppText>
+      )}
+      {caption}
+    </View>
+  );
+}
+
+/** For example "0:38 · 11 of 18 MB". Empty for a complete photo. */
+function buildBadgeText({ attachment }: MediaMessage, { status, transferredBytes }: Transfer) {
+  const { durationMs, sizeBytes } = attachment;
+  const isTransferring = status === 'uploading' || status === 'downloading';
+  return compact([
+    durationMs !== undefined && formatSeconds(durationMs / millisecondsInSecond),
+    isTransferring && formatByteProgress(transferredBytes, sizeBytes),
+    status === 'paused' && formatByteSize(sizeBytes),
+  ]).join(' · ');
+}
+
+function buildErrorText({ kind, attachment }: MediaMessage, { status }: Transfer) {
+  if (status === 'storageFull') {
+    return `This phone is full. Free up ${formatByteSize(attachment.sizeBytes)} and this ${kind} will arrive.`;
+  }
+  return status === 'downloadFailed' ? `This ${kind} didn't arrive whole. Ask for it again.` : null;
+}

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+
+import { sizes, spacing, type Theme } from '@/theme';
+
+export const buildStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    gallery: { flex: 1 },
+    bar: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.mediaScrim },
+    hidden: { opacity: 0, pointerEvents: 'none' },
+    topBar: { top: 0 },
+    bottomBar: { bottom: 0, paddingTop: spacing.sm },
+    caption: { maxHeight: 120, marginVertical: spacing.md, paddingHorizontal: spacing.xl },
+    spinner: { height: sizes.touchTarget },
+  });

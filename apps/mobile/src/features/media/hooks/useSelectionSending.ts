@@ -1,0 +1,26 @@
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useConversation } from '@/shared/hooks';
+
+/** Cancelling keeps every item that is not queued yet. */
+export function useSelectionSending() {
+  const { mediaSender } = useConversation();
+  const controllerRef = useRef<AbortController>(null);
+  const [isSending, setIsSending] = useState(false);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  function startSending() {
+    if (controllerRef.current) return;
+    controllerRef.current = new AbortController();
+    Keyboard.dismiss();
+    setIsSending(true);
+    void mediaSender.sendSelection(controllerRef.current.signal).then(() => {
+      controllerRef.current = null;
+      setIsSending(false);
+    });
+  }
+
+  return { isSending, startSending, cancelSending: () => controllerRef.current?.abort() };
+}

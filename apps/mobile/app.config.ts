@@ -9,6 +9,11 @@ const DARK_BACKGROUND_COLOR = '#141110';
 const ACCENT_COLOR = '#E46C53';
 
 const FACE_ID_REASON = 'Sotto uses Face ID so you can unlock it without typing your passcode.';
+const CAMERA_REASON = 'Sotto uses the camera so you can take photos and videos to send.';
+const MICROPHONE_REASON = 'Sotto uses the microphone so you can record voice notes and videos.';
+// Never shown, as the system picker needs no permission. The App Store requires it of any app that
+// links the Photos framework.
+const PHOTO_LIBRARY_REASON = 'Sotto sees only the photos and videos that you choose to send.';
 
 // The app validates the URL at launch. This stops the build of a release that could not launch.
 const isReleaseBuild = process.env.NODE_ENV === 'production';
@@ -42,11 +47,15 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon-monochrome.png',
       backgroundColor: LIGHT_BACKGROUND_COLOR,
     },
-    // The project template and library manifests request these, and the app needs none of them.
+    // The project template and library manifests can request these, and the app needs none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.READ_MEDIA_VIDEO',
+      'android.permission.READ_MEDIA_AUDIO',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.ACCESS_MEDIA_LOCATION',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
@@ -64,6 +73,23 @@ const config: ExpoConfig = {
     // Its backup rules cover only its own items. `withBackupRules` excludes everything.
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: FACE_ID_REASON }],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: MICROPHONE_REASON,
+        photosPermission: PHOTO_LIBRARY_REASON,
+      },
+    ],
+    // expo-video's plugin is omitted: it only turns on background playback and picture-in-picture.
+    [
+      'expo-audio',
+      {
+        microphonePermission: MICROPHONE_REASON,
+        enableBackgroundPlayback: false,
+        enableBackgroundRecording: false,
+      },
+    ],
     [
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: ACCENT_COLOR, defaultChannel: 'messages' },

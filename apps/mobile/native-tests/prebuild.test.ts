@@ -114,9 +114,11 @@ describe('the Android project', () => {
     expect(value).toBe(expectedValue);
   });
 
-  it('requests only network access, biometrics and vibration in its own manifest', () => {
+  it('requests only network access, audio, biometrics and vibration in its own manifest', () => {
     expect(listPermissions({ isBlocked: false })).toEqual([
       'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'RECORD_AUDIO',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
       'VIBRATE',
@@ -127,11 +129,30 @@ describe('the Android project', () => {
     'READ_EXTERNAL_STORAGE',
     'WRITE_EXTERNAL_STORAGE',
     'READ_MEDIA_IMAGES',
+    'READ_MEDIA_VIDEO',
+    'READ_MEDIA_AUDIO',
+    'READ_MEDIA_VISUAL_USER_SELECTED',
+    'ACCESS_MEDIA_LOCATION',
     'SYSTEM_ALERT_WINDOW',
     'RECEIVE_BOOT_COMPLETED',
     'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   ])('blocks libraries from requesting %s', (permission) => {
     expect(listPermissions({ isBlocked: true })).toContain(permission);
+  });
+
+  it("does not block the picker's camera permission", () => {
+    expect(listPermissions({ isBlocked: true })).not.toContain('CAMERA');
+  });
+
+  it.each(['foregroundServiceType', 'supportsPictureInPicture'])(
+    'does not declare %s',
+    (attribute) => {
+      expect(readProjectFile('android/app/src/main/AndroidManifest.xml')).not.toContain(attribute);
+    },
+  );
+
+  it("lists JitPack, which serves one of the video compressor's dependencies", () => {
+    expect(readProjectFile('android/build.gradle')).toContain('jitpack.io');
   });
 
   it("links quick-crypto's OpenSSL statically, so SQLCipher's libcrypto.so has no duplicate", () => {
@@ -163,10 +184,13 @@ describe('the iOS project', () => {
       /<key>(\w+UsageDescription)<\/key>\s*<string\/?>([^<]*)/g,
     );
 
-    expect(Array.from(entries, ([, key, reason]) => [key, reason])).toEqual([
+    expect(Array.from(entries, ([, key, reason]) => [key, reason]).sort()).toEqual([
+      ['NSCameraUsageDescription', expect.stringContaining('Sotto uses the camera')],
       ['NSFaceIDUsageDescription', expect.stringContaining('Sotto uses Face ID')],
       // expo-dev-client adds this key, and a build phase that removes it from a release.
       ['NSLocalNetworkUsageDescription', expect.stringContaining('development servers')],
+      ['NSMicrophoneUsageDescription', expect.stringContaining('Sotto uses the microphone')],
+      ['NSPhotoLibraryUsageDescription', expect.stringContaining('that you choose')],
     ]);
   });
 

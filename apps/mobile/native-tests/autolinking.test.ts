@@ -3,19 +3,19 @@ import { promisify } from 'node:util';
 
 import { APP_DIRECTORY } from './expoCli';
 
-/** Runs the resolver that CocoaPods and Gradle call, and returns its entry for the local module. */
-async function resolvePrivacyModule(platform: 'apple' | 'android') {
+/** Runs the resolver that CocoaPods and Gradle call, and returns its entry for a local module. */
+async function resolveLocalModule(moduleName: string, platform: 'apple' | 'android') {
   const { stdout } = await promisify(execFile)(
     process.execPath,
     [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', platform, '--json'],
     { cwd: APP_DIRECTORY },
   );
   const { modules } = JSON.parse(stdout) as { modules: { packageName: string }[] };
-  return modules.find(({ packageName }) => packageName === 'sotto-privacy');
+  return modules.find(({ packageName }) => packageName === moduleName);
 }
 
 it('links the backup exclusion and the app-switcher overlay on iOS', async () => {
-  await expect(resolvePrivacyModule('apple')).resolves.toMatchObject({
+  await expect(resolveLocalModule('sotto-privacy', 'apple')).resolves.toMatchObject({
     pods: [{ podName: 'SottoPrivacy' }],
     modules: [{ class: 'BackupExclusionModule' }],
     appDelegateSubscribers: ['AppSwitcherOverlaySubscriber'],
@@ -23,7 +23,13 @@ it('links the backup exclusion and the app-switcher overlay on iOS', async () =>
 });
 
 it('links the Recents listener on Android', async () => {
-  await expect(resolvePrivacyModule('android')).resolves.toMatchObject({
+  await expect(resolveLocalModule('sotto-privacy', 'android')).resolves.toMatchObject({
     projects: [{ packages: ['app.sotto.privacy.SottoPrivacyPackage'] }],
+  });
+});
+
+it('links the media module on Android', async () => {
+  await expect(resolveLocalModule('sotto-media', 'android')).resolves.toMatchObject({
+    projects: [{ modules: [{ classifier: 'app.sotto.media.SottoMediaModule' }] }],
   });
 });

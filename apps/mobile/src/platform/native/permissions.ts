@@ -1,14 +1,20 @@
 import { PermissionStatus as ExpoPermissionStatus, type PermissionResponse } from 'expo';
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import * as ExpoNotifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
 import type { PermissionName, Permissions, PermissionStatus } from '../permissions';
 import { createNotificationChannel } from './notifications';
 
+type PermissionState = Pick<PermissionResponse, 'status' | 'canAskAgain'>;
+
 interface PermissionApi {
-  getPermission(): Promise<PermissionResponse>;
-  requestPermission(): Promise<PermissionResponse>;
+  getPermission(): Promise<PermissionState>;
+  requestPermission(): Promise<PermissionState>;
 }
+
+const NOT_REQUIRED: PermissionState = { status: ExpoPermissionStatus.GRANTED, canAskAgain: false };
 
 const PERMISSION_APIS: Record<PermissionName, PermissionApi> = {
   notifications: {
@@ -19,10 +25,24 @@ const PERMISSION_APIS: Record<PermissionName, PermissionApi> = {
       return ExpoNotifications.requestPermissionsAsync();
     },
   },
+  camera: {
+    getPermission: getCameraPermissionsAsync,
+    requestPermission: requestCameraPermissionsAsync,
+  },
+  microphone: {
+    getPermission: getRecordingPermissionsAsync,
+    requestPermission: requestRecordingPermissionsAsync,
+  },
+  // The system pickers run in another process and share only the selection. The library's request
+  // would ask for every photo, and for write access before Android 13.
+  photoLibrary: {
+    getPermission: async () => NOT_REQUIRED,
+    requestPermission: async () => NOT_REQUIRED,
+  },
 };
 
 // Android reports `denied` for notifications before the first prompt, so `canAskAgain` decides.
-function toPermissionStatus({ status, canAskAgain }: PermissionResponse): PermissionStatus {
+function toPermissionStatus({ status, canAskAgain }: PermissionState): PermissionStatus {
   if (status === ExpoPermissionStatus.GRANTED) return 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }

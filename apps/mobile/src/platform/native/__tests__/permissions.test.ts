@@ -9,14 +9,24 @@ jest.mock('react-native', () => ({
 }));
 jest.mock('expo-notifications', () => ({
   getPermissionsAsync: async () => mockResponse,
-  requestPermissionsAsync: async () => {
-    mockCalls.push('requestPermissions');
-    return mockResponse;
-  },
+  requestPermissionsAsync: () => mockRespond('requestPermissions'),
+}));
+jest.mock('expo-image-picker', () => ({
+  getCameraPermissionsAsync: () => mockRespond('getCamera'),
+  requestCameraPermissionsAsync: () => mockRespond('requestCamera'),
+}));
+jest.mock('expo-audio', () => ({
+  getRecordingPermissionsAsync: () => mockRespond('getRecording'),
+  requestRecordingPermissionsAsync: () => mockRespond('requestRecording'),
 }));
 jest.mock('../notifications', () => ({
   createNotificationChannel: async () => mockCalls.push('createChannel'),
 }));
+
+async function mockRespond(callName: string) {
+  mockCalls.push(callName);
+  return mockResponse;
+}
 
 beforeEach(() => {
   mockResponse = { status: 'granted', canAskAgain: true };
@@ -45,6 +55,25 @@ it('creates the notification channel before the prompt', async () => {
   await permissions.requestPermission('notifications');
 
   expect(mockCalls).toEqual(['createChannel', 'requestPermissions']);
+});
+
+it.each([
+  ['camera', ['getCamera', 'requestCamera']],
+  ['microphone', ['getRecording', 'requestRecording']],
+] as const)(
+  'reads and requests the %s permission through its library',
+  async (name, expectedCalls) => {
+    await permissions.getStatus(name);
+    await permissions.requestPermission(name);
+
+    expect(mockCalls).toEqual(expectedCalls);
+  },
+);
+
+it('grants the photo library without a prompt', async () => {
+  await expect(permissions.requestPermission('photoLibrary')).resolves.toBe('granted');
+
+  expect(mockCalls).toEqual([]);
 });
 
 it('opens the system settings', async () => {

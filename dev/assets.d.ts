@@ -2,3 +2,13 @@ declare module '*.wasm' {
   const assetUrl: string;
   export default assetUrl;
 }
+
+declare module '*.jpg' {
+  const asset: { uri: string };
+  export default asset;
+}
+
+declare module '*.mp4' {
+  const assetUrl: string;
+  export default assetUrl;
+}

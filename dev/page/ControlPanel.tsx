@@ -4,6 +4,8 @@ import { useStore } from '@nanostores/react';
 
 import type { DeviceControls } from '../device/DeviceControls';
 import { ButtonControl, SwitchControl } from './ControlRows';
+import { MediaControls } from './MediaControls';
+import { PermissionControls } from './PermissionControls';
 import { PrivacyControls } from './PrivacyControls';
 
 export function ControlPanel({ controls }: { controls: DeviceControls }) {
@@ -39,6 +41,10 @@ export function ControlPanel({ controls }: { controls: DeviceControls }) {
         />
         <ButtonControl icon="trash-outline" label="Reset" onPress={confirmReset} />
       </div>
+      <h3 className="control-heading">Media</h3>
+      <MediaControls device={device} />
+      <h3 className="control-heading">Permissions</h3>
+      <PermissionControls device={device} />
       <h3 className="control-heading">System settings</h3>
       <PrivacyControls device={device} />
       <h3 className="control-heading">Faults</h3>

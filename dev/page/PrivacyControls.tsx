@@ -4,10 +4,9 @@ import type { FakeDevice } from '../adapters';
 import { ButtonControl, SwitchControl } from './ControlRows';
 
 export function PrivacyControls({ device }: { device: FakeDevice }) {
-  const { biometrics, permissions, notifications } = device;
+  const { biometrics, notifications } = device;
   const enrolledType = useStore(biometrics.enrolledType);
   const promptResult = useStore(biometrics.promptResult);
-  const statuses = useStore(permissions.statuses);
 
   return (
     <div className="control-group">
@@ -22,14 +21,6 @@ export function PrivacyControls({ device }: { device: FakeDevice }) {
         label="Face matches"
         isOn={promptResult === 'accepted'}
         onChange={(isOn) => biometrics.promptResult.set(isOn ? 'accepted' : 'cancelled')}
-      />
-      <SwitchControl
-        icon="notifications-outline"
-        label="Notifications"
-        isOn={statuses.notifications === 'granted'}
-        onChange={(isOn) =>
-          permissions.statuses.setKey('notifications', isOn ? 'granted' : 'denied')
-        }
       />
       <ButtonControl
         icon="swap-horizontal-outline"

@@ -5,6 +5,7 @@
 }
 
 .control-group {
+  flex-shrink: 0;
   overflow: hidden;
   border-radius: 16px;
   background: var(--surface);

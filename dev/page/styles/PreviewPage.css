@@ -81,7 +81,10 @@
   flex-direction: column;
   gap: 10px;
   width: 216px;
-  padding-top: 40px;
+  /* Takes the phone's height and scrolls, so the phone stays in view. */
+  contain: size;
+  overflow-y: auto;
+  scrollbar-width: thin;
 }
 
 .preview-sidebar :is(h2, h3) {

@@ -123,7 +123,7 @@ test.describe('with several pages of unread messages', () => {
 
   test.beforeEach(async ({ relay, createPhone }) => {
     const readCount = 20;
-    const storage = await createPairedStorage(relay, buildHistory(130), readCount);
+    const storage = await createPairedStorage(relay, buildHistory(130), { readCount });
     reader = await createPhone('joiner', { storage: storage.joiner });
   });
 

@@ -43,6 +43,15 @@ export class DevicePagePool {
     return entry.page;
   }
 
+  /** Returns a loaded page without keeping it, for work that does not involve its device's state. */
+  async getIdlePage(options: PhoneOptions): Promise<Page> {
+    const page = await this.acquirePage(options);
+    for (const entry of this.entries) {
+      if (entry.page === page) entry.isAcquired = false;
+    }
+    return page;
+  }
+
   /** Kills the app on every acquired page, and makes the page available again. */
   async releasePages(): Promise<void> {
     for (const entry of this.entries) {

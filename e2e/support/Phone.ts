@@ -2,13 +2,19 @@ import type { Page } from '@playwright/test';
 
 import type { BiometricType, PermissionName, PermissionStatus, SqlValue } from '@/platform';
 
-import type { Faults, PermissionStatuses, StorageEntry } from '../../dev/adapters';
+import type { Faults, MediaFile, PermissionStatuses, StorageEntry } from '../../dev/adapters';
+import { METERING_INTERVAL_MS } from '../../dev/adapters/media/mediaBackend';
+import { ChunkInterceptor } from './ChunkInterceptor';
 import { PhoneScreen } from './PhoneScreen';
+import { readSample, type SampleName } from './samples';
 
 /** One device page of the preview: its screen, and the controls of its fake device. */
 export class Phone extends PhoneScreen {
+  private readonly chunkInterceptor: ChunkInterceptor;
+
   constructor(readonly page: Page) {
     super(page);
+    this.chunkInterceptor = new ChunkInterceptor(page);
   }
 
   async setAirplaneMode(isOn: boolean): Promise<void> {
@@ -120,11 +126,77 @@ export class Phone extends PhoneScreen {
     );
   }
 
+  /** Sets the result of the next picker or camera. An empty list cancels it. */
+  async setPickerFiles(files: (SampleName | MediaFile)[]): Promise<void> {
+    await this.page.evaluate(
+      (files) => window.deviceControls.device.mediaPicker.setNextFiles(files),
+      files.map((file) => (typeof file === 'string' ? readSample(file) : file)),
+    );
+  }
+
+  async setPickerHeldOpen(isOn: boolean): Promise<void> {
+    await this.page.evaluate(
+      (isOn) => window.deviceControls.device.mediaPicker.isHeldOpen.set(isOn),
+      isOn,
+    );
+  }
+
+  async setPickerMovesAppToBackground(isOn: boolean): Promise<void> {
+    await this.page.evaluate(
+      (isOn) => window.deviceControls.device.mediaPicker.movesAppToBackground.set(isOn),
+      isOn,
+    );
+  }
+
+  async setCompressionStalled(isOn: boolean): Promise<void> {
+    await this.page.evaluate(
+      (isOn) => window.deviceControls.device.mediaProcessor.isCompressionStalled.set(isOn),
+      isOn,
+    );
+  }
+
+  /** Simulates an incoming call. */
+  async interruptRecording(): Promise<void> {
+    await this.page.evaluate(() => window.deviceControls.device.audioRecorder.interruptRecording());
+  }
+
+  /** Adds `durationMs` to the duration that the recorder reports, but not to the audio. */
+  async advanceRecording(durationMs: number): Promise<void> {
+    await this.page.evaluate(
+      (levels) => window.deviceControls.device.audioRecorder.emitLevels(levels),
+      Array.from({ length: durationMs / METERING_INTERVAL_MS }, (_, index) => Math.sin(index) ** 2),
+    );
+  }
+
+  isMicrophoneActive(): Promise<boolean> {
+    return this.page.evaluate(() =>
+      window.deviceControls.device.audioRecorder.isMicrophoneActive.get(),
+    );
+  }
+
+  /** Leaves each upload and download of a chunk at `fromIndex` or later pending. */
+  stallChunks({ fromIndex = 0 } = {}): Promise<void> {
+    return this.chunkInterceptor.stallChunks(fromIndex);
+  }
+
+  resumeChunks(): Promise<void> {
+    return this.chunkInterceptor.resumeChunks();
+  }
+
+  /** Returns the URI of each plaintext file. */
+  listTemporaryFiles(): Promise<string[]> {
+    return this.page.evaluate(() => window.deviceControls.device.temporaryFiles.listUris());
+  }
+
+  listPrivateFiles(): Promise<string[]> {
+    return this.page.evaluate(() => window.deviceControls.device.privateFiles.listPaths());
+  }
+
   queryDatabase(sql: string): Promise<SqlValue[][]> {
     return this.page.evaluate((sql) => window.deviceControls.device.queryDatabase(sql), sql);
   }
 
-  /** Returns `database`, `biometric-key`, and a `secure-storage/<key>` for each stored item. */
+  /** Returns the keys that `FakeDevice.readStorage` describes. */
   readStorageKeys(): Promise<string[]> {
     return this.page.evaluate(async () => {
       const entries = await window.deviceControls.device.readStorage();

@@ -1,3 +1,4 @@
+import { createScriptedCodec } from '../../dev/adapters';
 import {
   createPairedClients,
   runCleanups,
@@ -5,27 +6,32 @@ import {
   type RelayProcess,
   type TestClient,
 } from '../../integration/support';
+import { sendHistoryMessage, type HistoryMessage } from './sendHistoryMessage';
 
-export interface HistoryMessage {
-  sender: 'initiator' | 'joiner';
-  text: string;
-}
+export type { HistoryMessage };
 
 /**
  * Pairs two devices and exchanges `history` through the real services in Node, which is faster
  * than through the screens. Returns each device's storage, with the first `readCount` messages read.
+ * A photo or a video can be displayed only if `codec` is a real one.
  */
 export async function createPairedStorage(
   relay: RelayProcess,
   history: HistoryMessage[],
-  readCount = history.length,
+  { readCount = history.length, codec = createScriptedCodec() } = {},
 ) {
   try {
     const clients = await createPairedClients(relay);
-    for (const [index, { sender, text }] of history.entries()) {
-      await clients[sender].conversation.sender.sendText(text);
-      // Messages are ordered by arrival, so each side waits for its turn.
-      if (history[index + 1]?.sender !== sender) await waitForDelivery(clients[sender]);
+    for (const { device } of [clients.initiator, clients.joiner]) {
+      device.permissions.statuses.setKey('microphone', 'granted');
+      device.mediaProcessor.codec = codec;
+    }
+    for (const [index, message] of history.entries()) {
+      const client = clients[message.sender];
+      await sendHistoryMessage(client, message);
+      // Messages are ordered by arrival, and the next one could overtake an upload or the peer's text.
+      const isSenderChanging = history[index + 1]?.sender !== message.sender;
+      if (isSenderChanging || 'media' in message) await waitForDelivery(client);
     }
     await clients.initiator.conversation.timeline.markRead(readCount);
     await clients.joiner.conversation.timeline.markRead(readCount);

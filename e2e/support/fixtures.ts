@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { GRANTED_PERMISSIONS, type StorageEntry } from '../../dev/adapters';
 import { startRelayProcess, type RelayProcess } from '../../integration/support/relayProcess';
+import { createPageCodec } from './createPageCodec';
 import { createPairedStorage, type HistoryMessage } from './createPairedStorage';
 import { DevicePagePool, type PhoneOptions } from './DevicePagePool';
 import { Phone } from './Phone';
@@ -70,9 +71,10 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     await pagePool.releasePages();
   },
 
-  createPairedPhones: async ({ relay, createPhone }, provide) => {
+  createPairedPhones: async ({ relay, pagePool, createPhone }, provide) => {
     await provide(async ({ history = [], ...options } = {}) => {
-      const storage = await createPairedStorage(relay, history);
+      const codec = createPageCodec(await pagePool.getIdlePage(options));
+      const storage = await createPairedStorage(relay, history, { codec });
       const [initiator, joiner] = await Promise.all([
         createPhone('initiator', { ...options, storage: storage.initiator }),
         createPhone('joiner', { ...options, storage: storage.joiner }),

@@ -52,7 +52,8 @@ export function useComposer(onSent: () => void) {
 
   return {
     text,
-    canSend: characterCount > 0 && !isTooLong,
+    hasText: characterCount > 0,
+    isTooLong,
     errorMessage: isTooLong ? describeExcessLength(excessCount) : storageError,
     changeText,
     sendText,

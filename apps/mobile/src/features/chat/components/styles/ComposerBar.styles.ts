@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { gutters, sizes, spacing, typography, type Theme } from '@/theme';
 
 const MAX_VISIBLE_LINE_COUNT = 5;
+const FIELD_BORDER_WIDTH = 1;
 
 export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
@@ -14,12 +15,19 @@ export const buildStyles = ({ colors }: Theme) =>
       borderTopColor: colors.outline,
       backgroundColor: colors.background,
     },
-    controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+    controls: {
+      flexDirection: 'row',
+      alignItems: 'flex-end',
+      gap: spacing.sm,
+      // The first button's touch target is wider than its icon.
+      marginStart: -spacing.xs,
+    },
+    textControls: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
+    hidden: { position: 'absolute', width: '100%', opacity: 0, pointerEvents: 'none' },
     field: {
       flex: 1,
-      // Scrolled text is clipped inside this padding, clear of the border.
-      paddingVertical: 6,
-      borderWidth: 1,
+      flexDirection: 'row',
+      borderWidth: FIELD_BORDER_WIDTH,
       borderColor: colors.outline,
       borderRadius: sizes.touchTarget / 2,
       backgroundColor: colors.surface,
@@ -27,11 +35,19 @@ export const buildStyles = ({ colors }: Theme) =>
     invalidField: { borderColor: colors.danger },
     input: {
       ...typography.body,
+      flex: 1,
+      // Scrolled text is clipped inside this margin, clear of the border.
+      marginVertical: 6,
       minHeight: typography.body.lineHeight + 2 * spacing.xs,
       maxHeight: MAX_VISIBLE_LINE_COUNT * typography.body.lineHeight + 2 * spacing.xs,
       paddingTop: spacing.xs,
       paddingBottom: spacing.xs,
-      paddingHorizontal: spacing.lg,
+      paddingStart: spacing.lg,
       color: colors.text,
+    },
+    cameraButton: {
+      alignSelf: 'flex-end',
+      marginVertical: -FIELD_BORDER_WIDTH,
+      marginEnd: spacing.xs,
     },
   });

@@ -1,5 +1,5 @@
 .control-heading {
-  margin: 12px 0 0;
+  margin: 4px 0 0;
   color: var(--text-muted);
   font: inherit;
 }
@@ -16,7 +16,7 @@
   align-items: center;
   gap: 10px;
   width: 100%;
-  height: 46px;
+  height: 44px;
   padding: 0 14px;
   border: 0;
   outline-offset: -3px;

@@ -2,6 +2,9 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import type { paths } from './api.generated';
 
+/** 401 passes when the device has registered again. */
+const RETRYABLE_STATUSES = [401, 408, 429];
+
 export type HttpClient = Client<paths>;
 
 class HttpStatusError extends Error {
@@ -30,6 +33,8 @@ export function assertSuccess(response: Response): void {
 /** Whether the relay refused a request in a way that repeating it cannot change. */
 export function isFinalRefusal(error: unknown): boolean {
   return (
-    error instanceof HttpStatusError && error.status < 500 && ![408, 429].includes(error.status)
+    error instanceof HttpStatusError &&
+    error.status < 500 &&
+    !RETRYABLE_STATUSES.includes(error.status)
   );
 }

@@ -98,6 +98,7 @@ export class Session {
     this.pairing.stop();
     this.lifetime.abort();
     this.relay.stop();
+    await this.conversation.get()?.voiceRecorder.interruptRecording();
     await this.database.close();
   }
 

@@ -74,6 +74,12 @@ export class TransferWorker {
     }
 
     await this.finishTransfer(transfer, isSuccessful);
+    if (transfer.isOutgoing && !isSuccessful) {
+      // Frees the quota for a retry. If this fails too, the relay sweeps the chunks later.
+      await attachmentApi
+        .deleteAttachment(transfer.attachmentId, this.context.stopSignal)
+        .catch(() => {});
+    }
     return true;
   }
 

@@ -32,20 +32,22 @@ export interface SelectedItem extends PickedFile {
 export class MediaSelection {
   readonly state = atom<{ items: SelectedItem[]; caption: string }>({ items: [], caption: '' });
 
-  private isPicking = false;
+  /** Non-null while the picker is open. `clear` cancels it, because the picker outlives an erase. */
+  private openPick: { isCancelled: boolean } | null = null;
 
   constructor(private readonly adapters: PlatformAdapters) {}
 
   /** Whether any temporary file belongs to the selection or to an open picker. */
   get holdsFiles(): boolean {
-    return this.isPicking || this.state.get().items.length > 0;
+    return this.openPick !== null || this.state.get().items.length > 0;
   }
 
   /** Appends what the user picks. An item that cannot be sent is kept, with its `error`. */
   async pickMedia(source: MediaSource): Promise<{ deniedPermission: MediaPermission } | null> {
-    if (this.isPicking) return null;
+    if (this.openPick) return null;
     const { permissions, mediaPicker } = this.adapters;
-    this.isPicking = true;
+    const pick = { isCancelled: false };
+    this.openPick = pick;
     try {
       for (const permission of PERMISSIONS_BY_SOURCE[source]) {
         const status = await permissions.requestPermission(permission);
@@ -55,9 +57,10 @@ export class MediaSelection {
       const files = await mediaPicker.pickMedia(source, { maxDurationMs });
       const newItems = await Promise.all(files.map((file) => this.inspectFile(file)));
       this.setItems([...this.state.get().items, ...newItems]);
+      if (pick.isCancelled) this.clear();
       return null;
     } finally {
-      this.isPicking = false;
+      this.openPick = null;
     }
   }
 
@@ -77,6 +80,7 @@ export class MediaSelection {
   }
 
   clear(): void {
+    if (this.openPick) this.openPick.isCancelled = true;
     const uris = this.state.get().items.map((item) => item.uri);
     this.state.set({ items: [], caption: '' });
     void deleteTemporaryFiles(this.adapters.temporaryFiles, uris);

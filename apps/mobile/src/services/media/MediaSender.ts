@@ -1,11 +1,14 @@
 import { atom } from 'nanostores';
 
+import { getFileDirectory } from '../attachments/EncryptedFile';
 import type { ConversationContext } from '../messaging/context';
 import type { MessageSender } from '../messaging/MessageSender';
 import { normalizeText } from '../messaging/text';
-import { getMediaError } from './mediaError';
+import { getMediaError, type MediaError } from './mediaError';
 import { MediaImport } from './MediaImport';
 import type { MediaSelection, SelectedItem } from './MediaSelection';
+
+const WRITE_CHECK_SIZE = 4 * 1024 * 1024;
 
 /** A full disk can pass. Every other error is a property of the file. */
 export function isSendableItem({ error }: SelectedItem): boolean {
@@ -57,7 +60,22 @@ export class MediaSender {
       this.selection.setCaption('');
       this.selection.removeItem(item.uri);
     } catch (error) {
-      if (!signal.aborted) this.selection.setItemError(item.uri, getMediaError(error));
+      if (!signal.aborted) this.selection.setItemError(item.uri, await this.findCause(error));
+    }
+  }
+
+  /** An encoder fails in the same way on a corrupt file and on a full disk. A write tells which. */
+  private async findCause(error: unknown): Promise<MediaError> {
+    const mediaError = getMediaError(error);
+    if (mediaError.cause !== 'unreadable') return mediaError;
+    const { privateFiles } = this.context.adapters;
+    const directory = getFileDirectory('write-check');
+    try {
+      await privateFiles.writeFile(`${directory}/0`, new Uint8Array(WRITE_CHECK_SIZE));
+      await privateFiles.deleteDirectory(directory);
+      return mediaError;
+    } catch {
+      return { cause: 'storageFull' };
     }
   }
 }

@@ -52,11 +52,16 @@ export class FakeTemporaryFiles {
       if (this.faults.isDiskFull.get()) {
         throw new Error(`cannot write a temporary ${file.mediaType} file: disk is full`);
       }
-      const uri = this.uriRegistry.createUri(file);
-      await this.store.set(KEY_PREFIX + uri, new Uint8Array(file.bytes));
-      this.onDurableWrite();
-      return uri;
+      return this.storeFile(file);
     });
+  }
+
+  /** Succeeds on a full disk, for a file that a phone would have written earlier. */
+  async storeFile(file: MediaFile): Promise<string> {
+    const uri = this.uriRegistry.createUri(file);
+    await this.store.set(KEY_PREFIX + uri, new Uint8Array(file.bytes));
+    this.onDurableWrite();
+    return uri;
   }
 
   async readFile(uri: string): Promise<Uint8Array> {

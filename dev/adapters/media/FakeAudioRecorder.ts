@@ -42,7 +42,9 @@ export class FakeAudioRecorder {
   }
 
   createAdapter(process: FakeProcess): AudioRecorder {
-    const writeFile = this.temporaryFiles.bindWriteFile(process);
+    const writeFile = process.bindFunction((file: MediaFile) =>
+      this.temporaryFiles.storeFile(file),
+    );
     return {
       startRecording: process.bindFunction(async (listener) => {
         const recording = await this.openRecording(listener);

@@ -21,12 +21,16 @@ function hashToken(token: string): string {
 }
 
 export class DeviceService {
+  private readonly findDeviceByTokenHash: repository.DeviceLookup;
+
   constructor(
     private readonly database: PooledDatabase,
     private readonly connections: ConnectionRegistry,
     private readonly pushGateway: PushGateway,
     private readonly clock: Clock,
-  ) {}
+  ) {
+    this.findDeviceByTokenHash = repository.prepareDeviceLookup(database);
+  }
 
   async registerDevice(
     deviceId: string,
@@ -48,7 +52,7 @@ export class DeviceService {
   }
 
   async authenticateRequest(token: string): Promise<repository.AuthenticatedDevice> {
-    const device = await repository.findDeviceByTokenHash(this.database, hashToken(token));
+    const device = await this.findDeviceByTokenHash(hashToken(token));
     if (!device) throw new HttpError('unauthorized', 'No device has this token');
     return device;
   }

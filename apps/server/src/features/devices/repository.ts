@@ -1,15 +1,18 @@
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lte, ne, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../shared/database/client.js';
-import { devices } from '../../shared/database/schema.js';
+import { devices, roomMembers, rooms } from '../../shared/database/schema.js';
 
 type Device = typeof devices.$inferSelect;
 
-export type AuthenticatedDevice = {
+export interface AuthenticatedDevice {
   deviceId: string;
   /** Null unless the device's room is `paired`. */
   peerDeviceId: string | null;
-};
+}
+
+export type DeviceLookup = (tokenHash: string) => Promise<AuthenticatedDevice | undefined>;
 
 /** Returns false if `id` or `tokenHash` already belongs to another device. */
 export async function upsertDevice(
@@ -32,19 +35,22 @@ export async function findDevice(
   return device;
 }
 
-export async function findDeviceByTokenHash(
-  database: Database,
-  tokenHash: string,
-): Promise<AuthenticatedDevice | undefined> {
-  const { rows } = await database.execute<AuthenticatedDevice>(sql`
-    select devices.id as "deviceId", peer.device_id as "peerDeviceId"
-    from devices
-    left join room_members member on member.device_id = devices.id
-    left join rooms on rooms.id = member.room_id and rooms.state = 'paired'
-    left join room_members peer on peer.room_id = rooms.id and peer.role <> member.role
-    where devices.token_hash = ${tokenHash}
-  `);
-  return rows[0];
+/** Prepared, because it runs for every chunk and planning it costs more than executing it. */
+export function prepareDeviceLookup(database: Database): DeviceLookup {
+  const peers = alias(roomMembers, 'peers');
+  const statement = database
+    .select({ deviceId: devices.id, peerDeviceId: peers.deviceId })
+    .from(devices)
+    .leftJoin(roomMembers, eq(roomMembers.deviceId, devices.id))
+    .leftJoin(rooms, and(eq(rooms.id, roomMembers.roomId), eq(rooms.state, 'paired')))
+    .leftJoin(peers, and(eq(peers.roomId, rooms.id), ne(peers.deviceId, devices.id)))
+    .where(eq(devices.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_device_by_token_hash');
+
+  return async (tokenHash) => {
+    const [device] = await statement.execute({ tokenHash });
+    return device;
+  };
 }
 
 /** Returns the id of the device that has `tokenHash`, if there is one. */

@@ -1,5 +1,6 @@
 import { ACKNOWLEDGEMENT_TIMEOUT_MS, waitForPushToken } from '../integration/support';
 import { expect, test } from './support/fixtures';
+import { sendMedia } from './support/mediaSteps';
 import { pairPhones } from './support/pairingSteps';
 
 test.describe('with notifications granted', () => {
@@ -13,6 +14,16 @@ test.describe('with notifications granted', () => {
     await joiner.moveToBackground();
 
     await initiator.sendText('Meet me at the lighthouse');
+
+    await expect.poll(() => joiner.readNotifications()).toEqual(['New knock']);
+  });
+
+  test('acceptance 6: a photo to a backgrounded phone shows only "New knock"', async ({
+    pairedPhones: { initiator, joiner },
+  }) => {
+    await joiner.moveToBackground();
+
+    await sendMedia(initiator, ['sunset'], 'Our view for June');
 
     await expect.poll(() => joiner.readNotifications()).toEqual(['New knock']);
   });

@@ -42,7 +42,7 @@ export function VisualMediaContent({ message, caption, overlayFooter }: VisualMe
 
   return (
     <View style={{ width: size.width + 2 * FRAME_PADDING }}>
-      <View style={[styles.picture, size]}>
+      <View style={[styles.picture, { minHeight: size.height }]}>
         <Pressable
           role="button"
           aria-label={compact([upperFirst(message.kind), badgeText]).join(', ')}
@@ -69,22 +69,24 @@ export function VisualMediaContent({ message, caption, overlayFooter }: VisualMe
               <Icon name="play" size={24} color="onPrimary" />
             </View>
           )}
-          {transfer.status === 'downloadFailed' && (
-            <View style={styles.circle}>
-              <Icon name="alert" size={24} color="onPrimary" />
-            </View>
-          )}
         </Pressable>
         <TransferButton transfer={transfer} sizeBytes={message.attachment.sizeBytes} />
+        {transfer.status === 'downloadFailed' && (
+          <View style={styles.circle}>
+            <Icon name="alert" size={24} color="onPrimary" />
+          </View>
+        )}
+        {errorText !== null && (
+          <View style={styles.error}>
+            <AppText variant="caption" color="onPrimary" align="center">
+              {errorText}
+            </AppText>
+          </View>
+        )}
         {caption === null && (
           <View style={[styles.badge, styles.footerBadge]}>{overlayFooter}</View>
         )}
       </View>
-      {errorText !== null && (
-        <AppText variant="secondary" color="danger" style={styles.errorText}>
-          {errorText}
-        </AppText>
-      )}
       {caption}
     </View>
   );

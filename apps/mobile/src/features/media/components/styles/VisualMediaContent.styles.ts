@@ -4,11 +4,14 @@ import { fontFamilies, PRESSED_OPACITY, radii, spacing, type Theme } from '@/the
 
 export const FRAME_PADDING = 3;
 export const CIRCLE_SIZE = 52;
+const BADGE_RADIUS = 11;
 
 export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     picture: {
       margin: FRAME_PADDING,
+      // Keeps an error clear of the badges.
+      paddingVertical: spacing.xxl,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radii.bubble - FRAME_PADDING,
@@ -35,11 +38,17 @@ export const buildStyles = ({ colors }: Theme) =>
       maxWidth: '92%',
       paddingVertical: 3,
       paddingHorizontal: spacing.sm,
-      borderRadius: 11,
+      borderRadius: BADGE_RADIUS,
       backgroundColor: colors.mediaScrim,
     },
     topBadge: { top: spacing.sm, start: spacing.sm },
     footerBadge: { bottom: spacing.sm, end: spacing.sm },
     badgeText: { flexShrink: 1, fontFamily: fontFamilies.medium, fontVariant: ['tabular-nums'] },
-    errorText: { paddingVertical: 6, paddingHorizontal: spacing.md },
+    error: {
+      margin: spacing.sm,
+      paddingVertical: 6,
+      paddingHorizontal: spacing.md,
+      borderRadius: BADGE_RADIUS,
+      backgroundColor: colors.dangerFill,
+    },
   });

@@ -1,0 +1,166 @@
+import { expect, test } from './support/fixtures';
+import { setPasscode, submitPasscode } from './support/lockSteps';
+import { getMediaScreen, pickMedia, sendMedia } from './support/mediaSteps';
+import type { Phone } from './support/Phone';
+
+const CAPTION = 'Our view for June';
+
+function buildInvalidPhoto(sizeBytes: number) {
+  return { bytes: new Uint8Array(sizeBytes), mediaType: 'image/jpeg' };
+}
+
+/** From top to bottom. */
+function readPhotoOrientations(phone: Phone): Promise<string[]> {
+  return phone.getButton('Photo').evaluateAll((buttons) =>
+    buttons
+      .map((button) => button.getBoundingClientRect())
+      .sort((first, second) => first.y - second.y)
+      .map(({ width, height }) => {
+        if (Math.abs(width - height) < 1) return 'square';
+        return width > height ? 'landscape' : 'portrait';
+      }),
+  );
+}
+
+test.describe('sending', () => {
+  test('a photo arrives with its thumbnail and caption', async ({
+    pairedPhones: { initiator, joiner },
+  }) => {
+    await sendMedia(initiator, ['sunset'], CAPTION);
+
+    await expect(joiner.getMessageRow(CAPTION).getByTestId('thumbnail')).toBeVisible();
+    await expect(initiator.page.getByRole('img', { name: 'Delivered' })).toBeVisible();
+  });
+
+  test('several photos arrive in the picked order', async ({
+    pairedPhones: { initiator, joiner },
+  }) => {
+    await sendMedia(initiator, ['sunset', 'lighthouse', 'balloons']);
+
+    await expect
+      .poll(() => readPhotoOrientations(joiner))
+      .toEqual(['landscape', 'portrait', 'square']);
+  });
+
+  test('a removed photo is not sent', async ({ pairedPhones: { initiator } }) => {
+    await pickMedia(initiator, ['sunset', 'lighthouse']);
+
+    await initiator.pressButton('Remove photo');
+    await initiator.pressButton('Send');
+
+    await expect.poll(() => readPhotoOrientations(initiator)).toEqual(['portrait']);
+  });
+
+  test('the camera button sends a photo', async ({ pairedPhones: { initiator, joiner } }) => {
+    await initiator.setPickerFiles(['sunset']);
+
+    await initiator.pressButton('Camera');
+    await initiator.pressButton('Send');
+
+    await expect(joiner.getButton('Photo')).toBeEnabled();
+  });
+
+  test('a photo that a full phone could not prepare is sent once there is space', async ({
+    pairedPhones: { initiator, joiner },
+  }) => {
+    await pickMedia(initiator, ['sunset']);
+    await initiator.getField('Caption').fill(CAPTION);
+    await initiator.setFault('isDiskFull', true);
+    await initiator.pressButton('Send');
+    await expect(getMediaScreen(initiator)).toContainText('This phone is full');
+
+    await initiator.setFault('isDiskFull', false);
+    await initiator.pressButton('Send');
+
+    await expect(joiner.getMessageRow(CAPTION)).toBeVisible();
+  });
+});
+
+test.describe('the preview', () => {
+  for (const { name, sizeBytes, expectedText } of [
+    {
+      name: 'an over-limit',
+      sizeBytes: 21 * 1024 * 1024,
+      expectedText: 'It is 21 MB, and the limit is 20 MB.',
+    },
+    { name: 'an empty', sizeBytes: 0, expectedText: 'This photo is empty' },
+    { name: 'a corrupt', sizeBytes: 100, expectedText: "This photo can't be read" },
+  ]) {
+    test(`refuses ${name} photo and names the cause`, async ({ pairedPhones: { initiator } }) => {
+      await pickMedia(initiator, [buildInvalidPhoto(sizeBytes)]);
+
+      await expect(getMediaScreen(initiator)).toContainText(expectedText);
+      await expect(initiator.getButton('Send')).toBeDisabled();
+    });
+  }
+
+  test('keeps the caption when a refused photo is replaced', async ({
+    pairedPhones: { initiator, joiner },
+  }) => {
+    await pickMedia(initiator, [buildInvalidPhoto(0)]);
+    await initiator.getField('Caption').fill(CAPTION);
+
+    await initiator.pressButton('Remove photo');
+    await initiator.setPickerFiles(['sunset']);
+    await initiator.pressButton('Add more');
+    await initiator.pressButton('Photo library');
+    await initiator.pressButton('Send');
+
+    await expect(joiner.getMessageRow(CAPTION)).toBeVisible();
+  });
+
+  test('asks before it discards a caption', async ({ pairedPhones: { initiator } }) => {
+    await pickMedia(initiator, ['sunset']);
+    await initiator.getField('Caption').fill(CAPTION);
+
+    await getMediaScreen(initiator).getByRole('button', { name: 'Close' }).click();
+    await initiator.pressButton('Keep editing');
+
+    await expect(initiator.getField('Caption')).toHaveValue(CAPTION);
+  });
+
+  test('deletes the picked file when it is closed', async ({ pairedPhones: { initiator } }) => {
+    await pickMedia(initiator, ['sunset']);
+
+    await getMediaScreen(initiator).getByRole('button', { name: 'Close' }).click();
+
+    await expect(initiator.getField('Message')).toBeVisible();
+    await expect.poll(() => initiator.listTemporaryFiles()).toEqual([]);
+  });
+
+  test('opens after the unlock when the picker locked the app', async ({
+    pairedPhones: { initiator, joiner },
+  }) => {
+    await setPasscode(initiator, { locksOnBackground: true });
+    await initiator.pressButton('Back');
+    await initiator.setPickerMovesAppToBackground(true);
+
+    await pickMedia(initiator, ['sunset']);
+    await submitPasscode(initiator);
+    await initiator.pressButton('Send');
+
+    await expect(joiner.getButton('Photo')).toBeEnabled();
+  });
+});
+
+for (const { permission, sourceLabel, expectedTitle } of [
+  {
+    permission: 'photoLibrary',
+    sourceLabel: 'Photo library',
+    expectedTitle: 'Allow access to photos',
+  },
+  { permission: 'camera', sourceLabel: 'Take photo', expectedTitle: 'Allow the camera' },
+  { permission: 'microphone', sourceLabel: 'Record video', expectedTitle: 'Allow the microphone' },
+] as const) {
+  test(`"${sourceLabel}" links to the system settings when ${permission} is denied`, async ({
+    pairedPhones: { initiator },
+  }) => {
+    await initiator.setPermission(permission, 'denied');
+
+    await pickMedia(initiator, [], sourceLabel);
+    await expect(initiator.page.getByRole('heading', { name: expectedTitle })).toBeVisible();
+    await initiator.pressButton('Open Settings');
+
+    await expect.poll(() => initiator.countSystemSettingsOpenings()).toBe(1);
+  });
+}

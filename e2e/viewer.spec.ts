@@ -1,0 +1,100 @@
+import type { Locator } from '@playwright/test';
+
+import type { HistoryMessage } from './support/createPairedStorage';
+import { test as baseTest, expect } from './support/fixtures';
+import { setPasscode, submitPasscode } from './support/lockSteps';
+import { dragViewer, getMediaScreen } from './support/mediaSteps';
+import type { Phone } from './support/Phone';
+
+const HISTORY: HistoryMessage[] = [
+  { sender: 'initiator', media: 'balloons', caption: 'First' },
+  { sender: 'initiator', media: 'video', caption: 'Second' },
+  { sender: 'initiator', media: 'sunset', caption: 'Third' },
+  { sender: 'initiator', media: 'aurora', caption: 'Fourth' },
+];
+
+const test = baseTest.extend<{ recipient: Phone }>({
+  recipient: async ({ createPairedPhones }, provide) => {
+    const { joiner } = await createPairedPhones({ history: HISTORY });
+    await provide(joiner);
+  },
+});
+
+/** Returns the photo, once it and its neighbouring photo are decrypted. */
+async function openThirdItem(phone: Phone): Promise<Locator> {
+  await phone.getMessageRow('Third').getByRole('button').click();
+  const photos = getMediaScreen(phone).getByTestId('full-photo');
+  await expect(photos).toHaveCount(2);
+  return photos.first();
+}
+
+test('acceptance 7: a received photo opens full screen with no save or share action', async ({
+  recipient,
+}) => {
+  const photo = await openThirdItem(recipient);
+
+  await expect(photo).toBeInViewport({ ratio: 1 });
+  await expect(recipient.page.getByRole('button')).toHaveAccessibleName('Close');
+});
+
+test('only the current item and its neighbouring photos are decrypted', async ({ recipient }) => {
+  await openThirdItem(recipient);
+
+  expect(await recipient.listTemporaryFiles()).toHaveLength(2);
+});
+
+test('closing the viewer leaves no temporary file', async ({ recipient }) => {
+  await openThirdItem(recipient);
+
+  await recipient.pressButton('Close');
+
+  await expect.poll(() => recipient.listTemporaryFiles()).toEqual([]);
+});
+
+test('a swipe to the left displays the next item', async ({ recipient }) => {
+  await openThirdItem(recipient);
+
+  await dragViewer(recipient, { deltaX: -300 });
+
+  await expect(getMediaScreen(recipient)).toContainText('Fourth');
+});
+
+test('a swipe down closes the viewer', async ({ recipient }) => {
+  await openThirdItem(recipient);
+
+  await dragViewer(recipient, { deltaY: 240 });
+
+  await expect(getMediaScreen(recipient)).toBeHidden();
+});
+
+test('a double tap zooms in', async ({ recipient }) => {
+  const photo = await openThirdItem(recipient);
+  const readWidth = () => photo.evaluate((element) => element.getBoundingClientRect().width);
+  const initialWidth = await readWidth();
+
+  await getMediaScreen(recipient).dblclick();
+
+  await expect.poll(readWidth).toBeGreaterThan(2 * initialWidth);
+});
+
+test.describe('when the app locks with the viewer open', () => {
+  test.beforeEach(async ({ recipient }) => {
+    await setPasscode(recipient, { locksOnBackground: true });
+    await recipient.pressButton('Back');
+    await openThirdItem(recipient);
+    await recipient.moveToBackground();
+  });
+
+  test('no image or temporary file remains', async ({ recipient }) => {
+    await expect(recipient.page.locator('img')).toHaveCount(0);
+    await expect.poll(() => recipient.listTemporaryFiles()).toEqual([]);
+  });
+
+  test('unlocking returns to the viewer', async ({ recipient }) => {
+    await recipient.moveToForeground();
+
+    await submitPasscode(recipient);
+
+    await expect(getMediaScreen(recipient)).toContainText('Third');
+  });
+});

@@ -8,7 +8,12 @@ import {
   MAX_CHUNK_BYTES,
   MIN_CHUNK_BYTES,
 } from '../src/contract/attachments.js';
-import { describeError, describeJson, security, unavailableResponse } from './openApiCommon.js';
+import {
+  describeErrorResponse,
+  describeJson,
+  security,
+  unavailableResponse,
+} from './openApiCommon.js';
 
 const attachmentRoute = { path: '/v1/attachments/{attachmentId}', security };
 const chunkRoute = { path: '/v1/attachments/{attachmentId}/chunks/{chunkIndex}', security };
@@ -22,8 +27,8 @@ const chunkBody = {
 };
 
 const errorResponses = {
-  400: describeError('A parameter or the body is invalid.'),
-  401: describeError('The token is missing or unknown.'),
+  400: describeErrorResponse('A parameter or the body is invalid.'),
+  401: describeErrorResponse('The token is missing or unknown.'),
   503: unavailableResponse,
 };
 
@@ -36,9 +41,9 @@ export function registerAttachmentRoutes(registry: OpenAPIRegistry): void {
     request: { params: chunkParamsSchema, body: { required: true, ...chunkBody } },
     responses: {
       204: { description: 'The chunk is stored.' },
-      403: describeError("The chunk would exceed the peer's quota."),
-      409: describeError('The device is not paired, or an envelope names the attachment.'),
-      413: describeError('The body is too large.'),
+      403: describeErrorResponse("The chunk would exceed the peer's quota."),
+      409: describeErrorResponse('The device is not paired, or an envelope names the attachment.'),
+      413: describeErrorResponse('The body is too large.'),
       ...errorResponses,
     },
   });
@@ -50,7 +55,7 @@ export function registerAttachmentRoutes(registry: OpenAPIRegistry): void {
     request: { params: chunkParamsSchema },
     responses: {
       200: chunkBody,
-      404: describeError('No such chunk is stored for the device.'),
+      404: describeErrorResponse('No such chunk is stored for the device.'),
       ...errorResponses,
     },
   });
@@ -73,7 +78,7 @@ export function registerAttachmentRoutes(registry: OpenAPIRegistry): void {
     request: { params: attachmentParamsSchema },
     responses: {
       204: { description: 'The device has no upload with this id any more.' },
-      409: describeError('An envelope names the attachment.'),
+      409: describeErrorResponse('An envelope names the attachment.'),
       ...errorResponses,
     },
   });

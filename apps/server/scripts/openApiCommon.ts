@@ -9,8 +9,8 @@ export function describeJson(description: string, schema: z.ZodType) {
   return { description, content: { 'application/json': { schema } } };
 }
 
-export function describeError(description: string) {
+export function describeErrorResponse(description: string) {
   return describeJson(description, httpErrorSchema);
 }
 
-export const unavailableResponse = describeError('The database is unavailable.');
+export const unavailableResponse = describeErrorResponse('The database is unavailable.');

@@ -9,7 +9,7 @@ import {
 } from '../src/contract/http.js';
 import { registerAttachmentRoutes } from './openApiAttachments.js';
 import {
-  describeError,
+  describeErrorResponse,
   describeJson,
   security,
   SECURITY_SCHEME_NAME,
@@ -19,8 +19,8 @@ import {
 function registerDeviceRoutes(registry: OpenAPIRegistry): void {
   const route = { path: '/v1/devices/{deviceId}', security };
   const errorResponses = {
-    400: describeError('The device id or the body is invalid.'),
-    401: describeError("The token is missing or is not this device's."),
+    400: describeErrorResponse('The device id or the body is invalid.'),
+    401: describeErrorResponse("The token is missing or is not this device's."),
     503: unavailableResponse,
   };
 
@@ -35,7 +35,7 @@ function registerDeviceRoutes(registry: OpenAPIRegistry): void {
     },
     responses: {
       204: { description: 'The device is registered.' },
-      413: describeError('The body is too large.'),
+      413: describeErrorResponse('The body is too large.'),
       ...errorResponses,
     },
   });

@@ -15,6 +15,7 @@ async function renderComposer() {
       state.set({ status: 'recording', durationMs: 0, levels: [] });
       return 'started';
     },
+    interruptRecording: jest.fn(),
     stopRecording: jest.fn(() => Promise.resolve()),
     sendRecording: jest.fn(() => Promise.resolve('sent')),
   };

@@ -50,9 +50,7 @@ export function ComposerBar({ onSent }: { onSent: () => void }) {
               maxFontSizeMultiplier={2}
               style={styles.input}
             />
-            <View style={styles.cameraButton}>
-              <CameraButton />
-            </View>
+            <View style={styles.fieldAccessory}>{!hasText && <CameraButton />}</View>
           </View>
         </View>
         {recording.hasRecording && <RecordingPanel controls={recording} />}

@@ -32,7 +32,7 @@ export function createMockConversation(messages: Message[] = []) {
     },
     sender: { sendText: createAsyncMock(), retryMessage: createAsyncMock() },
     drafts: { loadDraft: () => Promise.resolve(''), saveDraft: createAsyncMock() },
-    voiceRecorder: { state: atom({ status: 'idle' }) },
+    voiceRecorder: { interruptRecording: createAsyncMock(), state: atom({ status: 'idle' }) },
     mediaSender: { preparation: atom(null) },
     unpair: { state: atom<UnpairState>({ status: 'sealed' }) },
   };

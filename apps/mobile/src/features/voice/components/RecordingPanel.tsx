@@ -62,7 +62,7 @@ export function RecordingPanel({ controls }: { controls: RecordingControls }) {
           <Notice
             tone="danger"
             title="Recording not saved"
-            message="Free some space on this phone, then send it."
+            message="Free some space, then send it."
           />
         </View>
       )}

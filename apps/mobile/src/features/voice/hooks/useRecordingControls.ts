@@ -1,6 +1,7 @@
 import { useStore } from '@nanostores/react';
+import { useFocusEffect } from '@react-navigation/native';
 import { computed } from 'nanostores';
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 
 import { useConversation, useToast } from '@/shared/hooks';
 import { triggerSelectionHaptic } from '@/shared/utils';
@@ -39,6 +40,9 @@ export function useRecordingControls(onSent: () => void) {
   const [isSending, setIsSending] = useState(false);
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
   const startPromiseRef = useRef<Promise<void>>(null);
+
+  // The microphone must not stay on while the composer is covered or unmounted.
+  useFocusEffect(useCallback(() => () => void voiceRecorder.interruptRecording(), [voiceRecorder]));
 
   function startRecording(nextMode: RecordingMode) {
     voicePlayer.pausePlayback();

@@ -45,7 +45,8 @@ export const buildStyles = ({ colors }: Theme) =>
       paddingStart: spacing.lg,
       color: colors.text,
     },
-    cameraButton: {
+    fieldAccessory: {
+      minWidth: spacing.md,
       alignSelf: 'flex-end',
       marginVertical: -FIELD_BORDER_WIDTH,
       marginEnd: spacing.xs,

@@ -17,5 +17,5 @@ export const buildStyles = ({ colors }: Theme) =>
     },
     bar: { width: BAR_WIDTH, minHeight: BAR_WIDTH, borderRadius: BAR_WIDTH / 2 },
     highlighted: { backgroundColor: colors.primary },
-    muted: { backgroundColor: colors.textMuted, opacity: 0.45 },
+    muted: { backgroundColor: colors.textMuted, opacity: 0.55 },
   });

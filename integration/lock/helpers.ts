@@ -39,3 +39,13 @@ export async function readPasscodeRecord(client: TestClient) {
 export function getLockSettings(client: TestClient) {
   return client.app.lock.settings.get();
 }
+
+export async function enableLockOnSwitch(client: TestClient): Promise<void> {
+  await client.app.lock.setPasscode(PASSCODE);
+  await client.app.lock.setLocksOnBackground(true);
+}
+
+export async function returnAndUnlock(client: TestClient): Promise<void> {
+  client.device.visibility.set('active');
+  await client.app.lock.unlockWithPasscode(PASSCODE);
+}

@@ -7,26 +7,15 @@ import {
   waitForOutgoingStatus,
   waitUntil,
   type RelayProcess,
-  type TestClient,
   createClient,
 } from '../support';
-import { createClientWithPasscode, PASSCODE } from './helpers';
+import { createClientWithPasscode, enableLockOnSwitch, PASSCODE, returnAndUnlock } from './helpers';
 
 let relay: RelayProcess;
 beforeAll(async () => {
   relay = await startRelayProcess();
 });
 afterAll(() => relay.stop());
-
-async function enableLockOnSwitch(client: TestClient): Promise<void> {
-  await client.app.lock.setPasscode(PASSCODE);
-  await client.app.lock.setLocksOnBackground(true);
-}
-
-async function returnAndUnlock(client: TestClient): Promise<void> {
-  client.device.visibility.set('active');
-  await client.app.lock.unlockWithPasscode(PASSCODE);
-}
 
 it.each([
   { visibility: 'background', expectedStatus: 'locked' },

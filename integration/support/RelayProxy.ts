@@ -2,10 +2,12 @@ import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Duplex } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 
 import { isMatch } from 'es-toolkit/compat';
 import { WebSocket, WebSocketServer } from 'ws';
 
+import { ChunkTraffic } from './ChunkTraffic';
 import { SocketTunnel, type Packet, type PacketHandler, type Payload } from './SocketTunnel';
 
 /** Matches a packet that has all of the given fields. `payload` is matched as a subset. */
@@ -18,13 +20,15 @@ interface HeldPacket extends Packet {
 
 /** A loopback proxy between one client and the relay: an unreliable network or a dishonest relay. */
 export class RelayProxy {
+  readonly chunks = new ChunkTraffic(() => this.closeAllConnections());
+
   /** Every packet that reached the proxy, as its sender wrote it. */
   private readonly packets: Packet[] = [];
   private readonly rules = new Set<{ filter: PacketFilter; handler: PacketHandler }>();
   private readonly tunnels = new Set<SocketTunnel>();
   private readonly socketServer = new WebSocketServer({ noServer: true });
   private readonly httpServer = http
-    .createServer((request, response) => this.forwardHttpRequest(request, response))
+    .createServer((request, response) => this.handleHttpRequest(request, response))
     .on('upgrade', (request, socket, head) => this.openTunnel(request, socket, head));
 
   constructor(private readonly relayUrl: string) {}
@@ -37,8 +41,7 @@ export class RelayProxy {
 
   async stop(): Promise<void> {
     this.httpServer.close();
-    this.httpServer.closeAllConnections();
-    this.disconnect();
+    this.closeAllConnections();
     await once(this.httpServer, 'close');
   }
 
@@ -95,6 +98,11 @@ export class RelayProxy {
     this.tunnels.forEach((tunnel) => tunnel.simulateHalfOpen());
   }
 
+  private closeAllConnections(): void {
+    this.httpServer.closeAllConnections();
+    this.disconnect();
+  }
+
   private interceptNext(filter: PacketFilter, handler: PacketHandler): void {
     const removeRule = this.intercept(filter, (packet, forward) => {
       removeRule();
@@ -109,7 +117,21 @@ export class RelayProxy {
     else forward();
   };
 
-  private forwardHttpRequest(request: http.IncomingMessage, response: http.ServerResponse): void {
+  private handleHttpRequest(request: http.IncomingMessage, response: http.ServerResponse): void {
+    // Node notices that a client has aborted a stalled request only after reading its body.
+    const pendingBody = buffer(request).catch(() => null);
+    this.chunks.handleRequest(request, response, () => {
+      void pendingBody.then((body) => {
+        if (body && !response.destroyed) this.forwardHttpRequest(request, body, response);
+      });
+    });
+  }
+
+  private forwardHttpRequest(
+    request: http.IncomingMessage,
+    body: Buffer,
+    response: http.ServerResponse,
+  ): void {
     const { method, headers, url: path } = request;
     const relayRequest = http.request(this.relayUrl, { method, headers, path, agent: false });
     relayRequest.on('response', (relayResponse) => {
@@ -118,7 +140,7 @@ export class RelayProxy {
       );
     });
     relayRequest.on('error', () => response.destroy());
-    request.pipe(relayRequest);
+    relayRequest.end(body);
   }
 
   private openTunnel(request: http.IncomingMessage, socket: Duplex, head: Buffer): void {

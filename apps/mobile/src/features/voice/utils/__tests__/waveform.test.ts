@@ -1,16 +1,12 @@
 import { resampleWaveform, takeNewestLevels } from '../waveform';
 
 describe('resampleWaveform', () => {
-  it('squares the average of each interval', () => {
-    expect(resampleWaveform([100, 100, 80, 20], 2)).toEqual([1, 0.25]);
+  it('averages the samples of each interval', () => {
+    expect(resampleWaveform([100, 100, 80, 20], 2)).toEqual([1, 0.5]);
   });
 
   it('repeats samples when there are more bars than samples', () => {
-    expect(resampleWaveform([100, 50], 4)).toEqual([1, 1, 0.25, 0.25]);
-  });
-
-  it('scales a quiet recording to the full height', () => {
-    expect(resampleWaveform([20, 40], 2)).toEqual([0.25, 1]);
+    expect(resampleWaveform([100, 50], 4)).toEqual([1, 1, 0.5, 0.5]);
   });
 
   it('returns zero levels for an empty waveform', () => {

@@ -64,11 +64,13 @@ export class TransferService {
     });
   }
 
-  resumeDownload(messageId: string): Promise<void> {
-    return this.context.database.runTransaction(async ({ messages }) => {
+  /** Also retries at once a download that is waiting after a failure. */
+  async resumeDownload(messageId: string): Promise<void> {
+    await this.context.database.runTransaction(async ({ messages }) => {
       const message = await messages.findById(messageId);
       if (message?.status === 'paused') await messages.update(messageId, { status: 'queued' });
     });
+    for (const worker of this.workers) worker.schedule();
   }
 
   private handleChange({ type, message }: MessageChange): void {

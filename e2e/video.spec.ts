@@ -1,8 +1,13 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { expect, test } from './support/fixtures';
 import { getMediaScreen, pickMedia, sendMedia } from './support/mediaSteps';
 import type { Phone } from './support/Phone';
 
 const VIDEO_LABEL = 'Video, 0:06';
+/** 185 seconds of black, 16 pixels square. */
+const OVER_LIMIT_VIDEO_PATH = path.join(__dirname, 'support/overLimitVideo.mp4');
 
 function readPositionSeconds(phone: Phone): Promise<number> {
   return phone.page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
@@ -34,6 +39,17 @@ test.describe('the preview', () => {
 
     await expect(initiator.page.locator('video')).toHaveJSProperty('paused', true);
     await expect(initiator.page.locator('video')).toHaveJSProperty('ended', false);
+  });
+
+  test('refuses an over-limit video and names its duration', async ({
+    pairedPhones: { initiator },
+  }) => {
+    const bytes = new Uint8Array(readFileSync(OVER_LIMIT_VIDEO_PATH));
+
+    await pickMedia(initiator, [{ bytes, mediaType: 'video/mp4' }]);
+
+    await expect(getMediaScreen(initiator)).toContainText('It lasts 3:05, and the limit is 3:00.');
+    await expect(initiator.getButton('Send')).toBeDisabled();
   });
 
   test('refuses a corrupt video and names the cause', async ({ pairedPhones: { initiator } }) => {

@@ -2,6 +2,9 @@ import { expect, type Locator } from '@playwright/test';
 
 import type { Phone } from './Phone';
 
+const DRAG_STEP_COUNT = 50;
+const DRAG_DURATION_SECONDS = 0.4;
+
 type PickerFiles = Parameters<Phone['setPickerFiles']>[0];
 
 /** The preview or the viewer. */
@@ -28,12 +31,31 @@ export async function sendMedia(phone: Phone, files: PickerFiles, caption = ''):
   await expect(getMediaScreen(phone)).toBeHidden();
 }
 
-/** Drags through the centre of the viewer. */
+/**
+ * Drags through the centre of the viewer. The gallery takes the direction from the velocity, so the
+ * events carry explicit timestamps, which do not depend on the machine's load.
+ */
 export async function dragViewer(phone: Phone, { deltaX = 0, deltaY = 0 }): Promise<void> {
-  const { mouse } = phone.page;
+  const session = await phone.page.context().newCDPSession(phone.page);
   const center = await phone.page.evaluate(() => ({ x: innerWidth / 2, y: innerHeight / 2 }));
-  await mouse.move(center.x - deltaX / 2, center.y - deltaY / 2);
-  await mouse.down();
-  await mouse.move(center.x + deltaX / 2, center.y + deltaY / 2, { steps: 30 });
-  await mouse.up();
+  const startSeconds = Date.now() / 1000;
+  const dispatchMouseEvent = (
+    type: 'mousePressed' | 'mouseMoved' | 'mouseReleased',
+    fraction: number,
+  ) =>
+    session.send('Input.dispatchMouseEvent', {
+      type,
+      button: 'left',
+      clickCount: 1,
+      x: center.x + deltaX * (fraction - 0.5),
+      y: center.y + deltaY * (fraction - 0.5),
+      timestamp: startSeconds + DRAG_DURATION_SECONDS * fraction,
+    });
+
+  await dispatchMouseEvent('mousePressed', 0);
+  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+    await dispatchMouseEvent('mouseMoved', step / DRAG_STEP_COUNT);
+  }
+  await dispatchMouseEvent('mouseReleased', 1);
+  await session.detach();
 }

@@ -14,17 +14,15 @@ interface VerticalPull {
 
 /** Returns the gallery's `onVerticalPull` worklet. */
 export function usePullToClose(onClose: () => void) {
-  // The gallery reports `released` on every frame of its return animation.
-  const hasClosed = useSharedValue(false);
+  // With `released`, the gallery reports the frames of its return animation, not the drag.
+  const dragDistance = useSharedValue(0);
 
   return useCallback(
     ({ translateY, velocityY, released }: VerticalPull) => {
       'worklet';
-      const distance = Math.abs(translateY + velocityY * PROJECTION_SECONDS);
-      if (!released || distance < CLOSE_DISTANCE || hasClosed.get()) return;
-      hasClosed.set(true);
-      scheduleOnRN(onClose);
+      if (released && dragDistance.get() > CLOSE_DISTANCE) scheduleOnRN(onClose);
+      dragDistance.set(released ? 0 : Math.abs(translateY + velocityY * PROJECTION_SECONDS));
     },
-    [hasClosed, onClose],
+    [dragDistance, onClose],
   );
 }

@@ -1,6 +1,6 @@
-import { assertSuccess, createHttpClient, type HttpClient } from './httpClient';
+import { assertSuccess, createHttpClient, sendRequest, type HttpClient } from './httpClient';
 
-/** Long enough for three chunks in parallel at 50 kbit/s. */
+/** Long enough for six chunks in parallel at 100 kbit/s. */
 const CHUNK_TIMEOUT_MS = 150_000;
 
 /** The relay's attachment routes. Each method rejects on a network failure or an error status. */
@@ -31,9 +31,10 @@ export class AttachmentApi {
       {
         params: { path: { attachmentId, chunkIndex } },
         headers: { 'Content-Type': 'application/octet-stream' },
-        // OpenAPI types a binary body as a string, so the serializer supplies the bytes.
+        // OpenAPI types a binary body as a string, so `fetch` supplies the bytes.
         body: '',
-        bodySerializer: () => ciphertext,
+        bodySerializer: () => undefined,
+        fetch: (request) => sendRequest(request, CHUNK_TIMEOUT_MS, ciphertext),
         signal,
       },
     );

@@ -21,8 +21,23 @@ export function createHttpClient(
   return createClient<paths>({
     baseUrl: relayUrl,
     headers: { Authorization: `Bearer ${accessToken}` },
-    fetch: (request) =>
-      fetch(request, { signal: AbortSignal.any([request.signal, AbortSignal.timeout(timeoutMs)]) }),
+    fetch: (request) => sendRequest(request, timeoutMs),
+  });
+}
+
+/** `binaryBody` bypasses `request`, because a Request would copy the bytes. */
+export async function sendRequest(
+  request: Request,
+  timeoutMs: number,
+  binaryBody?: Uint8Array,
+): Promise<Response> {
+  return fetch(request.url, {
+    method: request.method,
+    headers: request.headers,
+    body: (binaryBody as BodyInit | undefined) ?? ((await request.text()) || undefined),
+    // The relay never redirects, and a request that may be redirected keeps a copy of its body.
+    redirect: 'error',
+    signal: AbortSignal.any([request.signal, AbortSignal.timeout(timeoutMs)]),
   });
 }
 

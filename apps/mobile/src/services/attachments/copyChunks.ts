@@ -6,8 +6,10 @@ import type { Transfer } from '@/storage';
 import { throwIfAborted } from '../shared/throwIfAborted';
 import type { EncryptedFile } from './EncryptedFile';
 
-/** Hides the round trip, while a dropped connection wastes less than 1 MB. */
-const CONCURRENT_CHUNK_COUNT = 3;
+// Parallel chunks hide the round trip, but a dropped connection wastes all that are in flight.
+// A phone's uplink is the slower direction.
+const UPLOAD_CONCURRENCY = 4;
+const DOWNLOAD_CONCURRENCY = 6;
 
 interface CopyOptions {
   api: AttachmentApi;
@@ -38,7 +40,7 @@ export async function copyMissingChunks(options: CopyOptions): Promise<void> {
       missingCount--;
       reportProgress();
     },
-    { concurrency: CONCURRENT_CHUNK_COUNT },
+    { concurrency: transfer.isOutgoing ? UPLOAD_CONCURRENCY : DOWNLOAD_CONCURRENCY },
   );
 }
 

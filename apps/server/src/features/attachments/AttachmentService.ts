@@ -2,7 +2,7 @@ import { subMilliseconds } from 'date-fns/subMilliseconds';
 
 import type { ChunkParams } from '../../contract/attachments.js';
 import { UNSENT_ATTACHMENT_RETENTION_MS } from '../../shared/config/timeouts.js';
-import type { Database } from '../../shared/database/client.js';
+import type { PooledDatabase } from '../../shared/database/client.js';
 import type { Clock } from '../../shared/utils/clock.js';
 import { HttpError } from '../../shared/utils/errors.js';
 import type { AuthenticatedDevice } from '../devices/repository.js';
@@ -15,7 +15,7 @@ const EXPIRY_BATCH_SIZE = 10;
 /** An attachment is "sent" once an envelope names it. From then on it is read-only. */
 export class AttachmentService {
   constructor(
-    private readonly database: Database,
+    private readonly database: PooledDatabase,
     private readonly clock: Clock,
     private readonly quotaBytes: number,
   ) {}

@@ -1,7 +1,9 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import pg from 'pg';
 
 import type { ChunkParams } from '../../contract/attachments.js';
-import type { Database } from '../../shared/database/client.js';
+import { selectBinaryValue } from '../../shared/database/binaryValue.js';
+import type { Database, PooledDatabase } from '../../shared/database/client.js';
 import { attachmentChunks, attachments } from '../../shared/database/schema.js';
 
 type ChunkUpload = typeof attachmentChunks.$inferSelect & { senderDeviceId: string };
@@ -14,63 +16,65 @@ type ChunkUpload = typeof attachmentChunks.$inferSelect & { senderDeviceId: stri
  * pool connection.
  */
 export async function upsertChunk(
-  database: Database,
-  {
-    senderDeviceId,
-    recipientDeviceId,
-    attachmentId,
-    chunkIndex,
-    ciphertext,
-    uploadedAt,
-  }: ChunkUpload,
+  database: PooledDatabase,
+  chunk: ChunkUpload,
   quotaBytes: number,
 ): Promise<boolean> {
-  // octet_length reads the size from the TOAST pointer, without fetching the value.
-  const otherChunkBytes = sql`(
-    select coalesce(sum(octet_length(ciphertext)), 0) from attachment_chunks
-    where recipient_device_id = ${recipientDeviceId}
-      and not (attachment_id = ${attachmentId} and chunk_index = ${chunkIndex})
-  )`;
-  const isSent = sql`exists (
-    select from attachments
-    where recipient_device_id = ${recipientDeviceId} and id = ${attachmentId}
-      and envelope_id is not null
-  )`;
-  const { rowCount } = await database.execute(sql`
-    with allowed as (
-      select where not ${isSent} and ${otherChunkBytes} + ${ciphertext.length} <= ${quotaBytes}
-    ), attachment as (
-      insert into attachments (id, sender_device_id, recipient_device_id)
-      select ${attachmentId}, ${senderDeviceId}, ${recipientDeviceId} from allowed
-      on conflict do nothing
-    )
-    insert into attachment_chunks (
-      recipient_device_id, attachment_id, chunk_index, ciphertext, uploaded_at
-    )
-    select ${recipientDeviceId}, ${attachmentId}, ${chunkIndex}, ${ciphertext}, ${uploadedAt}
-    from allowed
-    on conflict (recipient_device_id, attachment_id, chunk_index)
-    do update set ciphertext = excluded.ciphertext, uploaded_at = excluded.uploaded_at
-  `);
+  const { rowCount } = await database.$client.query({
+    name: 'upsert_chunk',
+    // octet_length reads the size from the TOAST pointer, without fetching the value.
+    text: `
+      with upload as not materialized (
+        select $1::uuid as sender_id, $2::uuid as recipient_id, $3::uuid as attachment_id,
+          $4::smallint as chunk_index, $5::bytea as ciphertext, $6::timestamptz as uploaded_at,
+          $7::bigint as quota_bytes
+      ), allowed as (
+        select upload.* from upload
+        where not exists (
+          select from attachments
+          where recipient_device_id = upload.recipient_id and id = upload.attachment_id
+            and envelope_id is not null
+        ) and upload.quota_bytes >= octet_length(upload.ciphertext) + (
+          select coalesce(sum(octet_length(other.ciphertext)), 0) from attachment_chunks other
+          where other.recipient_device_id = upload.recipient_id
+            and (other.attachment_id, other.chunk_index) <> (upload.attachment_id, upload.chunk_index)
+        )
+      ), attachment as (
+        insert into attachments (id, sender_device_id, recipient_device_id)
+        select attachment_id, sender_id, recipient_id from allowed
+        on conflict do nothing
+      )
+      insert into attachment_chunks (
+        recipient_device_id, attachment_id, chunk_index, ciphertext, uploaded_at
+      )
+      select recipient_id, attachment_id, chunk_index, ciphertext, uploaded_at from allowed
+      on conflict (recipient_device_id, attachment_id, chunk_index)
+      do update set ciphertext = excluded.ciphertext, uploaded_at = excluded.uploaded_at`,
+    values: [
+      chunk.senderDeviceId,
+      chunk.recipientDeviceId,
+      chunk.attachmentId,
+      chunk.chunkIndex,
+      chunk.ciphertext,
+      chunk.uploadedAt,
+      quotaBytes,
+    ],
+  });
   return rowCount === 1;
 }
 
-export async function findChunkCiphertext(
-  database: Database,
+export function findChunkCiphertext(
+  database: PooledDatabase,
   recipientDeviceId: string,
   { attachmentId, chunkIndex }: ChunkParams,
 ): Promise<Buffer | undefined> {
-  const [chunk] = await database
-    .select({ ciphertext: attachmentChunks.ciphertext })
-    .from(attachmentChunks)
-    .where(
-      and(
-        eq(attachmentChunks.recipientDeviceId, recipientDeviceId),
-        eq(attachmentChunks.attachmentId, attachmentId),
-        eq(attachmentChunks.chunkIndex, chunkIndex),
-      ),
-    );
-  return chunk?.ciphertext;
+  return selectBinaryValue(
+    database,
+    `select ciphertext from attachment_chunks
+     where recipient_device_id = ${pg.escapeLiteral(recipientDeviceId)}
+       and attachment_id = ${pg.escapeLiteral(attachmentId)}
+       and chunk_index = ${pg.escapeLiteral(String(chunkIndex))}`,
+  );
 }
 
 export async function listChunkIndexes(

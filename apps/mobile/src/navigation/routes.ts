@@ -8,7 +8,12 @@ export type RootStackParamList = {
   SharedSecret: undefined;
   PairingSuccess: undefined;
   PairingFailure: undefined;
-  Chat: undefined;
+  /** `popTo('Chat', { focusMessageId })` scrolls to that message. */
+  Chat: { focusMessageId?: string } | undefined;
+  Search: undefined;
+  Starred: undefined;
+  MediaStorage: undefined;
+  Nickname: undefined;
   MediaPreview: undefined;
   MediaViewer: { messageId: string };
   Settings: undefined;

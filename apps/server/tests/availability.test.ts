@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 
+import { createSentAttachment } from './support/attachments.js';
 import {
   buildPairingMessage,
   connectClient,
@@ -79,11 +80,24 @@ describe('a database outage', () => {
       await client.emitWithAck('room:create', { codeHash: createCodeHash() });
       // Replacing the first room deletes its pairing messages, which blocks on the table lock.
       result = client.emitWithAck('room:create', { codeHash: createCodeHash() });
-      const processId = await relay.database.waitForBlockedStatement();
-      await relay.database.queryRows(`select pg_terminate_backend(${processId})`);
+      await relay.database.terminateBlockedStatement();
     });
 
     await expect(result).resolves.toEqual({ ok: false, error: 'unavailable' });
+  });
+
+  it('answers 503 when the connection is lost during a chunk download', async () => {
+    const { recipientApi, attachmentId } = await createSentAttachment(relay);
+    let response;
+
+    await relay.database.runWithLockedTable('attachment_chunks', async () => {
+      [response] = await Promise.all([
+        recipientApi.getChunk(attachmentId, 0),
+        relay.database.terminateBlockedStatement(),
+      ]);
+    });
+
+    expect(response).toMatchObject({ status: 503, body: { error: 'unavailable' } });
   });
 
   it('closes the transport when the replay fails', async () => {

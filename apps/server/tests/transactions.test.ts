@@ -1,6 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 
 import { prepareDatabase } from '../dev/database.js';
+import { selectBinaryValue } from '../src/shared/database/binaryValue.js';
 import { createPool, runTransaction } from '../src/shared/database/client.js';
 import { createLogger } from '../src/shared/utils/logger.js';
 import { TestDatabase } from './support/TestDatabase.js';
@@ -17,9 +18,35 @@ afterAll(async () => {
 
 describe('runTransaction', () => {
   it('releases its pool client when the connection is lost before begin', async () => {
-    pool.on('acquire', (client) => client.connection.stream.destroy());
+    pool.once('acquire', (client) => client.connection.stream.destroy());
 
     await expect(runTransaction(drizzle(pool), () => Promise.resolve())).rejects.toThrow('begin');
+
+    expect(pool.totalCount).toBe(0);
+  });
+});
+
+describe('selectBinaryValue', () => {
+  const selectChunk = () =>
+    selectBinaryValue(drizzle(pool), 'select ciphertext from attachment_chunks');
+
+  it('discards its pool client when the backend is terminated during the query', async () => {
+    let clientCountAtRejection;
+
+    await database.runWithLockedTable('attachment_chunks', async () => {
+      [clientCountAtRejection] = await Promise.all([
+        selectChunk().catch(() => pool.totalCount),
+        database.terminateBlockedStatement(),
+      ]);
+    });
+
+    expect(clientCountAtRejection).toBe(0);
+  });
+
+  it('discards its pool client when the socket closes without an error message', async () => {
+    pool.once('acquire', (client) => client.connection.stream.destroy());
+
+    await expect(selectChunk()).rejects.toThrow('Connection terminated');
 
     expect(pool.totalCount).toBe(0);
   });

@@ -68,6 +68,10 @@ export class TestDatabase {
     return backend?.pid ?? this.waitForBlockedStatement();
   }
 
+  async terminateBlockedStatement(): Promise<void> {
+    await this.queryRows(`select pg_terminate_backend(${await this.waitForBlockedStatement()})`);
+  }
+
   /** Terminates every connection, and refuses new ones during `task`. */
   async runDuringOutage<Result>(task: () => Promise<Result>): Promise<Result> {
     await runAdminQuery(`alter database ${this.name} allow_connections false`);

@@ -19,10 +19,13 @@ export async function selectBinaryValue(
   try {
     const stream = client.query(copyTo(`copy (${query}) to stdout (format binary)`));
     const output = Buffer.concat((await stream.toArray()) as Buffer[]);
+    client.release();
     return output.length > PREFIX_LENGTH
       ? output.subarray(PREFIX_LENGTH, -TRAILER_LENGTH)
       : undefined;
-  } finally {
-    client.release();
+  } catch (error) {
+    // A fatal error arrives before the connection closes, so the pool would reuse this client.
+    client.release(true);
+    throw error;
   }
 }

@@ -16,6 +16,7 @@ import { PushTokenStore } from './features/push/PushTokenStore.js';
 import { createRoomHandlers } from './features/rooms/handlers.js';
 import { PairingService } from './features/rooms/PairingService.js';
 import { RoomService } from './features/rooms/RoomService.js';
+import { createTypingHandlers } from './features/typing/handlers.js';
 import { buildHttpApp } from './httpApp.js';
 import { ConnectionRegistry } from './realtime/ConnectionRegistry.js';
 import { EventDispatcher } from './realtime/EventDispatcher.js';
@@ -79,7 +80,11 @@ export function createRelay({
     new JobScheduler(pushJobs, ACKNOWLEDGEMENT_CHECK_INTERVAL_MS, logger),
   ];
 
-  const handlers = { ...createRoomHandlers(rooms, pairing), ...createEnvelopeHandlers(envelopes) };
+  const handlers = {
+    ...createRoomHandlers(rooms, pairing),
+    ...createEnvelopeHandlers(envelopes),
+    ...createTypingHandlers(database, connections),
+  };
   const dispatcher = new EventDispatcher(handlers, logger);
   const httpApp = buildHttpApp({ database, devices, attachments, middleware, logger });
   const httpServer = createServer(httpApp);

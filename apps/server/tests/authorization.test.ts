@@ -2,6 +2,7 @@ import { CONTROL_EVENT_NAMES } from '../src/contract/envelopes.js';
 import {
   buildEnvelope,
   buildPairingMessage,
+  buildTypingUpdate,
   createJoinedRoom,
   createPairedRoom,
   sendEnvelope,
@@ -36,6 +37,15 @@ describe('a device of another pair', () => {
       expect(await relay.database.countRows('envelopes')).toBe(0);
     },
   );
+
+  it('cannot send typing:update to the room', async () => {
+    const room = await createPairedRoom(relay);
+    const otherRoom = await createPairedRoom(relay);
+
+    const result = await otherRoom.initiator.emitWithAck('typing:update', buildTypingUpdate(room));
+
+    expect(result).toEqual({ ok: false, error: 'not_room_member' });
+  });
 
   it('cannot address a member through its own room', async () => {
     const room = await createPairedRoom(relay);

@@ -8,6 +8,7 @@ import type { PushGateway } from '../src/features/push/PushGateway.js';
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '../src/shared/config/timeouts.js';
 import {
   buildEnvelope,
+  buildTypingUpdate,
   createPairedRoom,
   createRoomWithDisconnectedJoiner,
   sendEnvelope,
@@ -33,6 +34,15 @@ describe('a disconnected recipient', () => {
       expect(notify.mock.calls).toEqual([[room.joiner.deviceId]]);
     },
   );
+
+  it('is not notified of typing:update', async () => {
+    const room = await createRoomWithDisconnectedJoiner(relay);
+
+    await room.initiator.emitWithAck('typing:update', buildTypingUpdate(room));
+    await relay.advanceTime(ACKNOWLEDGEMENT_TIMEOUT_MS);
+
+    expect(notify).not.toHaveBeenCalled();
+  });
 });
 
 describe('a connected recipient', () => {

@@ -5,6 +5,11 @@ export const idSchema = z.uuid().lowercase();
 
 export const timestampSchema = z.iso.datetime();
 
+/** Base64 length of a 24-byte secretbox nonce. */
+const NONCE_LENGTH = 32;
+
+export const nonceSchema = z.base64().length(NONCE_LENGTH);
+
 export const errorCodeSchema = z
   .enum([
     'code_unknown',

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 
-import { idSchema, timestampSchema } from './common.js';
+import { idSchema, nonceSchema, timestampSchema } from './common.js';
 
 export const MAX_CIPHERTEXT_LENGTH = 128 * 1024;
-/** Base64 length of a 24-byte secretbox nonce. */
-const NONCE_LENGTH = 32;
 
 /** Sent and delivered under their own name, in the same queue as `envelope:send`. */
 export const CONTROL_EVENT_NAMES = [
@@ -20,7 +18,7 @@ export const outgoingEnvelopeSchema = z
     roomId: idSchema,
     recipientDeviceId: idSchema,
     ciphertext: z.base64().min(1).max(MAX_CIPHERTEXT_LENGTH),
-    nonce: z.base64().length(NONCE_LENGTH),
+    nonce: nonceSchema,
     attachmentId: idSchema.optional(),
     isSilent: z.boolean().optional(),
   })

@@ -17,6 +17,7 @@ import {
   roomPeerSchema,
   roomStateSchema,
 } from './rooms.js';
+import { typingUpdateSchema } from './typing.js';
 
 export const clientEventSchemas = {
   'room:create': { payload: roomCodeSchema, result: roomCreateResultSchema },
@@ -31,6 +32,7 @@ export const clientEventSchemas = {
   'burn:notice': { payload: outgoingEnvelopeSchema, result: emptyResultSchema },
   'envelope:ack': { payload: envelopeAckSchema, result: emptyResultSchema },
   'receipt:ack': { payload: envelopeReferenceSchema, result: emptyResultSchema },
+  'typing:update': { payload: typingUpdateSchema, result: emptyResultSchema },
 };
 
 export const serverEventSchemas = {
@@ -45,6 +47,7 @@ export const serverEventSchemas = {
   'envelope:accepted': envelopeReferenceSchema,
   'envelope:delivered': envelopeReferenceSchema,
   'envelope:failed': envelopeReferenceSchema,
+  'typing:update': typingUpdateSchema,
 };
 
 type ClientEventSchemas = typeof clientEventSchemas;

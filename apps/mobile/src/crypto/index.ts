@@ -27,4 +27,6 @@ export { decryptWithKey, encryptWithKey, generateSymmetricKey } from './primitiv
 export { generateKeyPair, type KeyPair } from './primitives/x25519';
 export { parseRatchetState, serializeRatchetState } from './ratchet/serialization';
 export type { RatchetState } from './ratchet/types';
-export type { PairingRole } from './role';
+export { getPeerRole, type PairingRole } from './role';
+export { straightenQuotes } from './straightenQuotes';
+export { decryptTypingUpdate, encryptTypingUpdate } from './typing';

@@ -29,6 +29,7 @@ export const serverEventSchemas: { [Name in ServerEventName]: z.ZodType<ServerEv
   'unpair:confirm': envelopeSchema,
   'unpair:decline': envelopeSchema,
   'burn:notice': envelopeSchema,
+  'typing:update': z.object({ roomId: z.uuid(), ciphertext: z.string(), nonce: z.string() }),
   'envelope:accepted': envelopeReferenceSchema,
   'envelope:delivered': envelopeReferenceSchema,
   'envelope:failed': envelopeReferenceSchema,

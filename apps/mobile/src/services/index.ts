@@ -1,7 +1,14 @@
 export { MAX_PASSCODE_LENGTH, MIN_PASSCODE_LENGTH, normalizePasscode } from '@/crypto';
 export type { BiometricType, MediaSource, PermissionStatus } from '@/platform';
 export type { ConnectionStatus } from '@/relay';
-export type { Attachment, Message, StoredFile } from '@/storage';
+export type {
+  AppearanceSetting,
+  Attachment,
+  DisappearingSetting,
+  Message,
+  MessageRecord,
+  StoredFile,
+} from '@/storage';
 
 export { AppService } from './app/AppService';
 export type { AppState, EraseReason, LaunchFailureReason } from './app/appState';
@@ -9,6 +16,8 @@ export type { Session } from './app/Session';
 export { MEDIA_LIMITS } from './attachments/limits';
 export { isMediaMessage, type MediaMessage } from './attachments/mediaMessage';
 export type { TransferProgress } from './attachments/TransferWorker';
+export { hasContent } from './changes/applyChanges';
+export { findMatchRanges, type TextRange } from './history/findMatchRanges';
 export type { LockService, PasscodeResult } from './lock/LockService';
 export { MAX_PASSCODE_ATTEMPTS, type LockSettings } from './lock/lockSettings';
 export type { MediaError } from './media/mediaError';
@@ -20,5 +29,6 @@ export type { Conversation } from './messaging/Conversation';
 export { countCharacters, MAX_TEXT_LENGTH, TextTooLongError } from './messaging/text';
 export type { Timeline, TimelineState } from './messaging/Timeline';
 export * from './pairing';
+export { MAX_NICKNAME_LENGTH } from './settings/ConversationSettings';
 export type { UnpairService } from './unpair/UnpairService';
 export { canEraseAlone, type UnpairState } from './unpair/unpairState';

@@ -5,7 +5,9 @@ import { atom, type WritableAtom } from 'nanostores';
 
 import type { SqlConnection, SqlDatabase, SqlValue } from '@/platform';
 
-import { MessageRepository, type MessageChange } from './MessageRepository';
+import { HistoryRepository } from './HistoryRepository';
+import type { MessageChange } from './message';
+import { MessageRepository } from './MessageRepository';
 import { applyMigrations } from './migrations';
 import { OutboxRepository } from './OutboxRepository';
 import { PairingRepository } from './PairingRepository';
@@ -34,6 +36,7 @@ function createRepositories(orm: SqliteRemoteDatabase, changes: TransactionChang
   return {
     pairing: new PairingRepository(orm),
     messages: new MessageRepository(orm, changes.messages),
+    history: new HistoryRepository(orm),
     outbox: new OutboxRepository(orm),
     transfers: new TransferRepository(orm),
     receivedEnvelopes: new ReceivedEnvelopeRepository(orm),

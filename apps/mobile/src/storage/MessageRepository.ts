@@ -1,17 +1,20 @@
-import { and, asc, desc, eq, gt, inArray, isNotNull, isNull, lt, lte, ne } from 'drizzle-orm';
+import { and, eq, isNull, lte } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import { messages } from './schema';
+import {
+  attachQuotes,
+  type Message,
+  type MessageChange,
+  type MessageRecord,
+  type NewMessage,
+} from './message';
+import { deletedMessages, messages, searchTexts } from './schema';
+import { foldSearchText } from './searchText';
 
-export type Message = typeof messages.$inferSelect;
-export type NewMessage = typeof messages.$inferInsert;
-
-export interface MessageChange {
-  type: 'inserted' | 'updated' | 'deleted';
-  message: Message;
-}
-
-/** Appends each write to `changes`, which LocalDatabase publishes after the commit. */
+/**
+ * Writes messages and keeps their search text in step. Each write is appended to `changes`, which
+ * LocalDatabase publishes after the commit.
+ */
 export class MessageRepository {
   constructor(
     private readonly orm: SqliteRemoteDatabase,
@@ -19,83 +22,47 @@ export class MessageRepository {
   ) {}
 
   async findById(id: string): Promise<Message | null> {
-    const [row] = await this.orm.select().from(messages).where(eq(messages.id, id));
-    return row ?? null;
+    const rows = await this.orm.select().from(messages).where(eq(messages.id, id));
+    return (await attachQuotes(this.orm, rows))[0] ?? null;
   }
 
-  async findFirstUnread(): Promise<Message | null> {
+  /** Returns null, and does nothing, when `message.id` is stored or has been deleted. */
+  async insert(message: NewMessage): Promise<Message | null> {
+    if (await this.orm.$count(deletedMessages, eq(deletedMessages.id, message.id))) return null;
+    const [row] = await this.orm.insert(messages).values(message).onConflictDoNothing().returning();
+    if (!row) return null;
+
+    await this.writeSearchText(row);
+    const [insertedMessage = null] = await this.recordChanges('inserted', [row]);
+    await this.recordReplyChanges(row.id);
+    return insertedMessage;
+  }
+
+  async update(id: string, values: Partial<NewMessage>): Promise<Message | null> {
     const [row] = await this.orm
-      .select()
-      .from(messages)
-      .where(isNull(messages.readAt))
-      .orderBy(asc(messages.sequence))
-      .limit(1);
-    return row ?? null;
+      .update(messages)
+      .set(values)
+      .where(eq(messages.id, id))
+      .returning();
+    if (!row) return null;
+
+    const [message = null] = await this.recordChanges('updated', [row]);
+    if (values.body !== undefined) {
+      await this.writeSearchText(row);
+      await this.recordReplyChanges(id);
+    }
+    return message;
   }
 
-  async countUnread(): Promise<number> {
-    return this.orm.$count(messages, isNull(messages.readAt));
-  }
-
-  async countHistory(): Promise<{ messageCount: number; mediaCount: number }> {
-    return {
-      messageCount: await this.orm.$count(messages, ne(messages.kind, 'notice')),
-      mediaCount: await this.orm.$count(messages, isNotNull(messages.attachment)),
-    };
-  }
-
-  async listIdsWithAttachment(): Promise<string[]> {
-    const rows = await this.orm
-      .select({ id: messages.id })
-      .from(messages)
-      .where(isNotNull(messages.attachment));
-    return rows.map((row) => row.id);
-  }
-
-  /** The media messages of `kinds`, oldest first. */
-  async listByKinds(kinds: Message['kind'][]): Promise<Message[]> {
-    return this.orm
-      .select()
-      .from(messages)
-      .where(and(isNotNull(messages.attachment), inArray(messages.kind, kinds)))
-      .orderBy(asc(messages.sequence));
-  }
-
-  /** The `limit` messages directly before `sequence`, oldest first. */
-  async listBefore(sequence: number, limit: number): Promise<Message[]> {
-    const rows = await this.orm
-      .select()
-      .from(messages)
-      .where(lt(messages.sequence, sequence))
-      .orderBy(desc(messages.sequence))
-      .limit(limit);
-    return rows.reverse();
-  }
-
-  /** The `limit` messages directly after `sequence`, oldest first. */
-  async listAfter(sequence: number, limit: number): Promise<Message[]> {
-    return this.orm
-      .select()
-      .from(messages)
-      .where(gt(messages.sequence, sequence))
-      .orderBy(asc(messages.sequence))
-      .limit(limit);
-  }
-
-  /** Does nothing when `message.id` is already stored. */
-  async insert(message: NewMessage): Promise<void> {
-    const rows = await this.orm.insert(messages).values(message).onConflictDoNothing().returning();
-    this.recordChanges('inserted', rows);
-  }
-
-  async update(id: string, values: Partial<NewMessage>): Promise<void> {
-    const rows = await this.orm.update(messages).set(values).where(eq(messages.id, id)).returning();
-    this.recordChanges('updated', rows);
-  }
-
+  /** Keeps only the id, so that a late or repeated envelope cannot bring the message back. */
   async delete(id: string): Promise<void> {
-    const rows = await this.orm.delete(messages).where(eq(messages.id, id)).returning();
-    this.recordChanges('deleted', rows);
+    await this.orm.insert(deletedMessages).values({ id }).onConflictDoNothing();
+    const [row] = await this.orm.delete(messages).where(eq(messages.id, id)).returning();
+    if (!row) return;
+
+    await this.writeSearchText({ ...row, body: null });
+    await this.recordChanges('deleted', [row]);
+    await this.recordReplyChanges(id);
   }
 
   async markRead(throughSequence: number, readAt: number): Promise<void> {
@@ -104,10 +71,33 @@ export class MessageRepository {
       .set({ readAt })
       .where(and(isNull(messages.readAt), lte(messages.sequence, throughSequence)))
       .returning();
-    this.recordChanges('updated', rows);
+    await this.recordChanges('updated', rows);
   }
 
-  private recordChanges(type: MessageChange['type'], rows: Message[]): void {
-    for (const message of rows) this.changes.push({ type, message });
+  private async writeSearchText({ sequence, kind, body }: MessageRecord): Promise<void> {
+    if (!body || kind === 'notice' || kind === 'unsupported') {
+      await this.orm.delete(searchTexts).where(eq(searchTexts.sequence, sequence));
+      return;
+    }
+    const foldedText = foldSearchText(body);
+    await this.orm
+      .insert(searchTexts)
+      .values({ sequence, foldedText })
+      .onConflictDoUpdate({ target: searchTexts.sequence, set: { foldedText } });
+  }
+
+  /** A reply displays its original, so it changes whenever the original's content does. */
+  private async recordReplyChanges(originalId: string): Promise<void> {
+    const rows = await this.orm.select().from(messages).where(eq(messages.replyToId, originalId));
+    await this.recordChanges('updated', rows);
+  }
+
+  private async recordChanges(
+    type: MessageChange['type'],
+    rows: MessageRecord[],
+  ): Promise<Message[]> {
+    const changedMessages = await attachQuotes(this.orm, rows);
+    for (const message of changedMessages) this.changes.push({ type, message });
+    return changedMessages;
   }
 }

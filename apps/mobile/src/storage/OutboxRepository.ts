@@ -1,4 +1,4 @@
-import { asc, eq, isNull } from 'drizzle-orm';
+import { and, asc, eq, isNull } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { outbox } from './schema';
@@ -24,24 +24,36 @@ export class OutboxRepository {
       .limit(limit);
   }
 
-  async saveEncryptedPayload(
-    envelopeId: string,
-    encryptedPayload: EncryptedPayload,
-  ): Promise<void> {
-    await this.orm
-      .update(outbox)
-      .set({ encryptedPayload })
-      .where(eq(outbox.envelopeId, envelopeId));
+  /** The entry that carries a message, if it has never left the phone. */
+  async findUntransmitted(messageId: string): Promise<OutboxEntry | null> {
+    const [row] = await this.orm
+      .select()
+      .from(outbox)
+      .where(
+        and(
+          eq(outbox.messageId, messageId),
+          eq(outbox.isSilent, false),
+          isNull(outbox.encryptedPayload),
+        ),
+      );
+    return row ?? null;
   }
 
   /** Returns null when a receipt has already removed the entry. */
-  async markAccepted(envelopeId: string, acceptedAt: number): Promise<OutboxEntry | null> {
+  async update(envelopeId: string, values: Partial<NewOutboxEntry>): Promise<OutboxEntry | null> {
     const [row] = await this.orm
       .update(outbox)
-      .set({ acceptedAt })
+      .set(values)
       .where(eq(outbox.envelopeId, envelopeId))
       .returning();
     return row ?? null;
+  }
+
+  /** Removes a message's plaintext. An encrypted entry stays, because the relay may be waiting for it. */
+  async detachMessage(messageId: string): Promise<void> {
+    const matchesMessage = eq(outbox.messageId, messageId);
+    await this.orm.delete(outbox).where(and(matchesMessage, isNull(outbox.encryptedPayload)));
+    await this.orm.update(outbox).set({ messageId: null, payload: null }).where(matchesMessage);
   }
 
   /** Returns the deleted entry, or null when there was none. */

@@ -1,8 +1,13 @@
 import { eq } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
+import type { PairingRole } from '@/crypto';
+
 import type { StoredFile } from './attachment';
 import { preferences } from './schema';
+
+export const DISAPPEARING_SETTINGS = ['off', 'hour', 'day', 'week'] as const;
+export type DisappearingSetting = (typeof DISAPPEARING_SETTINGS)[number];
 
 export interface UnpairRecord {
   outgoingRequest: { id: string; requestedAt: number } | null;
@@ -11,17 +16,25 @@ export interface UnpairRecord {
   outcome: 'confirmed' | 'endedByPeer' | null;
 }
 
-/** Single values that stay on this phone. */
+/** The store's single values. */
 export interface Preferences {
   draftText: string;
+  draftReplyToId: string | null;
   voiceDraft: StoredFile | null;
+  nickname: string | null;
+  isTypingIndicatorEnabled: boolean;
+  disappearing: { setting: DisappearingSetting; revision: number; authorRole: PairingRole | null };
   isNotificationReminderDismissed: boolean;
   unpair: UnpairRecord;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
   draftText: '',
+  draftReplyToId: null,
   voiceDraft: null,
+  nickname: null,
+  isTypingIndicatorEnabled: true,
+  disappearing: { setting: 'off', revision: 0, authorRole: null },
   isNotificationReminderDismissed: false,
   unpair: { outgoingRequest: null, incomingRequestId: null, outcome: null },
 };

@@ -1,12 +1,18 @@
 export type { Attachment, StoredFile } from './attachment';
 export { KeyMissingError, KeyStore } from './KeyStore';
 export { LocalDatabase, type Repositories } from './LocalDatabase';
-export type { Message, MessageChange, NewMessage } from './MessageRepository';
+export type { Message, MessageChange, MessageRecord, NewMessage } from './message';
 export type { EncryptedPayload, NewOutboxEntry, OutboxEntry } from './OutboxRepository';
-export type { Preferences, UnpairRecord } from './PreferenceRepository';
+export {
+  DISAPPEARING_SETTINGS,
+  type DisappearingSetting,
+  type UnpairRecord,
+} from './PreferenceRepository';
+export { foldSearchText, splitSearchTerms } from './searchText';
 export {
   createSecureItems,
   SecureStorageUnreadableError,
+  type AppearanceSetting,
   type ErasedDevice,
   type FinalEnvelope,
   type PasscodeRecord,

@@ -50,7 +50,9 @@ export const messages = sqliteTable('messages', {
   sequence: integer().primaryKey({ autoIncrement: true }),
   id: text().notNull(),
   isOutgoing: integer({ mode: 'boolean' }).notNull(),
-  kind: text({ enum: ['text', 'photo', 'video', 'voice', 'notice', 'unsupported'] }).notNull(),
+  kind: text({
+    enum: ['text', 'photo', 'video', 'voice', 'deleted', 'notice', 'unsupported'],
+  }).notNull(),
   /** An incoming message is `queued` or `paused` until its file is complete. */
   status: text({ enum: ['queued', 'paused', 'sent', 'delivered', 'failed'] }).notNull(),
   /** By the sender's clock. */
@@ -58,9 +60,32 @@ export const messages = sqliteTable('messages', {
   deliveredAt: integer(),
   /** When this phone first displayed the message. Never sent to the peer. */
   readAt: integer(),
+  /** Null unless the message disappears. `expiresAt` is set when its timer starts. */
+  lifetimeMs: integer(),
+  expiresAt: integer(),
+  isStarred: integer({ mode: 'boolean' }).notNull().default(false),
+  /** An earlier envelope of a retried message may have arrived, although it was reported failed. */
+  wasRetried: integer({ mode: 'boolean' }).notNull().default(false),
+  /** Above 0 once the text has been edited. */
+  textRevision: integer().notNull().default(0),
+  ownReaction: text(),
+  ownReactionRevision: integer().notNull().default(0),
+  peerReaction: text(),
+  peerReactionRevision: integer().notNull().default(0),
+  replyToId: text(),
   /** The text or caption, the code of a notice, or the verbatim payload of an unsupported message. */
   body: text(),
   attachment: text({ mode: 'json' }).$type<Attachment>(),
+});
+
+/** Apart from `messages`, so that a search scans only the text. */
+export const searchTexts = sqliteTable('search_texts', {
+  sequence: integer().primaryKey(),
+  foldedText: text().notNull(),
+});
+
+export const deletedMessages = sqliteTable('deleted_messages', {
+  id: text().primaryKey(),
 });
 
 /** A row lives from the moment of sending until its receipt arrives. */
@@ -68,11 +93,14 @@ export const outbox = sqliteTable('outbox', {
   sequence: integer().primaryKey({ autoIncrement: true }),
   envelopeId: text().notNull(),
   eventName: text({ enum: SEND_EVENT_NAMES }).notNull(),
-  /** Null for a payload that has no status to show. */
+  /** The message that the payload carries or, if it is silent, changes. */
   messageId: text(),
   attachmentId: text(),
   acceptedAt: integer(),
-  payload: text().notNull(),
+  isSilent: integer({ mode: 'boolean' }).notNull().default(false),
+  resendCount: integer().notNull().default(0),
+  /** JSON. After encryption only a silent payload keeps it, for an automatic resend. */
+  payload: text(),
   /** Null until the first transmission. Every later one repeats these bytes. */
   encryptedPayload: text({ mode: 'json' }).$type<{ ciphertext: string; nonce: string }>(),
 });

@@ -44,6 +44,9 @@ const erasedDeviceSchema = credentialsSchema.extend({
   finalEnvelope: finalEnvelopeSchema.optional(),
 });
 
+const appearanceSchema = z.enum(['system', 'light', 'dark']);
+
+export type AppearanceSetting = z.infer<typeof appearanceSchema>;
 export type PasscodeRecord = z.infer<typeof passcodeRecordSchema>;
 export type StoreKeyRecord = z.infer<typeof storeKeyRecordSchema>;
 /** What an erased device still has to tell its peer, already encrypted. */
@@ -87,6 +90,7 @@ export function createSecureItems(storage: SecureStorage) {
     storeKeyRecord: new SecureItem(storage, 'storeKeyRecord', storeKeyRecordSchema),
     encryptedDeviceKeyPair: new SecureItem(storage, 'deviceKeyPair', bytesSchema),
     encryptedSessionKey: new SecureItem(storage, 'sessionKey', bytesSchema),
+    appearance: new SecureItem(storage, 'appearance', appearanceSchema),
     /** Devices that were erased locally and that the relay has yet to delete. */
     erasedDevices: new SecureItem(storage, 'erasedDevices', z.array(erasedDeviceSchema)),
   };

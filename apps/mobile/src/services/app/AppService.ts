@@ -14,6 +14,7 @@ import { DeviceEraser } from '../erase/DeviceEraser';
 import { LockService } from '../lock/LockService';
 import { StoreKeyProtector } from '../lock/StoreKeyProtector';
 import { MediaSelection } from '../media/MediaSelection';
+import { AppearanceService } from '../settings/AppearanceService';
 import { classifyLaunchError, type AppState, type EraseReason } from './appState';
 import { generateIdentity } from './identity';
 import { Session } from './Session';
@@ -31,6 +32,7 @@ export class AppService {
   readonly clock: Clock;
   readonly visibility: ReadableAtom<AppVisibility>;
   readonly lock: LockService;
+  readonly appearance: AppearanceService;
   readonly mediaSelection: MediaSelection;
 
   /** Runs state transitions one at a time. The private methods expect it to be held. */
@@ -47,6 +49,7 @@ export class AppService {
     this.visibility = adapters.appStateMonitor.visibility;
     this.mediaSelection = new MediaSelection(adapters);
     this.secureItems = createSecureItems(adapters.secureStorage);
+    this.appearance = new AppearanceService(this.secureItems);
     this.protector = new StoreKeyProtector(adapters, this.secureItems);
     this.eraser = new DeviceEraser({ ...options, secureItems: this.secureItems });
     this.lock = new LockService({
@@ -130,6 +133,7 @@ export class AppService {
       return;
     }
 
+    await this.appearance.loadSetting();
     const record = await this.protector.loadRecord();
     if (!record) throw new KeyMissingError('storeKeyRecord');
     if (record.protection === 'none') {
@@ -168,7 +172,7 @@ export class AppService {
     await this.closeSession();
     this.mediaSelection.clear();
     await this.eraser.eraseLocalData(finalEnvelope);
-    await this.protector.loadRecord();
+    await Promise.all([this.protector.loadRecord(), this.appearance.loadSetting()]);
   }
 
   private async resetDevice(): Promise<void> {

@@ -22,7 +22,8 @@ export class FileCleaner {
     );
     const unsubscribe = this.context.database.onMessagesChanged((changes) => {
       const deletions = changes.filter(
-        ({ type, message }) => type === 'deleted' && message.attachment,
+        ({ type, message }) =>
+          message.kind === 'deleted' || (type === 'deleted' && message.attachment),
       );
       this.scheduleDeletion(deletions.map(({ message }) => message.id));
     });
@@ -35,9 +36,9 @@ export class FileCleaner {
   private async findOrphanIds(): Promise<string[]> {
     const { adapters, database } = this.context;
     const storedIds = await adapters.privateFiles.listDirectory(ATTACHMENTS_DIRECTORY);
-    return database.runTransaction(async ({ messages, preferences }) => {
+    return database.runTransaction(async ({ history, preferences }) => {
       const voiceDraft = await preferences.get('voiceDraft');
-      const unusedIds = difference(storedIds, await messages.listIdsWithAttachment());
+      const unusedIds = difference(storedIds, await history.listMediaIds());
       return unusedIds.filter((id) => id !== voiceDraft?.id);
     });
   }

@@ -5,7 +5,7 @@ import type { Repositories, Transfer, TransferQueue } from '@/storage';
 
 import type { ConversationContext } from '../messaging/context';
 import type { Outbox } from '../messaging/Outbox';
-import { buildMediaPayload } from '../messaging/payload';
+import { buildMessagePayload } from '../messaging/payloadBuilders';
 import { BackgroundWorker } from '../shared/BackgroundWorker';
 import { copyMissingChunks } from './copyChunks';
 import { ChunkWriteError, EncryptedFile, InvalidChunkError } from './EncryptedFile';
@@ -138,7 +138,7 @@ export class TransferWorker {
     } else if (transfer.isOutgoing) {
       await this.outbox.enqueuePayload(
         repositories,
-        buildMediaPayload(message, transfer.attachmentId),
+        buildMessagePayload(message, transfer.attachmentId),
       );
     } else {
       await messages.update(message.id, {

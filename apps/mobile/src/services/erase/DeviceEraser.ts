@@ -61,6 +61,7 @@ export class DeviceEraser {
       await adapters.biometrics.deleteKey();
       await secureItems.encryptedSessionKey.delete();
       await secureItems.encryptedDeviceKeyPair.delete();
+      await secureItems.appearance.delete();
       await this.deleteFiles();
       // A notification holds no content, so a failure here must not block the erase.
       await adapters.notifications.clearNotifications().catch(() => {});

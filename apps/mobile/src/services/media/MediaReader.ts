@@ -19,10 +19,8 @@ export class MediaReader {
 
   /** Every photo and video, oldest first. */
   async listVisualMedia(): Promise<MediaMessage[]> {
-    const rows = await this.context.database.runTransaction(({ messages }) =>
-      messages.listByKinds(['photo', 'video']),
-    );
-    return rows.filter(isMediaMessage);
+    const rows = await this.context.database.runTransaction(({ history }) => history.listMedia());
+    return rows.filter(isMediaMessage).filter((message) => message.kind !== 'voice');
   }
 
   getCachedThumbnailUri(id: string): string | undefined {

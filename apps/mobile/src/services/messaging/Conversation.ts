@@ -2,11 +2,16 @@ import type { FinalEnvelope } from '@/storage';
 
 import { FileCleaner } from '../attachments/FileCleaner';
 import { TransferService } from '../attachments/TransferService';
+import { MessageChanger } from '../changes/MessageChanger';
+import { DisappearingService } from '../disappearing/DisappearingService';
+import { HistoryService } from '../history/HistoryService';
 import { MediaReader } from '../media/MediaReader';
 import type { MediaSelection } from '../media/MediaSelection';
 import { MediaSender } from '../media/MediaSender';
 import { VoiceRecorder } from '../media/VoiceRecorder';
 import type { SealedPairing } from '../pairing';
+import { ConversationSettings } from '../settings/ConversationSettings';
+import { TypingService } from '../typing/TypingService';
 import { UnpairService } from '../unpair/UnpairService';
 import type { ConversationContext } from './context';
 import { DraftStore } from './DraftStore';
@@ -29,6 +34,11 @@ export class Conversation {
   readonly timeline: Timeline;
   readonly sender: MessageSender;
   readonly drafts: DraftStore;
+  readonly actions: MessageChanger;
+  readonly history: HistoryService;
+  readonly disappearing: DisappearingService;
+  readonly typing: TypingService;
+  readonly settings: ConversationSettings;
   readonly transfers: TransferService;
   readonly mediaSender: MediaSender;
   readonly mediaReader: MediaReader;
@@ -42,7 +52,12 @@ export class Conversation {
     this.outbox = new Outbox(context);
     this.timeline = new Timeline(context);
     this.sender = new MessageSender(context, this.outbox);
-    this.drafts = new DraftStore(context.database);
+    this.drafts = new DraftStore(context);
+    this.actions = new MessageChanger(context, this.outbox);
+    this.history = new HistoryService(context.database);
+    this.disappearing = new DisappearingService(context, this.outbox);
+    this.typing = new TypingService(context);
+    this.settings = new ConversationSettings(context.database);
     this.transfers = new TransferService(context, this.outbox);
     this.mediaSender = new MediaSender(context, options.mediaSelection, this.sender);
     this.mediaReader = new MediaReader(context);
@@ -51,7 +66,11 @@ export class Conversation {
 
     const runningServices = [
       this.unpair,
+      this.disappearing,
       this.timeline,
+      this.history,
+      this.drafts,
+      this.typing,
       this.outbox,
       this.transfers,
       new Inbox(context, options.envelopeQueue),

@@ -1,13 +1,56 @@
-import type { LocalDatabase } from '@/storage';
+import { atom, computed } from 'nanostores';
 
+import type { Message } from '@/storage';
+
+import { hasContent } from '../changes/applyChanges';
+import { BackgroundWorker } from '../shared/BackgroundWorker';
+import type { ConversationContext } from './context';
+
+/** The composer's durable state: its text, and the message that it replies to. */
 export class DraftStore {
-  constructor(private readonly database: LocalDatabase) {}
+  /** Follows edits of the original, and is null once the original is deleted. */
+  readonly replyTarget = atom<Message | null>(null);
+
+  constructor(private readonly context: ConversationContext) {}
+
+  /** Returns the function that stops following the reply target. */
+  start(): () => void {
+    const { database, clock } = this.context;
+    const replyToId = computed(database.preferences, (preferences) => preferences.draftReplyToId);
+    const worker = new BackgroundWorker(clock, () => this.loadReplyTarget(replyToId.get()));
+    const unsubscribeFunctions = [
+      replyToId.subscribe(() => worker.schedule()),
+      database.onMessagesChanged((changes) => {
+        if (changes.some(({ message }) => message.id === replyToId.get())) worker.schedule();
+      }),
+    ];
+    return () => {
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+      worker.stop();
+    };
+  }
 
   loadDraft(): Promise<string> {
-    return this.database.runTransaction(({ preferences }) => preferences.get('draftText'));
+    return this.context.database.runTransaction(({ preferences }) => preferences.get('draftText'));
   }
 
   saveDraft(text: string): Promise<void> {
-    return this.database.runTransaction(({ preferences }) => preferences.set('draftText', text));
+    return this.context.database.runTransaction(({ preferences }) =>
+      preferences.set('draftText', text),
+    );
+  }
+
+  setReplyTarget(messageId: string | null): Promise<void> {
+    return this.context.database.runTransaction(({ preferences }) =>
+      preferences.set('draftReplyToId', messageId),
+    );
+  }
+
+  private async loadReplyTarget(id: string | null): Promise<boolean> {
+    const { database } = this.context;
+    const message =
+      id === null ? null : await database.runTransaction(({ messages }) => messages.findById(id));
+    this.replyTarget.set(message && hasContent(message) ? message : null);
+    return false;
   }
 }

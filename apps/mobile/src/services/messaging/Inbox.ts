@@ -1,3 +1,4 @@
+import { getPeerRole } from '@/crypto';
 import type { IncomingEnvelope, RequestPayload } from '@/relay';
 import type { Repositories } from '@/storage';
 
@@ -72,6 +73,7 @@ export class Inbox {
 
     await applyPayload(repositories, payload, {
       envelopeId: id,
+      peerRole: getPeerRole(this.context.pairing.role),
       receivedAt: this.context.clock.now(),
     });
     await repositories.receivedEnvelopes.insert(id);

@@ -1,10 +1,12 @@
 import { v4 as generateUuid } from 'uuid';
 
-import type { NewMessage, Repositories } from '@/storage';
+import type { Message, NewMessage, Repositories } from '@/storage';
 
+import { hasContent } from '../changes/applyChanges';
+import { DISAPPEARING_OPTIONS } from '../disappearing/disappearingSetting';
 import type { ConversationContext } from './context';
 import type { Outbox } from './Outbox';
-import { buildTextPayload } from './payload';
+import { buildMessagePayload } from './payloadBuilders';
 import { normalizeText } from './text';
 
 export class MessageSender {
@@ -28,32 +30,38 @@ export class MessageSender {
     await this.context.database.runTransaction(async (repositories) => {
       const message = await repositories.messages.findById(messageId);
       if (!message?.isOutgoing || message.status !== 'failed') return;
-      await repositories.messages.update(messageId, { status: 'queued' });
+      await repositories.messages.update(messageId, { status: 'queued', wasRetried: true });
       await this.queueMessage(repositories, message);
     });
   }
 
-  /** Stores and queues an outgoing message in the caller's transaction. */
+  /** Stores and queues an outgoing message in the caller's transaction. It takes the draft's reply target. */
   async queueNewMessage(
     repositories: Repositories,
     content: Pick<NewMessage, 'id' | 'kind' | 'body' | 'attachment'>,
   ): Promise<void> {
+    const { preferences, messages } = repositories;
+    const { draftReplyToId, disappearing } = this.context.database.preferences.get();
+    if (draftReplyToId) await preferences.set('draftReplyToId', null);
+    const original = draftReplyToId === null ? null : await messages.findById(draftReplyToId);
+
     const now = this.context.clock.now();
-    const message: NewMessage = {
+    const message = await messages.insert({
       ...content,
       isOutgoing: true,
       status: 'queued',
       createdAt: now,
       readAt: now,
-    };
-    await repositories.messages.insert(message);
-    await this.queueMessage(repositories, message);
+      replyToId: original && hasContent(original) ? original.id : null,
+      lifetimeMs: DISAPPEARING_OPTIONS[disappearing.setting].lifetimeMs,
+    });
+    if (message) await this.queueMessage(repositories, message);
   }
 
   /** A media message reaches the outbox only when its upload is complete. */
-  private queueMessage(repositories: Repositories, message: NewMessage): Promise<void> {
+  private queueMessage(repositories: Repositories, message: Message): Promise<void> {
     if (!message.attachment)
-      return this.outbox.enqueuePayload(repositories, buildTextPayload(message));
+      return this.outbox.enqueuePayload(repositories, buildMessagePayload(message, null));
     return repositories.transfers.replace({
       messageId: message.id,
       attachmentId: generateUuid(),

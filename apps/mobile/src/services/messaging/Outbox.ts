@@ -1,3 +1,4 @@
+import { invariant } from 'es-toolkit';
 import { v4 as generateUuid } from 'uuid';
 
 import { isRetryableError, type RequestResult } from '@/relay';
@@ -104,14 +105,24 @@ export class Outbox {
     return requests;
   }
 
-  private async encryptEntry(repositories: Repositories, entry: OutboxEntry) {
-    const encrypted = await encryptPayload(repositories, this.context.pairing, entry);
-    await repositories.outbox.saveEncryptedPayload(entry.envelopeId, encrypted);
-    return encrypted;
+  private async encryptEntry(
+    repositories: Repositories,
+    { envelopeId, payload, isSilent }: OutboxEntry,
+  ) {
+    invariant(payload !== null, `outbox entry ${envelopeId} has neither payload nor ciphertext`);
+    const encryptedPayload = await encryptPayload(repositories, this.context.pairing, {
+      envelopeId,
+      payload,
+    });
+    await repositories.outbox.update(envelopeId, {
+      encryptedPayload,
+      payload: isSilent ? payload : null,
+    });
+    return encryptedPayload;
   }
 
   private buildRequest(
-    { envelopeId, eventName, attachmentId }: NewOutboxEntry,
+    { envelopeId, eventName, attachmentId, isSilent }: NewOutboxEntry,
     encrypted: EncryptedPayload,
   ) {
     const { roomId, peerDeviceId } = this.context.pairing;
@@ -120,6 +131,7 @@ export class Outbox {
       roomId,
       recipientDeviceId: peerDeviceId,
       attachmentId: attachmentId ?? undefined,
+      isSilent,
       ...encrypted,
     };
     return { eventName, envelope };

@@ -19,13 +19,13 @@ export interface TimelineState {
   unreadCount: number;
 }
 
-async function readOlderPage({ messages }: Repositories, beforeSequence: number) {
-  const rows = await messages.listBefore(beforeSequence, PAGE_SIZE + 1);
+async function readOlderPage({ history }: Repositories, beforeSequence: number) {
+  const rows = await history.listBefore(beforeSequence, PAGE_SIZE + 1);
   return { olderMessages: rows.slice(-PAGE_SIZE), hasOlder: rows.length > PAGE_SIZE };
 }
 
-async function readNewerPage({ messages }: Repositories, afterSequence: number) {
-  const rows = await messages.listAfter(afterSequence, PAGE_SIZE + 1);
+async function readNewerPage({ history }: Repositories, afterSequence: number) {
+  const rows = await history.listAfter(afterSequence, PAGE_SIZE + 1);
   return { newerMessages: rows.slice(0, PAGE_SIZE), hasNewer: rows.length > PAGE_SIZE };
 }
 
@@ -52,7 +52,7 @@ export class Timeline {
 
   constructor(private readonly context: ConversationContext) {
     this.unreadCounter = new BackgroundWorker(context.clock, async () => {
-      await this.loadState(async ({ messages }) => ({ unreadCount: await messages.countUnread() }));
+      await this.loadState(async ({ history }) => ({ unreadCount: await history.countUnread() }));
       return false;
     });
   }
@@ -75,11 +75,11 @@ export class Timeline {
   /** Loads the window around the first unread message, or the newest page when all are read. */
   open(): Promise<void> {
     return this.loadState(async (repositories) => {
-      const firstUnread = await repositories.messages.findFirstUnread();
+      const firstUnread = await repositories.history.findFirstUnread();
       return {
         ...(await readWindowAround(repositories, firstUnread?.sequence ?? END_OF_HISTORY)),
         firstUnreadId: firstUnread?.id ?? null,
-        unreadCount: await repositories.messages.countUnread(),
+        unreadCount: await repositories.history.countUnread(),
       };
     });
   }
@@ -88,6 +88,16 @@ export class Timeline {
     return this.loadState(async (repositories, { hasNewer }) =>
       hasNewer ? readWindowAround(repositories, END_OF_HISTORY) : {},
     );
+  }
+
+  /** Makes the window contain a message. Resolves to false when the message does not exist. */
+  async showMessage(messageId: string): Promise<boolean> {
+    const isInWindow = () => this.state.get().messages.some(({ id }) => id === messageId);
+    await this.loadState(async (repositories) => {
+      const message = isInWindow() ? null : await repositories.messages.findById(messageId);
+      return message ? readWindowAround(repositories, message.sequence) : {};
+    });
+    return isInWindow();
   }
 
   loadOlder(): Promise<void> {
@@ -141,6 +151,8 @@ export class Timeline {
     }
     const firstUnreadId = this.moveUnreadMarker(state.firstUnreadId, changes);
     this.state.set({ ...state, messages: [...messagesById.values()], firstUnreadId });
+    // Deletions emptied the window. If this load fails, the next `open` repeats it.
+    if (messagesById.size === 0 && (state.hasOlder || state.hasNewer)) this.open().catch(() => {});
   }
 
   /** Messages written during the reader's absence arrive only after the window has loaded. */

@@ -2,9 +2,12 @@ import type { NewOutboxEntry } from '@/storage';
 
 import type { Payload } from './payload';
 
-type EnvelopeRouting = Pick<NewOutboxEntry, 'eventName' | 'messageId' | 'attachmentId'>;
+type EnvelopeRouting = Pick<
+  NewOutboxEntry,
+  'eventName' | 'messageId' | 'attachmentId' | 'isSilent'
+>;
 
-/** The relay event that carries a payload, and the message whose status its receipt sets. */
+/** The relay event that carries a payload, and the message that it concerns. */
 export function getEnvelopeRouting(payload: Payload): EnvelopeRouting {
   switch (payload.type) {
     case 'text':
@@ -17,6 +20,12 @@ export function getEnvelopeRouting(payload: Payload): EnvelopeRouting {
         messageId: payload.id,
         attachmentId: payload.attachmentId,
       };
+    case 'edit':
+    case 'reaction':
+    case 'deletion':
+      return { eventName: 'envelope:send', messageId: payload.targetId, isSilent: true };
+    case 'disappearing':
+      return { eventName: 'envelope:send', isSilent: true };
     case 'unpairRequest':
       return { eventName: 'unpair:request' };
     case 'unpairDecline':

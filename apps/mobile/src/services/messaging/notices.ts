@@ -3,15 +3,21 @@ import type { Repositories } from '@/storage';
 import type { PayloadHeader } from './payload';
 
 /** The `body` of a message of kind `notice`. */
-export type NoticeCode = 'unpairDeclined' | 'unpairWithdrawn';
+export type NoticeCode =
+  | 'unpairDeclined'
+  | 'unpairWithdrawn'
+  | 'disappearingOff'
+  | 'disappearingHour'
+  | 'disappearingDay'
+  | 'disappearingWeek';
 
 /** Adds a line to the history about the action that a payload carries. It is never unread. */
-export function insertNotice(
+export async function insertNotice(
   { messages }: Repositories,
   { id, sentAt }: PayloadHeader,
   { code, isOutgoing }: { code: NoticeCode; isOutgoing: boolean },
 ): Promise<void> {
-  return messages.insert({
+  await messages.insert({
     id,
     isOutgoing,
     kind: 'notice',

@@ -1,17 +1,16 @@
 import { attempt } from 'es-toolkit';
-import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 
 import { MalformedDataError } from '@/crypto';
-import type { Clock } from '@/platform';
-import type { NewMessage } from '@/storage';
+import { DISAPPEARING_SETTINGS } from '@/storage';
 
 import { attachmentSchemas } from '../attachments/attachmentSchemas';
 import type { MediaKind } from '../attachments/limits';
-import type { MediaMessage } from '../attachments/mediaMessage';
 import { countCharacters, MAX_TEXT_LENGTH } from './text';
 
-const PAYLOAD_VERSION = 1;
+export const PAYLOAD_VERSION = 1;
+/** In UTF-16 code units. The longest standard sequences have 15. */
+const MAX_EMOJI_LENGTH = 32;
 /** The largest time that `Date` can represent. */
 const MAX_TIME_MS = 8.64e15;
 
@@ -23,15 +22,54 @@ const headerSchema = z.object({
 });
 
 const textSchema = z.string().refine((text) => countCharacters(text) <= MAX_TEXT_LENGTH);
+const revisionSchema = z.int32().min(0);
+const reactionSchema = z.object({
+  emoji: z.string().min(1).max(MAX_EMOJI_LENGTH).nullable(),
+  revision: revisionSchema,
+});
+
+const messageSchema = headerSchema.extend({
+  replyToId: z.uuid().nullable().default(null),
+  lifetimeMs: z.int32().positive().nullable().default(null),
+  reaction: reactionSchema.default({ emoji: null, revision: 0 }),
+});
 
 function buildMediaSchema(kind: MediaKind) {
-  return headerSchema.extend({
+  return messageSchema.extend({
     type: z.literal(kind),
     caption: textSchema.nullable(),
     attachmentId: z.uuid(),
     attachment: attachmentSchemas[kind],
   });
 }
+
+const messageSchemas = [
+  messageSchema.extend({
+    type: z.literal('text'),
+    text: textSchema.min(1),
+    revision: revisionSchema.default(0),
+  }),
+  buildMediaSchema('photo'),
+  buildMediaSchema('video'),
+  buildMediaSchema('voice'),
+] as const;
+
+const changeSchema = headerSchema.extend({ targetId: z.uuid() });
+const changeSchemas = [
+  changeSchema.extend({
+    type: z.literal('edit'),
+    text: textSchema.min(1),
+    revision: revisionSchema,
+  }),
+  changeSchema.extend({ type: z.literal('reaction'), ...reactionSchema.shape }),
+  changeSchema.extend({ type: z.literal('deletion') }),
+] as const;
+
+const disappearingSchema = headerSchema.extend({
+  type: z.literal('disappearing'),
+  setting: z.enum(DISAPPEARING_SETTINGS),
+  revision: revisionSchema,
+});
 
 const unpairSchemas = [
   headerSchema.extend({ type: z.literal('unpairRequest') }),
@@ -41,10 +79,9 @@ const unpairSchemas = [
 ] as const;
 
 const payloadSchema = z.discriminatedUnion('type', [
-  headerSchema.extend({ type: z.literal('text'), text: textSchema.min(1) }),
-  buildMediaSchema('photo'),
-  buildMediaSchema('video'),
-  buildMediaSchema('voice'),
+  ...messageSchemas,
+  ...changeSchemas,
+  disappearingSchema,
   ...unpairSchemas,
 ]);
 
@@ -53,7 +90,10 @@ const KNOWN_TYPES: string[] = payloadSchema.options.map((option) => option.shape
 /** The plaintext of an envelope. */
 export type Payload = z.infer<typeof payloadSchema>;
 export type PayloadHeader = Omit<z.infer<typeof headerSchema>, 'type'>;
-export type MediaPayload = z.infer<ReturnType<typeof buildMediaSchema>>;
+export type Reaction = z.infer<typeof reactionSchema>;
+export type MessagePayload = z.infer<(typeof messageSchemas)[number]>;
+export type ChangePayload = z.infer<(typeof changeSchemas)[number]>;
+export type DisappearingPayload = z.infer<typeof disappearingSchema>;
 export type UnpairPayload = z.infer<(typeof unpairSchemas)[number]>;
 
 /** A payload from a newer release, kept verbatim in `json`. */
@@ -65,20 +105,6 @@ interface UnsupportedPayload {
 }
 
 export type ReceivedPayload = Payload | UnsupportedPayload;
-
-export function createPayloadHeader(clock: Clock): PayloadHeader {
-  return { version: PAYLOAD_VERSION, id: generateUuid(), sentAt: clock.now() };
-}
-
-export function buildTextPayload({ id, createdAt, body }: NewMessage): Payload {
-  return { version: PAYLOAD_VERSION, type: 'text', id, sentAt: createdAt, text: body ?? '' };
-}
-
-export function buildMediaPayload(message: MediaMessage, attachmentId: string): Payload {
-  const { id, createdAt, kind, body, attachment } = message;
-  const header = { version: PAYLOAD_VERSION, id, sentAt: createdAt };
-  return { ...header, type: kind, caption: body, attachmentId, attachment };
-}
 
 export function parsePayload(json: string): ReceivedPayload {
   const [syntaxError, value] = attempt((): unknown => JSON.parse(json));

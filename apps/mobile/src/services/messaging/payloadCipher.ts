@@ -3,7 +3,7 @@ import { attempt } from 'es-toolkit';
 
 import { decryptEnvelope, encryptEnvelope } from '@/crypto';
 import type { IncomingEnvelope } from '@/relay';
-import type { EncryptedPayload, OutboxEntry, Repositories } from '@/storage';
+import type { EncryptedPayload, Repositories } from '@/storage';
 
 import type { SealedPairing } from '../pairing';
 import { parsePayload, type ReceivedPayload } from './payload';
@@ -13,7 +13,7 @@ import { parsePayload, type ReceivedPayload } from './payload';
 export async function encryptPayload(
   repositories: Repositories,
   { sessionKey, role }: SealedPairing,
-  { envelopeId, payload }: Pick<OutboxEntry, 'envelopeId' | 'payload'>,
+  { envelopeId, payload }: { envelopeId: string; payload: string },
 ): Promise<EncryptedPayload> {
   const { ratchetState, ciphertext, nonce } = encryptEnvelope({
     sessionKey,

@@ -4,9 +4,10 @@ import { computed, type ReadableAtom } from 'nanostores';
 import type { FinalEnvelope, Repositories, UnpairRecord } from '@/storage';
 
 import type { ConversationContext } from '../messaging/context';
-import { insertNotice, type NoticeCode } from '../messaging/notices';
+import { insertNotice } from '../messaging/notices';
 import type { Outbox } from '../messaging/Outbox';
-import { createPayloadHeader, type Payload } from '../messaging/payload';
+import type { Payload } from '../messaging/payload';
+import { createPayloadHeader } from '../messaging/payloadBuilders';
 import { canEraseAlone, getUnpairState, type UnpairState } from './unpairState';
 
 /** Ends a pairing. Only this phone's user, or the peer's confirmation of their request, erases. */
@@ -33,7 +34,7 @@ export class UnpairService {
 
   /** `messageCount` includes the media messages. */
   countHistory(): Promise<{ messageCount: number; mediaCount: number }> {
-    return this.context.database.runTransaction(({ messages }) => messages.countHistory());
+    return this.context.database.runTransaction(({ history }) => history.countAll());
   }
 
   requestUnpair(): Promise<void> {

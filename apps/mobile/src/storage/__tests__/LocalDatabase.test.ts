@@ -2,7 +2,7 @@ import { generateSymmetricKey } from '@/crypto';
 
 import { createNodeDevice } from '../../../../../dev/adapters/createNodeDevice';
 import { LocalDatabase } from '../LocalDatabase';
-import type { NewMessage } from '../MessageRepository';
+import type { NewMessage } from '../message';
 import { MIGRATIONS } from '../migrations';
 
 const MESSAGE: NewMessage = {
@@ -59,7 +59,7 @@ it('publishes nothing from a failed transaction', async () => {
 
 it('finishes a requested transaction before it closes', async () => {
   const database = await openDatabase();
-  const transaction = database.runTransaction(({ messages }) => messages.countUnread());
+  const transaction = database.runTransaction(({ history }) => history.countUnread());
 
   await database.close();
 

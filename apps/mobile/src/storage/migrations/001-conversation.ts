@@ -19,11 +19,28 @@ export const createConversationTables = `
     created_at INTEGER NOT NULL,
     delivered_at INTEGER,
     read_at INTEGER,
+    lifetime_ms INTEGER,
+    expires_at INTEGER,
+    is_starred INTEGER NOT NULL DEFAULT 0,
+    was_retried INTEGER NOT NULL DEFAULT 0,
+    text_revision INTEGER NOT NULL DEFAULT 0,
+    own_reaction TEXT,
+    own_reaction_revision INTEGER NOT NULL DEFAULT 0,
+    peer_reaction TEXT,
+    peer_reaction_revision INTEGER NOT NULL DEFAULT 0,
+    reply_to_id TEXT,
     body TEXT,
     attachment TEXT
   );
   CREATE INDEX messages_unread ON messages (sequence) WHERE read_at IS NULL;
   CREATE INDEX messages_media ON messages (sequence) WHERE attachment IS NOT NULL;
+  CREATE INDEX messages_starred ON messages (sequence) WHERE is_starred;
+  CREATE INDEX messages_expiring ON messages (expires_at) WHERE expires_at IS NOT NULL;
+  CREATE INDEX messages_replies ON messages (reply_to_id) WHERE reply_to_id IS NOT NULL;
+
+  CREATE TABLE search_texts (sequence INTEGER PRIMARY KEY, folded_text TEXT NOT NULL);
+
+  CREATE TABLE deleted_messages (id TEXT PRIMARY KEY) WITHOUT ROWID;
 
   CREATE TABLE outbox (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -32,10 +49,13 @@ export const createConversationTables = `
     message_id TEXT,
     attachment_id TEXT,
     accepted_at INTEGER,
-    payload TEXT NOT NULL,
+    is_silent INTEGER NOT NULL DEFAULT 0,
+    resend_count INTEGER NOT NULL DEFAULT 0,
+    payload TEXT,
     encrypted_payload TEXT
   );
   CREATE INDEX outbox_unaccepted ON outbox (sequence) WHERE accepted_at IS NULL;
+  CREATE INDEX outbox_message ON outbox (message_id);
 
   CREATE TABLE transfers (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,

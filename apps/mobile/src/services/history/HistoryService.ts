@@ -1,0 +1,56 @@
+import { uniq } from 'es-toolkit';
+import { atom } from 'nanostores';
+
+import { splitSearchTerms, type LocalDatabase, type Message } from '@/storage';
+
+import { isMediaMessage, type MediaMessage } from '../attachments/mediaMessage';
+
+const SEARCH_PAGE_SIZE = 50;
+/** Further words hardly narrow a search, and SQLite limits the depth of a condition. */
+const MAX_SEARCH_TERMS = 100;
+
+/** Views of the whole history: search, starred messages and media. */
+export class HistoryService {
+  /** Rises with every commit that changes messages, so a list knows when to reload. */
+  readonly changeCount = atom(0);
+
+  constructor(private readonly database: LocalDatabase) {}
+
+  /** Returns the function that stops counting. */
+  start(): () => void {
+    return this.database.onMessagesChanged(() => this.changeCount.set(this.changeCount.get() + 1));
+  }
+
+  /** One page, newest first, of the texts and captions that contain every word of `query`. */
+  async searchMessages(
+    query: string,
+    beforeSequence = Number.MAX_SAFE_INTEGER,
+  ): Promise<{ messages: Message[]; hasMore: boolean }> {
+    const terms = uniq(splitSearchTerms(query)).slice(0, MAX_SEARCH_TERMS);
+    if (terms.length === 0) return { messages: [], hasMore: false };
+
+    const rows = await this.database.runTransaction(({ history }) =>
+      history.listMatching(terms, beforeSequence, SEARCH_PAGE_SIZE + 1),
+    );
+    return { messages: rows.slice(0, SEARCH_PAGE_SIZE), hasMore: rows.length > SEARCH_PAGE_SIZE };
+  }
+
+  findMessage(messageId: string): Promise<Message | null> {
+    return this.database.runTransaction(({ messages }) => messages.findById(messageId));
+  }
+
+  /** Newest first. */
+  listStarred(): Promise<Message[]> {
+    return this.database.runTransaction(({ history }) => history.listStarred());
+  }
+
+  /** Every photo, video and voice note, oldest first. */
+  async listMedia(): Promise<MediaMessage[]> {
+    const messages = await this.database.runTransaction(({ history }) => history.listMedia());
+    return messages.filter(isMediaMessage);
+  }
+
+  getMediaBytes(): Promise<number> {
+    return this.database.runTransaction(({ history }) => history.sumMediaBytes());
+  }
+}

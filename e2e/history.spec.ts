@@ -1,29 +1,12 @@
-import { createPairedStorage, type HistoryMessage } from './support/createPairedStorage';
+import { createPairedStorage } from './support/createPairedStorage';
 import { expect, test, type PairedPhones } from './support/fixtures';
+import { buildHistory, buildTexts, scrollToMessage } from './support/historySteps';
 import type { Phone } from './support/Phone';
 
 const DAY_MS = 24 * 60 * 60_000;
-const SCROLL_STEPS = { up: -500, down: 500 };
-
-/** The full stop keeps "Old 1." from matching "Old 10.". */
-function buildTexts(prefix: string, count: number): string[] {
-  return Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}.`);
-}
-
-function buildHistory(messageCount: number): HistoryMessage[] {
-  return buildTexts('Old', messageCount).map((text) => ({ sender: 'initiator', text }));
-}
 
 function getUnreadMarker(phone: Phone) {
   return phone.page.getByRole('heading', { name: 'New messages' });
-}
-
-async function scrollToMessage(phone: Phone, text: string, direction: keyof typeof SCROLL_STEPS) {
-  await phone.page.getByTestId('message-list').hover();
-  await expect(async () => {
-    await phone.page.mouse.wheel(0, SCROLL_STEPS[direction]);
-    await expect(phone.getMessageRow(text)).toBeInViewport({ timeout: 250 });
-  }).toPass({ intervals: [0] });
 }
 
 async function sendWhileJoinerIsClosed({ initiator, joiner }: PairedPhones, texts: string[]) {

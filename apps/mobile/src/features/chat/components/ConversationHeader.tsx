@@ -1,21 +1,26 @@
+import { useStore } from '@nanostores/react';
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Icon, IconButton } from '@/shared/components';
-import { usePeerName, useStyles } from '@/shared/hooks';
+import { useConversation, usePeerName, useStyles } from '@/shared/hooks';
 import { useTheme } from '@/theme';
 
+import { getInitial } from '../utils/getInitial';
+import { ConversationSubtitle } from './ConversationSubtitle';
 import { buildStyles } from './styles/ConversationHeader.styles';
 
 interface ConversationHeaderProps {
+  onOpenSearch: () => void;
   onOpenSettings: () => void;
 }
 
-export function ConversationHeader({ onOpenSettings }: ConversationHeaderProps) {
+export function ConversationHeader({ onOpenSearch, onOpenSettings }: ConversationHeaderProps) {
   const styles = useStyles(buildStyles);
   const { colorScheme, colors, gradients } = useTheme();
   const { peerName } = usePeerName();
+  const nickname = useStore(useConversation().settings.nickname);
   const insets = useSafeAreaInsets();
 
   return (
@@ -26,25 +31,22 @@ export function ConversationHeader({ onOpenSettings }: ConversationHeaderProps) 
       style={{ paddingTop: insets.top }}
     >
       <View style={styles.bar}>
-        <View style={styles.avatar}>
-          <Icon name="heart" size={20} color="primary" />
+        <View aria-hidden testID="peer-avatar" style={styles.avatar}>
+          {nickname ? (
+            <AppText variant="headline" color="primary" allowFontScaling={false}>
+              {getInitial(nickname)}
+            </AppText>
+          ) : (
+            <Icon name="heart" size={20} color="primary" />
+          )}
         </View>
         <View style={styles.titles}>
           <AppText role="heading" variant="headline" color="onPrimary" numberOfLines={1}>
             {peerName}
           </AppText>
-          <View style={styles.subtitleRow}>
-            <Icon name="lock-closed" size={12} color="onPrimary" />
-            <AppText
-              variant="secondary"
-              color="onPrimary"
-              numberOfLines={1}
-              style={styles.subtitle}
-            >
-              Just the two of you
-            </AppText>
-          </View>
+          <ConversationSubtitle />
         </View>
+        <IconButton icon="search-outline" label="Search" color="onPrimary" onPress={onOpenSearch} />
         <IconButton
           icon="settings-outline"
           label="Settings"

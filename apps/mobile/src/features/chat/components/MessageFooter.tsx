@@ -1,15 +1,28 @@
+import { compact } from 'es-toolkit';
 import { View } from 'react-native';
 
 import type { Message } from '@/services';
-import { AppText } from '@/shared/components';
+import { AppText, Icon } from '@/shared/components';
 import { usePeerName } from '@/shared/hooks';
 
 import { StatusIndicator } from './StatusIndicator';
-import { styles } from './styles/MessageFooter.styles';
+import { MARK_ICON_SIZE, styles } from './styles/MessageFooter.styles';
+
+const STAR_MARK = { icon: 'star', label: 'Starred' } as const;
+const TIMER_MARK = { icon: 'timer-outline', label: 'Disappearing message' } as const;
 
 export interface MessageFooterProps {
   message: Message;
   timeLabel: string;
+}
+
+function getFooterContent(message: Message, timeLabel: string) {
+  const isEdited = message.kind === 'text' && message.textRevision > 0;
+  return {
+    isEdited,
+    label: isEdited ? `Edited ${timeLabel}` : timeLabel,
+    marks: compact([message.isStarred && STAR_MARK, message.lifetimeMs !== null && TIMER_MARK]),
+  };
 }
 
 export function MessageFooter({
@@ -18,27 +31,44 @@ export function MessageFooter({
   isOverMedia = false,
 }: MessageFooterProps & { isOverMedia?: boolean }) {
   const { midSentencePeerName } = usePeerName();
+  const { isEdited, label, marks } = getFooterContent(message, timeLabel);
   const senderName = message.isOutgoing ? 'you' : midSentencePeerName;
+  const color = isOverMedia ? 'onPrimary' : 'textMuted';
 
   return (
-    <View accessible={message.attachment !== null} style={styles.footer}>
+    <View testID="message-footer" accessible={message.attachment !== null} style={styles.footer}>
+      {marks.map((mark) => (
+        <View key={mark.icon} role="img" aria-label={mark.label} style={styles.mark}>
+          <Icon name={mark.icon} size={MARK_ICON_SIZE} color={color} />
+        </View>
+      ))}
       <AppText
         variant="caption"
-        color={isOverMedia ? 'onPrimary' : 'textMuted'}
-        aria-label={`From ${senderName} at ${timeLabel}`}
+        color={color}
+        aria-label={`From ${senderName} at ${timeLabel}${isEdited ? ', edited' : ''}`}
+        style={styles.label}
       >
-        {timeLabel}
+        {label}
       </AppText>
-      {message.isOutgoing && <StatusIndicator message={message} isOverMedia={isOverMedia} />}
+      {message.isOutgoing && message.kind !== 'deleted' && (
+        <StatusIndicator message={message} isOverMedia={isOverMedia} />
+      )}
     </View>
   );
 }
 
 /** An invisible view as wide as the footer in every locale and font scale. */
 export function MessageFooterSpacer({ message, timeLabel }: MessageFooterProps) {
+  const { label, marks } = getFooterContent(message, timeLabel);
+
   return (
     <View aria-hidden style={[styles.spacer, message.isOutgoing && styles.spacerWithStatus]}>
-      <AppText variant="caption">{timeLabel}</AppText>
+      <AppText variant="caption" style={styles.label}>
+        {label}
+      </AppText>
+      {marks.map((mark) => (
+        <View key={mark.icon} style={styles.mark} />
+      ))}
     </View>
   );
 }

@@ -1,18 +1,24 @@
+import { useStore } from '@nanostores/react';
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useImperativeHandle, useMemo, useState, type Ref } from 'react';
 
 import type { TimelineState } from '@/services';
-import { useTimeFormat } from '@/shared/hooks';
+import { useConversation, useTimeFormat } from '@/shared/hooks';
 
 import { useAutoScroll } from '../hooks/useAutoScroll';
+import type { JumpRequest } from '../hooks/useJumpRequest';
+import { useJumpScroll } from '../hooks/useJumpScroll';
 import type { NewMessagePredicate } from '../hooks/useNewMessageDetector';
 import { usePaging } from '../hooks/usePaging';
 import { useReadTracking } from '../hooks/useReadTracking';
+import { useVisibleMessages } from '../hooks/useVisibleMessages';
 import { buildListItems, findUnreadMarkerIndex, type ListItem } from '../utils/listItems';
 import { DayLabel } from './DayLabel';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
 import { NoticeRow } from './NoticeRow';
+import { RowHighlight } from './RowHighlight';
+import { TypingIndicator } from './TypingIndicator';
 import { UnreadMarker } from './UnreadMarker';
 
 const CONTENT_POSITION = { startRenderingFromBottom: true };
@@ -25,26 +31,39 @@ export interface MessageListHandle {
 interface MessageListProps {
   ref: Ref<MessageListHandle>;
   timelineState: TimelineState;
+  jumpRequest: JumpRequest;
   isNewMessage: NewMessagePredicate;
 }
 
-export function MessageList({ ref, timelineState, isNewMessage }: MessageListProps) {
+export function MessageList({ ref, timelineState, jumpRequest, isNewMessage }: MessageListProps) {
   const { messages, hasOlder, hasNewer, firstUnreadId, unreadCount } = timelineState;
+  const { isJumping, target, finishJump } = jumpRequest;
+  const hasTypingIndicator = useStore(useConversation().typing.isPeerTyping) && !hasNewer;
   const items = useMemo(
-    () => buildListItems({ messages, hasOlder, firstUnreadId }),
-    [messages, hasOlder, firstUnreadId],
+    () => buildListItems({ messages, hasOlder, firstUnreadId, hasTypingIndicator }),
+    [messages, hasOlder, firstUnreadId, hasTypingIndicator],
   );
   const timeFormat = useTimeFormat();
-  const handleViewableItemsChanged = useReadTracking();
   const { loadOlder, loadNewer, loadLatest } = usePaging();
-  const { listRef, isAtLatest, handleScroll, applyAutoScroll, scrollToEnd } = useAutoScroll({
-    items,
-    hasNewer,
-    unreadCount,
+  const { listRef, isAtLatest, handleScroll, clampPreviousOffset, applyAutoScroll, scrollToEnd } =
+    useAutoScroll({
+      items,
+      hasNewer,
+      unreadCount,
+      isSuspended: isJumping,
+    });
+  const { highlightedId, highlightOpacity } = useJumpScroll(listRef, target, () => {
+    // A jump that does not change the offset causes no scroll event.
+    handleScroll();
+    finishJump();
   });
+  const { visibleMessages, handleViewableItemsChanged } = useVisibleMessages(listRef, items);
+  // The rows that a jump leaves or passes have not been read.
+  useReadTracking(isJumping ? [] : visibleMessages);
   const [remountCount, setRemountCount] = useState(0);
 
   function scrollToLatest() {
+    finishJump();
     if (hasNewer) {
       // The newest page replaces every row, so a new list starts at its end.
       void loadLatest().then(() => setRemountCount((count) => count + 1));
@@ -62,20 +81,27 @@ export function MessageList({ ref, timelineState, isNewMessage }: MessageListPro
           return <DayLabel timestamp={item.timestamp} />;
         case 'unreadMarker':
           return <UnreadMarker />;
+        case 'typingIndicator':
+          return <TypingIndicator />;
         case 'notice':
           return <NoticeRow message={item.message} isNewMessage={isNewMessage} />;
         case 'message':
           return (
-            <MessageRow
-              message={item.message}
-              isLastInGroup={item.isLastInGroup}
-              timeFormat={timeFormat}
-              isNewMessage={isNewMessage}
-            />
+            <>
+              <MessageRow
+                message={item.message}
+                isLastInGroup={item.isLastInGroup}
+                timeFormat={timeFormat}
+                isNewMessage={isNewMessage}
+              />
+              {item.key === highlightedId && (
+                <RowHighlight opacity={highlightOpacity} isLastInGroup={item.isLastInGroup} />
+              )}
+            </>
           );
       }
     },
-    [timeFormat, isNewMessage],
+    [timeFormat, isNewMessage, highlightedId, highlightOpacity],
   );
 
   return (
@@ -93,7 +119,8 @@ export function MessageList({ ref, timelineState, isNewMessage }: MessageListPro
         maintainVisibleContentPosition={CONTENT_POSITION}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        onStartReached={hasOlder ? loadOlder : undefined}
+        // During scrollToIndex, FlashList does not keep its position when rows are prepended.
+        onStartReached={hasOlder && !isJumping ? loadOlder : undefined}
         onStartReachedThreshold={1}
         onEndReached={hasNewer ? loadNewer : undefined}
         onEndReachedThreshold={1}
@@ -101,6 +128,7 @@ export function MessageList({ ref, timelineState, isNewMessage }: MessageListPro
         onScroll={handleScroll}
         scrollEventThrottle={16}
         onLayout={applyAutoScroll}
+        onCommitLayoutEffect={clampPreviousOffset}
         onViewableItemsChanged={handleViewableItemsChanged}
       />
       {!isAtLatest && <JumpToLatestButton unreadCount={unreadCount} onPress={scrollToLatest} />}

@@ -1,8 +1,9 @@
 import { memo } from 'react';
+import { Text } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import type { Message, NoticeCode } from '@/services';
-import { AppText } from '@/shared/components';
+import { AppText, Icon } from '@/shared/components';
 import { usePeerName } from '@/shared/hooks';
 
 import { useEntranceStyle } from '../hooks/useEntranceStyle';
@@ -12,6 +13,10 @@ import { styles } from './styles/NoticeRow.styles';
 const NOTICE_TEXTS: Record<NoticeCode, string> = {
   unpairDeclined: 'declined to end the pairing',
   unpairWithdrawn: 'withdrew the request to end the pairing',
+  disappearingOff: 'turned off disappearing messages',
+  disappearingHour: 'set new messages to disappear after 1\u00a0hour',
+  disappearingDay: 'set new messages to disappear after 1\u00a0day',
+  disappearingWeek: 'set new messages to disappear after 1\u00a0week',
 };
 
 interface NoticeRowProps {
@@ -24,11 +29,19 @@ export const NoticeRow = memo(function NoticeRow({ message, isNewMessage }: Noti
   const { peerName } = usePeerName();
   const entranceStyle = useEntranceStyle(message.sequence, isNewMessage);
   const actorName = message.isOutgoing ? 'You' : peerName;
+  const code = message.body as NoticeCode;
 
   return (
     <Animated.View style={[styles.row, entranceStyle]}>
       <AppText variant="caption" color="textMuted" align="center" style={styles.text}>
-        {actorName} {NOTICE_TEXTS[message.body as NoticeCode]}
+        {code.startsWith('disappearing') && (
+          <>
+            <Icon name="timer-outline" size={12} color="textMuted" />{' '}
+          </>
+        )}
+        <Text>
+          {actorName} {NOTICE_TEXTS[code]}
+        </Text>
       </AppText>
     </Animated.View>
   );

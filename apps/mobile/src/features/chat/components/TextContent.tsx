@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { Text, View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 
 import { AppText } from '@/shared/components';
+import { hasRightToLeftText } from '@/shared/utils';
 
-import { hasRightToLeftText } from '../utils/textDirection';
+import { splitByDirection } from '../utils/textDirection';
+import { LinkedText } from './LinkedText';
 import { styles } from './styles/MessageContent.styles';
 
 interface TextContentProps {
@@ -17,15 +19,24 @@ interface TextContentProps {
  * last line when it fits and wraps when it does not, in a single layout pass.
  */
 export function TextContent({ text, footer, footerSpacer }: TextContentProps) {
-  // A right-to-left line ends on the side opposite the footer, which then needs its own line.
-  const isFooterInline = !hasRightToLeftText(text);
+  const layoutDirection = I18nManager.getConstants().isRTL ? 'rtl' : 'ltr';
+  // Right-to-left text can move the spacer away from the footer, which then needs its own line.
+  const isFooterInline = layoutDirection === 'ltr' && !hasRightToLeftText(text);
 
   return (
     <View style={styles.container}>
-      <AppText textBreakStrategy="simple">
-        <Text>{text}</Text>
-        {isFooterInline && footerSpacer}
-      </AppText>
+      {splitByDirection(text).map((block, index) => (
+        <AppText
+          key={index}
+          // React Native swaps 'left' and 'right' in a right-to-left layout.
+          align={block.direction === layoutDirection ? 'left' : 'right'}
+          textBreakStrategy="simple"
+          style={{ writingDirection: block.direction }}
+        >
+          <LinkedText text={block.text} />
+          {isFooterInline && footerSpacer}
+        </AppText>
+      ))}
       <View style={isFooterInline && styles.inlineFooter}>{footer}</View>
     </View>
   );

@@ -5,11 +5,13 @@ import { findUnreadMarkerIndex, type ListItem } from '../utils/listItems';
 
 /** Within this distance of the end, the list counts as scrolled to the end. */
 const END_THRESHOLD = 32;
+const ROUNDING_TOLERANCE = 1;
 
 interface AutoScrollOptions {
   items: ListItem[];
   hasNewer: boolean;
   unreadCount: number;
+  isSuspended: boolean;
 }
 
 function getEndOffset(list: FlashListRef<ListItem>): number {
@@ -28,7 +30,7 @@ function findMarkerStopOffset(list: FlashListRef<ListItem>, items: ListItem[]): 
  * Keeps the newest message in view until the reader scrolls up. FlashList's own
  * `autoscrollToBottomThreshold` loses the end during a burst and cannot stop at the unread marker.
  */
-export function useAutoScroll({ items, hasNewer, unreadCount }: AutoScrollOptions) {
+export function useAutoScroll({ items, hasNewer, unreadCount, isSuspended }: AutoScrollOptions) {
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const previousOffsetRef = useRef(0);
   const [isEnabled, setIsEnabled] = useState(() => findUnreadMarkerIndex(items) === undefined);
@@ -40,7 +42,7 @@ export function useAutoScroll({ items, hasNewer, unreadCount }: AutoScrollOption
 
   function applyAutoScroll() {
     const list = listRef.current;
-    if (!list || !isEnabled || hasNewer) return;
+    if (!list || !isEnabled || hasNewer || isSuspended) return;
     // Several unread messages are a backlog, which is read from its start.
     const stopOffset = unreadCount > 1 ? findMarkerStopOffset(list, items) : null;
     if (stopOffset === null) {
@@ -59,7 +61,15 @@ export function useAutoScroll({ items, hasNewer, unreadCount }: AutoScrollOption
     const isAtEnd = !hasNewer && distanceToEnd <= END_THRESHOLD;
     const isScrollingUp = offset < previousOffsetRef.current;
     previousOffsetRef.current = offset;
-    if (isAtEnd || isScrollingUp) setIsEnabled(isAtEnd);
+    if (isAtEnd || isScrollingUp || isSuspended) setIsEnabled(isAtEnd);
+  }
+
+  /** Removing the last row lowers the offset, which must not count as the reader scrolling up. */
+  function clampPreviousOffset() {
+    const list = listRef.current;
+    if (!list) return;
+    const maxOffset = getEndOffset(list) - ROUNDING_TOLERANCE;
+    previousOffsetRef.current = Math.min(previousOffsetRef.current, maxOffset);
   }
 
   const handleItemsChange = useEffectEvent(applyAutoScroll);
@@ -73,6 +83,7 @@ export function useAutoScroll({ items, hasNewer, unreadCount }: AutoScrollOption
     listRef,
     isAtLatest: isEnabled && !hasNewer,
     handleScroll,
+    clampPreviousOffset,
     applyAutoScroll,
     scrollToEnd,
   };

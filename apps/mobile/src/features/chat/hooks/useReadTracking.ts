@@ -1,31 +1,24 @@
 import { useStore } from '@nanostores/react';
 import { useIsFocused } from '@react-navigation/native';
-import type { ViewToken } from '@shopify/flash-list';
 import { noop } from 'es-toolkit';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useAppService, useConversation } from '@/shared/hooks';
+import type { Message } from '@/services';
+import { useAppService, useConversation, useDisplayTracking } from '@/shared/hooks';
 
-import type { ListItem } from '../utils/listItems';
-
-/** Marks messages as read once they are on screen. Returns the list's viewability handler. */
-export function useReadTracking() {
+/** Marks `visibleMessages` (oldest first) as read and starts their disappearing timers. */
+export function useReadTracking(visibleMessages: Message[]): void {
   const { timeline } = useConversation();
   const isAppActive = useStore(useAppService().visibility) === 'active';
   const isFocused = useIsFocused();
-  const [viewedSequence, setViewedSequence] = useState(0);
+  const [readSequence, setReadSequence] = useState(0);
+  useDisplayTracking(visibleMessages);
+
+  const visibleSequence = visibleMessages.at(-1)?.sequence ?? 0;
+  if (isAppActive && isFocused && visibleSequence > readSequence) setReadSequence(visibleSequence);
 
   useEffect(() => {
-    if (!isAppActive || !isFocused || viewedSequence === 0) return;
     // After a failed write the messages stay unread, and the next call covers them.
-    timeline.markRead(viewedSequence).catch(noop);
-  }, [timeline, isAppActive, isFocused, viewedSequence]);
-
-  return useCallback(({ viewableItems }: { viewableItems: ViewToken<ListItem | undefined>[] }) => {
-    // FlashList reports indices after a delay, so `item` is undefined if the data has shrunk.
-    const sequences = viewableItems.map(({ item }) =>
-      item && 'message' in item ? item.message.sequence : 0,
-    );
-    setViewedSequence((current) => Math.max(current, ...sequences));
-  }, []);
+    if (readSequence > 0) timeline.markRead(readSequence).catch(noop);
+  }, [timeline, readSequence]);
 }

@@ -7,6 +7,7 @@ export const MAX_GROUP_GAP_MS = 5 * 60_000;
 export type ListItem =
   | { type: 'dayLabel'; key: string; timestamp: number }
   | { type: 'unreadMarker'; key: string }
+  | { type: 'typingIndicator'; key: string }
   | { type: 'notice'; key: string; message: Message }
   | { type: 'message'; key: string; message: Message; isLastInGroup: boolean };
 
@@ -14,10 +15,16 @@ interface MessageWindow {
   messages: Message[];
   hasOlder: boolean;
   firstUnreadId: string | null;
+  hasTypingIndicator?: boolean;
 }
 
-/** Groups `messages` (oldest first) and inserts the day labels and the unread marker. */
-export function buildListItems({ messages, hasOlder, firstUnreadId }: MessageWindow): ListItem[] {
+/** Groups `messages` (oldest first) and inserts the rows that are not messages. */
+export function buildListItems({
+  messages,
+  hasOlder,
+  firstUnreadId,
+  hasTypingIndicator = false,
+}: MessageWindow): ListItem[] {
   const items: ListItem[] = [];
 
   messages.forEach((message, index) => {
@@ -39,6 +46,7 @@ export function buildListItems({ messages, hasOlder, firstUnreadId }: MessageWin
       items.push({ type: 'message', key: message.id, message, isLastInGroup });
     }
   });
+  if (hasTypingIndicator) items.push({ type: 'typingIndicator', key: 'typing-indicator' });
 
   return items;
 }

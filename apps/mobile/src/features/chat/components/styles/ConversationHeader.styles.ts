@@ -7,7 +7,6 @@ export const buildStyles = ({ colors }: Theme) =>
     bar: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.md,
       paddingTop: spacing.sm,
       paddingBottom: spacing.sm,
       paddingStart: spacing.lg,
@@ -21,7 +20,5 @@ export const buildStyles = ({ colors }: Theme) =>
       borderRadius: radii.pill,
       backgroundColor: colors.primaryContainer,
     },
-    titles: { flex: 1 },
-    subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-    subtitle: { flexShrink: 1, fontSize: 13, lineHeight: 17 },
+    titles: { flex: 1, marginStart: spacing.md },
   });

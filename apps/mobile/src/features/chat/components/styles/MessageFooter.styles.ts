@@ -4,10 +4,13 @@ import { spacing } from '@/theme';
 
 import { STATUS_ICON_SIZE } from './StatusIndicator.styles';
 
-const STATUS_GAP = 3;
+export const MARK_ICON_SIZE = 12;
+const ICON_GAP = 3;
 
 export const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end', gap: STATUS_GAP },
-  spacer: { opacity: 0, paddingStart: spacing.sm },
-  spacerWithStatus: { paddingEnd: STATUS_GAP + STATUS_ICON_SIZE },
+  footer: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end', gap: ICON_GAP },
+  mark: { width: MARK_ICON_SIZE },
+  label: { flexShrink: 1 },
+  spacer: { flexDirection: 'row', gap: ICON_GAP, opacity: 0, paddingStart: spacing.sm },
+  spacerWithStatus: { paddingEnd: ICON_GAP + STATUS_ICON_SIZE },
 });

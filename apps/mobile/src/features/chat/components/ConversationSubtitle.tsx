@@ -1,0 +1,32 @@
+import { useStore } from '@nanostores/react';
+import { View } from 'react-native';
+
+import type { DisappearingSetting } from '@/services';
+import { AppText, Icon, type IconName } from '@/shared/components';
+import { useConversation } from '@/shared/hooks';
+
+import { styles } from './styles/ConversationSubtitle.styles';
+
+const SUBTITLES: Record<DisappearingSetting | 'typing', { icon?: IconName; text: string }> = {
+  typing: { text: 'typing…' },
+  off: { icon: 'lock-closed', text: 'Just the two of you' },
+  hour: { icon: 'timer-outline', text: 'Disappearing: 1 hour' },
+  day: { icon: 'timer-outline', text: 'Disappearing: 1 day' },
+  week: { icon: 'timer-outline', text: 'Disappearing: 1 week' },
+};
+
+export function ConversationSubtitle() {
+  const { typing, disappearing } = useConversation();
+  const isPeerTyping = useStore(typing.isPeerTyping);
+  const disappearingSetting = useStore(disappearing.setting);
+  const { icon, text } = SUBTITLES[isPeerTyping ? 'typing' : disappearingSetting];
+
+  return (
+    <View style={styles.row}>
+      {icon && <Icon name={icon} size={12} color="onPrimary" />}
+      <AppText variant="secondary" color="onPrimary" numberOfLines={1} style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}

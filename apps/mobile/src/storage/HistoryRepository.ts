@@ -9,6 +9,7 @@ import {
   isNull,
   lt,
   ne,
+  or,
   sql,
   type SQL,
 } from 'drizzle-orm';
@@ -69,7 +70,11 @@ export class HistoryRepository {
 
   async sumMediaBytes(): Promise<number> {
     const totalBytes = sql<number>`total(json_extract(${messages.attachment}, '$.sizeBytes'))`;
-    const [row] = await this.orm.select({ totalBytes }).from(messages).where(HAS_ATTACHMENT);
+    const isComplete = or(eq(messages.isOutgoing, true), eq(messages.status, 'delivered'));
+    const [row] = await this.orm
+      .select({ totalBytes })
+      .from(messages)
+      .where(and(HAS_ATTACHMENT, isComplete));
     return row?.totalBytes ?? 0;
   }
 

@@ -4,7 +4,6 @@ import QuickLRU from 'quick-lru';
 import type { StoredFile } from '@/storage';
 
 import { EncryptedFile } from '../attachments/EncryptedFile';
-import { isMediaMessage, type MediaMessage } from '../attachments/mediaMessage';
 import type { ConversationContext } from '../messaging/context';
 import { throwIfAborted } from '../shared/throwIfAborted';
 import { deleteTemporaryFiles } from './temporaryFiles';
@@ -16,12 +15,6 @@ export class MediaReader {
   private readonly thumbnailUris = new QuickLRU<string, string>({ maxSize: THUMBNAIL_CACHE_SIZE });
 
   constructor(private readonly context: ConversationContext) {}
-
-  /** Every photo and video, oldest first. */
-  async listVisualMedia(): Promise<MediaMessage[]> {
-    const rows = await this.context.database.runTransaction(({ history }) => history.listMedia());
-    return rows.filter(isMediaMessage).filter((message) => message.kind !== 'voice');
-  }
 
   getCachedThumbnailUri(id: string): string | undefined {
     return this.thumbnailUris.get(id);

@@ -6,6 +6,8 @@ import { BackgroundWorker } from '../shared/BackgroundWorker';
 import type { ConversationContext } from './context';
 
 export const PAGE_SIZE = 50;
+/** A message this close to the window's edge has too few neighbours to be centred on screen. */
+const EDGE_SIZE = 10;
 const END_OF_HISTORY = Number.MAX_SAFE_INTEGER;
 
 export interface TimelineState {
@@ -92,12 +94,18 @@ export class Timeline {
 
   /** Makes the window contain a message. Resolves to false when the message does not exist. */
   async showMessage(messageId: string): Promise<boolean> {
-    const isInWindow = () => this.state.get().messages.some(({ id }) => id === messageId);
-    await this.loadState(async (repositories) => {
-      const message = isInWindow() ? null : await repositories.messages.findById(messageId);
+    const isTarget = ({ id }: Message) => id === messageId;
+    await this.loadState(async (repositories, { messages, hasOlder, hasNewer }) => {
+      const innerMessages = messages.slice(
+        hasOlder ? EDGE_SIZE : 0,
+        hasNewer ? -EDGE_SIZE : undefined,
+      );
+      const message = innerMessages.some(isTarget)
+        ? null
+        : await repositories.messages.findById(messageId);
       return message ? readWindowAround(repositories, message.sequence) : {};
     });
-    return isInWindow();
+    return this.state.get().messages.some(isTarget);
   }
 
   loadOlder(): Promise<void> {

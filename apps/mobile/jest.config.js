@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@scure',
   '@?nanostores',
   'nanoevents',
+  'rn-emoji-keyboard',
   'uuid',
 ];
 

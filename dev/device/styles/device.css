@@ -61,3 +61,8 @@ div:has(+ input[role='switch']:checked) {
 [aria-modal] [style*='overflow: hidden'] {
   overflow: clip !important;
 }
+
+/* A browser drags an image out of the page, which cancels a swipe that starts on it. */
+img {
+  -webkit-user-drag: none;
+}

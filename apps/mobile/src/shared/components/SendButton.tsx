@@ -3,21 +3,28 @@ import { Pressable } from 'react-native';
 
 import { useTheme } from '@/theme';
 
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { styles } from './styles/SendButton.styles';
 
 interface SendButtonProps {
+  label?: string;
+  icon?: IconName;
   disabled: boolean;
   onPress: () => void;
 }
 
-export function SendButton({ disabled, onPress }: SendButtonProps) {
+export function SendButton({
+  label = 'Send',
+  icon = 'arrow-up',
+  disabled,
+  onPress,
+}: SendButtonProps) {
   const { colors, gradients } = useTheme();
 
   return (
     <Pressable
       role="button"
-      aria-label="Send"
+      aria-label={label}
       disabled={disabled}
       onPress={onPress}
       style={({ pressed }) => pressed && styles.pressed}
@@ -26,7 +33,7 @@ export function SendButton({ disabled, onPress }: SendButtonProps) {
         colors={disabled ? [colors.primaryContainer, colors.primaryContainer] : gradients.primary}
         style={styles.circle}
       >
-        <Icon name="arrow-up" size={24} color={disabled ? 'accent' : 'onPrimary'} />
+        <Icon name={icon} size={24} color={disabled ? 'accent' : 'onPrimary'} />
       </LinearGradient>
     </Pressable>
   );

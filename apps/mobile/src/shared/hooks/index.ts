@@ -1,10 +1,17 @@
+export { useAndroidBackButton } from './useAndroidBackButton';
 export { useAnnouncement } from './useAnnouncement';
 export { useAppService } from './useAppService';
 export { useConversation } from './useConversation';
 export { useDayLabel } from './useDayLabel';
+export { useDeletionListener } from './useDeletionListener';
+export { useDisplayTracking } from './useDisplayTracking';
+export { useHistoryQuery } from './useHistoryQuery';
 export { useIsShortWindow } from './useIsShortWindow';
+export { useLeaveConfirmation } from './useLeaveConfirmation';
+export { useLoopProgress } from './useLoopProgress';
 export { usePeerName } from './usePeerName';
 export { useSession } from './useSession';
+export { useSettingToggle } from './useSettingToggle';
 export { useStyles } from './useStyles';
 export { useTimeFormat } from './useTimeFormat';
 export { useToast } from './useToast';

@@ -1,5 +1,11 @@
 import { noop } from 'es-toolkit';
-import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+  selectionAsync,
+} from 'expo-haptics';
 
 // Haptic feedback is optional, so a rejection (no vibration hardware) is ignored.
 
@@ -9,6 +15,10 @@ export function triggerSuccessHaptic(): void {
 
 export function triggerErrorHaptic(): void {
   notificationAsync(NotificationFeedbackType.Error).catch(noop);
+}
+
+export function triggerImpactHaptic(): void {
+  impactAsync(ImpactFeedbackStyle.Medium).catch(noop);
 }
 
 export function triggerSelectionHaptic(): void {

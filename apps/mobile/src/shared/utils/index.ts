@@ -1,4 +1,10 @@
 export { formatByteProgress, formatByteSize } from './formatByteSize';
 export { formatFingerprint } from './formatFingerprint';
 export { formatSeconds } from './formatSeconds';
-export { triggerErrorHaptic, triggerSelectionHaptic, triggerSuccessHaptic } from './haptics';
+export {
+  triggerErrorHaptic,
+  triggerImpactHaptic,
+  triggerSelectionHaptic,
+  triggerSuccessHaptic,
+} from './haptics';
+export { findTextDirection, hasRightToLeftText, type TextDirection } from './textDirection';

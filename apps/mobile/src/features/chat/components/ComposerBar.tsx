@@ -4,10 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AttachButton, CameraButton } from '@/features/media';
 import { RecordButton, RecordingPanel, useRecordingControls } from '@/features/voice';
 import { Notice, SendButton } from '@/shared/components';
-import { useStyles } from '@/shared/hooks';
+import { usePeerName, useStyles } from '@/shared/hooks';
 import { spacing, useTheme } from '@/theme';
 
 import { useComposer } from '../hooks/useComposer';
+import { useInteractionState } from '../hooks/useInteractionState';
+import { useMessageEditor } from '../hooks/useMessageEditor';
+import { useReplyTarget } from '../hooks/useReplyTarget';
+import { validateText } from '../utils/validateText';
+import { ComposerQuote } from './ComposerQuote';
 import { buildStyles } from './styles/ComposerBar.styles';
 
 /** Owns the text, so a keystroke renders nothing outside this component. */
@@ -15,28 +20,64 @@ export function ComposerBar({ onSent }: { onSent: () => void }) {
   const styles = useStyles(buildStyles);
   const { colors, colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
-  const { text, hasText, isTooLong, errorMessage, changeText, sendText } = useComposer(onSent);
+  const { midSentencePeerName } = usePeerName();
+  const { inputRef } = useInteractionState();
+  const composer = useComposer(onSent);
+  const editor = useMessageEditor();
+  const { replyTarget, cancelReply } = useReplyTarget();
   const recording = useRecordingControls(onSent);
+  const { text, changeText } = editor ?? composer;
+  const { hasText, isValid, lengthError } = validateText(text);
+  const errorMessage = lengthError ?? composer.storageError;
 
   function renderPrimaryButton() {
+    if (editor) {
+      return (
+        <SendButton
+          label="Save edit"
+          icon="checkmark"
+          disabled={!isValid}
+          onPress={editor.saveEdit}
+        />
+      );
+    }
     if (recording.canSend) return <SendButton disabled={false} onPress={recording.sendRecording} />;
-    if (hasText && !recording.isHeld) return <SendButton disabled={isTooLong} onPress={sendText} />;
+    if (hasText && !recording.isHeld) {
+      return <SendButton disabled={!isValid} onPress={composer.sendText} />;
+    }
     return <RecordButton controls={recording} />;
   }
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.sm }]}>
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
-      <View style={styles.controls}>
+      {editor && (
+        <ComposerQuote
+          title="Editing message"
+          message={editor.message}
+          cancelLabel="Cancel edit"
+          onCancel={editor.closeEditor}
+        />
+      )}
+      {!editor && replyTarget && (
+        <ComposerQuote
+          title={`Replying to ${replyTarget.isOutgoing ? 'yourself' : midSentencePeerName}`}
+          message={replyTarget}
+          cancelLabel="Cancel reply"
+          onCancel={cancelReply}
+        />
+      )}
+      <View style={[styles.controls, !editor && styles.controlsWithAttachButton]}>
         {/* The field stays mounted during a recording, so that a hold leaves the keyboard open. */}
         <View
           collapsable={false}
           aria-hidden={recording.hasRecording}
           style={[styles.textControls, recording.hasRecording && styles.hidden]}
         >
-          <AttachButton />
+          {!editor && <AttachButton />}
           <View style={[styles.field, errorMessage !== null && styles.invalidField]}>
             <TextInput
+              ref={inputRef}
               multiline
               aria-label="Message"
               placeholder="Message"
@@ -50,7 +91,7 @@ export function ComposerBar({ onSent }: { onSent: () => void }) {
               maxFontSizeMultiplier={2}
               style={styles.input}
             />
-            <View style={styles.fieldAccessory}>{!hasText && <CameraButton />}</View>
+            <View style={styles.fieldAccessory}>{!hasText && !editor && <CameraButton />}</View>
           </View>
         </View>
         {recording.hasRecording && <RecordingPanel controls={recording} />}

@@ -1,33 +1,24 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { Message } from '@/services';
 import { useStyles } from '@/shared/hooks';
 
+import { isEmojiOnlyMessage } from '../utils/emojiOnly';
 import { buildStyles } from './styles/MessageFrame.styles';
 
 interface MessageFrameProps {
-  isOutgoing: boolean;
-  isLastInGroup: boolean;
-  /** A screen reader cannot reach controls inside a frame that is one element. */
-  hasControls: boolean;
+  message: Message;
+  hasTail: boolean;
   children: ReactNode;
 }
 
 /** The bubble's shape and colour. Each kind of content sets its own padding. */
-export function MessageFrame({
-  isOutgoing,
-  isLastInGroup,
-  hasControls,
-  children,
-}: MessageFrameProps) {
+export function MessageFrame({ message, hasTail, children }: MessageFrameProps) {
   const styles = useStyles(buildStyles);
-  const directionStyles = isOutgoing
-    ? [styles.outgoing, isLastInGroup && styles.outgoingTail]
-    : [styles.incoming, isLastInGroup && styles.incomingTail];
+  const frameStyles = message.isOutgoing
+    ? [styles.frame, styles.outgoing, hasTail && styles.outgoingTail]
+    : [styles.frame, styles.incoming, hasTail && styles.incomingTail];
 
-  return (
-    <View accessible={!hasControls} style={[styles.frame, directionStyles]}>
-      {children}
-    </View>
-  );
+  return <View style={!isEmojiOnlyMessage(message) && frameStyles}>{children}</View>;
 }

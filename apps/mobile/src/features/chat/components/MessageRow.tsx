@@ -5,8 +5,7 @@ import type { Message } from '@/services';
 
 import { useEntranceStyle } from '../hooks/useEntranceStyle';
 import type { NewMessagePredicate } from '../hooks/useNewMessageDetector';
-import { MessageContent } from './MessageContent';
-import { MessageFrame } from './MessageFrame';
+import { InteractiveBubble } from './InteractiveBubble';
 import { RetryButton } from './RetryButton';
 import { styles } from './styles/MessageRow.styles';
 
@@ -29,20 +28,13 @@ export const MessageRow = memo(function MessageRow({
   return (
     <Animated.View
       testID="message-row"
-      style={[
-        styles.row,
-        message.isOutgoing ? styles.outgoing : styles.incoming,
-        isLastInGroup && styles.lastInGroup,
-        entranceStyle,
-      ]}
+      style={[styles.row, isLastInGroup && styles.lastInGroup, entranceStyle]}
     >
-      <MessageFrame
-        isOutgoing={message.isOutgoing}
+      <InteractiveBubble
+        message={message}
+        timeLabel={timeFormat.format(message.createdAt)}
         isLastInGroup={isLastInGroup}
-        hasControls={message.attachment !== null}
-      >
-        <MessageContent message={message} timeLabel={timeFormat.format(message.createdAt)} />
-      </MessageFrame>
+      />
       {message.isOutgoing && message.status === 'failed' && <RetryButton messageId={message.id} />}
     </Animated.View>
   );

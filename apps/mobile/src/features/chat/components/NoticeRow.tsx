@@ -10,6 +10,9 @@ import { useEntranceStyle } from '../hooks/useEntranceStyle';
 import type { NewMessagePredicate } from '../hooks/useNewMessageDetector';
 import { styles } from './styles/NoticeRow.styles';
 
+/** Keeps a right-to-left nickname from setting the direction of the whole sentence. */
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
 const NOTICE_TEXTS: Record<NoticeCode, string> = {
   unpairDeclined: 'declined to end the pairing',
   unpairWithdrawn: 'withdrew the request to end the pairing',
@@ -34,6 +37,7 @@ export const NoticeRow = memo(function NoticeRow({ message, isNewMessage }: Noti
   return (
     <Animated.View style={[styles.row, entranceStyle]}>
       <AppText variant="caption" color="textMuted" align="center" style={styles.text}>
+        {LEFT_TO_RIGHT_MARK}
         {code.startsWith('disappearing') && (
           <>
             <Icon name="timer-outline" size={12} color="textMuted" />{' '}

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 
-import { countCharacters, MAX_TEXT_LENGTH } from '@/services';
 import { useConversation } from '@/shared/hooks';
 import { triggerErrorHaptic } from '@/shared/utils';
 
@@ -10,13 +9,8 @@ const STORAGE_ERROR_MESSAGES = {
   send: "This message couldn't be saved or sent. Check that this phone has free space.",
 };
 
-function describeExcessLength(excessCount: number): string {
-  const excess = excessCount === 1 ? '1 character' : `${excessCount.toLocaleString()} characters`;
-  return `This message is ${excess} too long. Shorten it, or send it in parts.`;
-}
-
 export function useComposer(onSent: () => void) {
-  const { sender, drafts } = useConversation();
+  const { sender, drafts, typing } = useConversation();
   const [text, setText] = useState('');
   const [storageError, setStorageError] = useState<string | null>(null);
 
@@ -29,6 +23,7 @@ export function useComposer(onSent: () => void) {
 
   function changeText(nextText: string) {
     setText(nextText);
+    typing.reportComposerText(nextText);
     drafts.saveDraft(nextText).then(
       () => setStorageError(null),
       () => setStorageError(STORAGE_ERROR_MESSAGES.saveDraft),
@@ -38,6 +33,7 @@ export function useComposer(onSent: () => void) {
   function sendText() {
     // Clearing first prevents a duplicate on a double tap, and keeps text typed during the write.
     setText('');
+    typing.reportComposerText('');
     setStorageError(null);
     sender.sendText(text).then(onSent, () => {
       setText((typedText) => text + typedText);
@@ -46,16 +42,5 @@ export function useComposer(onSent: () => void) {
     });
   }
 
-  const characterCount = countCharacters(text.trim());
-  const excessCount = characterCount - MAX_TEXT_LENGTH;
-  const isTooLong = excessCount > 0;
-
-  return {
-    text,
-    hasText: characterCount > 0,
-    isTooLong,
-    errorMessage: isTooLong ? describeExcessLength(excessCount) : storageError,
-    changeText,
-    sendText,
-  };
+  return { text, storageError, changeText, sendText };
 }

@@ -13,6 +13,7 @@ import { useStyles } from '@/shared/hooks';
 import { ComposerBar } from '../components/ComposerBar';
 import { ConnectionBanner } from '../components/ConnectionBanner';
 import { ConversationHeader } from '../components/ConversationHeader';
+import { InteractionProvider } from '../components/InteractionProvider';
 import { MessageHistory } from '../components/MessageHistory';
 import type { MessageListHandle } from '../components/MessageList';
 import { NotificationBanner } from '../components/NotificationBanner';
@@ -38,30 +39,35 @@ export function ChatScreen({ navigation }: RootScreenProps<'Chat'>) {
   useImageCacheCleanup();
 
   return (
-    <View style={styles.screen}>
-      {isFocused && <StatusBar style="light" />}
-      <ConversationHeader onOpenSettings={() => navigation.navigate('Settings')} />
-      {!isReadOnly && (
-        <>
-          <ConnectionBanner />
-          <PendingUnpairBanner onPress={openUnpair} />
-          <NotificationBanner />
-        </>
-      )}
-      <View style={styles.viewport}>
-        <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.conversation}>
-          <VoicePlayerProvider>
-            <View style={styles.history}>
-              <MessageHistory listRef={listRef} />
-            </View>
-            {isReadOnly ? (
-              <ReadOnlyBar onOpenUnpair={openUnpair} />
-            ) : (
-              <ComposerBar onSent={scrollToLatest} />
-            )}
-          </VoicePlayerProvider>
-        </KeyboardStickyView>
-      </View>
-    </View>
+    <VoicePlayerProvider>
+      <InteractionProvider>
+        <View style={styles.screen}>
+          {isFocused && <StatusBar style="light" />}
+          <ConversationHeader
+            onOpenSearch={() => navigation.navigate('Search')}
+            onOpenSettings={() => navigation.navigate('Settings')}
+          />
+          {!isReadOnly && (
+            <>
+              <ConnectionBanner />
+              <PendingUnpairBanner onPress={openUnpair} />
+              <NotificationBanner />
+            </>
+          )}
+          <View style={styles.viewport}>
+            <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.conversation}>
+              <View style={styles.history}>
+                <MessageHistory listRef={listRef} />
+              </View>
+              {isReadOnly ? (
+                <ReadOnlyBar onOpenUnpair={openUnpair} />
+              ) : (
+                <ComposerBar onSent={scrollToLatest} />
+              )}
+            </KeyboardStickyView>
+          </View>
+        </View>
+      </InteractionProvider>
+    </VoicePlayerProvider>
   );
 }

@@ -14,6 +14,17 @@ export function buildMessage(sequence: number, overrides: Partial<Message> = {})
     createdAt: NOON,
     deliveredAt: null,
     readAt: null,
+    replyToId: null,
+    quoted: null,
+    textRevision: 0,
+    ownReaction: null,
+    peerReaction: null,
+    ownReactionRevision: 0,
+    peerReactionRevision: 0,
+    wasRetried: false,
+    isStarred: false,
+    lifetimeMs: null,
+    expiresAt: null,
     ...overrides,
   };
 }

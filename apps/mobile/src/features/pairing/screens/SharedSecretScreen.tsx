@@ -2,10 +2,10 @@ import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ConfirmationDialog } from '@/shared/components';
+import { useAndroidBackButton } from '@/shared/hooks';
 
 import { ComparisonProgress } from '../components/ComparisonProgress';
 import { SharedSecretForm } from '../components/SharedSecretForm';
-import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
 import { usePairing } from '../hooks/usePairing';
 
 export function SharedSecretScreen() {

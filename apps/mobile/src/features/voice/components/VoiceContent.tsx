@@ -15,10 +15,11 @@ import { VoiceTransferButton } from './VoiceTransferButton';
 
 interface VoiceContentProps {
   message: MediaMessage;
+  quote: ReactNode;
   footer: ReactNode;
 }
 
-export function VoiceContent({ message, footer }: VoiceContentProps) {
+export function VoiceContent({ message, quote, footer }: VoiceContentProps) {
   const playback = usePlaybackControls(message);
   const transfer = useTransfer(message);
   const fraction = Math.min(1, transfer.transferredBytes / message.attachment.sizeBytes);
@@ -27,6 +28,7 @@ export function VoiceContent({ message, footer }: VoiceContentProps) {
 
   return (
     <View style={styles.container}>
+      {quote}
       <View style={styles.controls}>
         {isPlayable ? (
           <PlayButton isPlaying={playback.isPlaying} onPress={playback.togglePlayback} />

@@ -4,6 +4,7 @@ import { useCallback, useMemo, type ReactNode } from 'react';
 import { useAppService, useConversation, useToast } from '@/shared/hooks';
 
 import { VoicePlayerContext } from '../context/VoicePlayerContext';
+import { useStopOnDeletion } from '../hooks/useStopOnDeletion';
 import { VoicePlayer } from '../player/VoicePlayer';
 
 const PLAYBACK_ERROR_MESSAGE =
@@ -18,6 +19,7 @@ export function VoicePlayerProvider({ children }: { children: ReactNode }) {
     () => new VoicePlayer(mediaReader, () => showErrorToast(PLAYBACK_ERROR_MESSAGE)),
     [mediaReader, showErrorToast],
   );
+  useStopOnDeletion(voicePlayer);
 
   useFocusEffect(
     useCallback(() => {

@@ -15,13 +15,9 @@ export const buildStyles = ({ colors }: Theme) =>
       borderTopColor: colors.outline,
       backgroundColor: colors.background,
     },
-    controls: {
-      flexDirection: 'row',
-      alignItems: 'flex-end',
-      gap: spacing.sm,
-      // The first button's touch target is wider than its icon.
-      marginStart: -spacing.xs,
-    },
+    controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+    // The button's touch target is wider than its icon.
+    controlsWithAttachButton: { marginStart: -spacing.xs },
     textControls: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
     hidden: { position: 'absolute', width: '100%', opacity: 0, pointerEvents: 'none' },
     field: {

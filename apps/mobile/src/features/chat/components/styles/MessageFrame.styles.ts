@@ -2,9 +2,11 @@ import { StyleSheet } from 'react-native';
 
 import { radii, type Theme } from '@/theme';
 
+export const MAX_BUBBLE_WIDTH = '86%';
+
 export const buildStyles = ({ colors, colorScheme }: Theme) =>
   StyleSheet.create({
-    frame: { maxWidth: '86%', borderRadius: radii.bubble },
+    frame: { borderRadius: radii.bubble },
     incoming: {
       backgroundColor: colors.surface,
       boxShadow: colorScheme === 'light' ? `0 1px 1px ${colors.outline}` : undefined,

@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { PRESSED_OPACITY, sizes, spacing } from '@/theme';
+import { gutters, PRESSED_OPACITY, sizes, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
+    alignSelf: 'flex-end',
+    marginHorizontal: gutters.chat,
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,

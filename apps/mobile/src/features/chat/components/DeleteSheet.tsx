@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { Message } from '@/services';
+import { AppText, Button, Sheet } from '@/shared/components';
+import { usePeerName } from '@/shared/hooks';
+
+import { useIsReadOnly } from '../hooks/useIsReadOnly';
+import { useMessageMutations } from '../hooks/useMessageMutations';
+import { canRespondTo } from '../utils/availableActions';
+import { styles } from './styles/DeleteSheet.styles';
+
+interface DeleteSheetProps {
+  /** The sheet is open while this is defined. */
+  message: Message | undefined;
+  onClose: () => void;
+}
+
+export function DeleteSheet({ message, onClose }: DeleteSheetProps) {
+  // Keeps the content in place while the sheet slides out.
+  const [lastMessage, setLastMessage] = useState(message);
+  if (message && message !== lastMessage) setLastMessage(message);
+
+  return (
+    <Sheet isVisible={message !== undefined} onDismiss={onClose}>
+      {lastMessage && <DeleteOptions message={lastMessage} onClose={onClose} />}
+    </Sheet>
+  );
+}
+
+function DeleteOptions({ message, onClose }: { message: Message; onClose: () => void }) {
+  const { midSentencePeerName } = usePeerName();
+  const { deleteForMe, deleteForBoth } = useMessageMutations(message);
+  const isReadOnly = useIsReadOnly();
+  const canDeleteForBoth = message.isOutgoing && canRespondTo(message, isReadOnly);
+
+  function confirmDeletion(deleteMessage: () => void) {
+    onClose();
+    deleteMessage();
+  }
+
+  return (
+    <View style={styles.options}>
+      <AppText role="heading" variant="subtitle" align="center">
+        Delete this message?
+      </AppText>
+      <AppText color="textMuted" align="center" style={styles.explanation}>
+        {canDeleteForBoth
+          ? `If you delete it for both, ${midSentencePeerName} sees that a message was deleted. There is no undo.`
+          : 'It is erased from this phone only. There is no undo.'}
+      </AppText>
+      {canDeleteForBoth && (
+        <Button
+          label="Delete for both"
+          variant="danger"
+          onPress={() => confirmDeletion(deleteForBoth)}
+        />
+      )}
+      <Button
+        label="Delete for me"
+        variant={canDeleteForBoth ? 'neutral' : 'danger'}
+        onPress={() => confirmDeletion(deleteForMe)}
+      />
+      <Button label="Cancel" variant="text" onPress={onClose} />
+    </View>
+  );
+}

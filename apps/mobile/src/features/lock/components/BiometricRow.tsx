@@ -1,9 +1,9 @@
 import { upperFirst } from 'es-toolkit';
 
 import { ListRow } from '@/shared/components';
+import { useSettingToggle } from '@/shared/hooks';
 
 import { useLock } from '../hooks/useLock';
-import { useSettingToggle } from '../hooks/useSettingToggle';
 import type { BiometricLabel } from '../utils/biometricLabels';
 
 export function BiometricRow({ label }: { label: BiometricLabel }) {

@@ -1,8 +1,7 @@
 import type { PasscodeResult } from '@/services';
-import { Button, Screen } from '@/shared/components';
+import { Button, FormHeader, Screen } from '@/shared/components';
 
 import { usePasscodeEntry } from '../hooks/usePasscodeEntry';
-import { FormHeader } from './FormHeader';
 import { PasscodeField } from './PasscodeField';
 
 interface CurrentPasscodeFormProps {

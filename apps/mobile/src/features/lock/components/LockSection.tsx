@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { RootScreenProps } from '@/navigation/routes';
 import { ListRow, ListSection } from '@/shared/components';
+import { useSettingToggle } from '@/shared/hooks';
 
 import { useLock } from '../hooks/useLock';
-import { useSettingToggle } from '../hooks/useSettingToggle';
 import { BiometricRow } from './BiometricRow';
 
 /** The lock rows of Settings. */

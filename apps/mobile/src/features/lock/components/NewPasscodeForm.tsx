@@ -3,12 +3,11 @@ import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { MAX_PASSCODE_ATTEMPTS, MAX_PASSCODE_LENGTH, MIN_PASSCODE_LENGTH } from '@/services';
-import { Button, Notice, Screen, SecretField } from '@/shared/components';
+import { Button, FormHeader, Notice, Screen, SecretField } from '@/shared/components';
 import { useToast } from '@/shared/hooks';
 import { triggerErrorHaptic } from '@/shared/utils';
 
 import { newPasscodeSchema } from '../utils/newPasscodeSchema';
-import { FormHeader } from './FormHeader';
 import { styles } from './styles/PasscodeForm.styles';
 
 interface NewPasscodeFormProps {

@@ -3,6 +3,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { RootScreenProps } from '@/navigation/routes';
 import { ConfirmationDialog, Notice, Screen } from '@/shared/components';
+import { useLeaveConfirmation } from '@/shared/hooks';
 
 import { CodeFormFooter } from '../components/CodeFormFooter';
 import { ConnectionNotice } from '../components/ConnectionNotice';
@@ -11,7 +12,6 @@ import { WordField } from '../components/WordField';
 import { WordGrid } from '../components/WordGrid';
 import { useCancelPairingOnLeave } from '../hooks/useCancelPairingOnLeave';
 import { useCodeForm } from '../hooks/useCodeForm';
-import { useLeaveConfirmation } from '../hooks/useLeaveConfirmation';
 import { styles } from './styles/EnterCodeScreen.styles';
 
 export function EnterCodeScreen({ navigation }: RootScreenProps<'EnterCode'>) {

@@ -3,8 +3,6 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
-  header: { gap: spacing.sm, marginBottom: spacing.xl },
-  compactHeader: { gap: spacing.xs, marginBottom: spacing.md },
   fields: { gap: spacing.lg },
   entry: { gap: spacing.md },
 });

@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
-import { AppText } from '@/shared/components';
-import { useIsShortWindow } from '@/shared/hooks';
-
-import { styles } from './styles/PasscodeForm.styles';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
+import { AppText } from './AppText';
+import { styles } from './styles/FormHeader.styles';
 
 export function FormHeader({ title, description }: { title: string; description: string }) {
   const isShortWindow = useIsShortWindow();

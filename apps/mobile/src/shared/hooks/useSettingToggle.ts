@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useToast } from '@/shared/hooks';
+import { useToast } from './useToast';
 
 /** Displays the requested value while it is saved, and the stored value again afterwards. */
 export function useSettingToggle(

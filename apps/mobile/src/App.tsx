@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -25,6 +26,8 @@ interface AppProps {
 export function App({ adapters, relayUrl }: AppProps) {
   const [appService] = useState(() => new AppService({ adapters, relayUrl }));
   const { status } = useStore(appService.state);
+  const appearance = useStore(appService.appearance.setting);
+  const colorScheme = appearance === 'system' ? undefined : appearance;
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   // After a font error the app is still usable with the system font.
   const canRender = areFontsLoaded || fontError !== null;
@@ -34,6 +37,10 @@ export function App({ adapters, relayUrl }: AppProps) {
     return () => void appService.stop();
   }, [appService]);
 
+  // Keyboards, pickers and system dialogs do not read the theme.
+  useEffect(() => Appearance.setColorScheme(colorScheme ?? 'unspecified'), [colorScheme]);
+
+  // The launch loads the appearance, so the first visible frame has the chosen colours.
   useEffect(() => {
     if (canRender && status !== 'launching') SplashScreen.hide();
   }, [canRender, status]);
@@ -42,7 +49,7 @@ export function App({ adapters, relayUrl }: AppProps) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <ThemeProvider>
+          <ThemeProvider colorScheme={colorScheme}>
             <AppServiceContext value={appService}>
               <ErrorBoundary FallbackComponent={RenderErrorFallback}>
                 {canRender && <RootNavigator />}

@@ -1,6 +1,9 @@
-const DEFAULT_PEER_NAME = { peerName: 'Your person', midSentencePeerName: 'your person' };
+import { useStore } from '@nanostores/react';
+
+import { useConversation } from './useConversation';
 
 /** The only source of the name under which the peer appears after pairing. */
 export function usePeerName() {
-  return DEFAULT_PEER_NAME;
+  const nickname = useStore(useConversation().settings.nickname);
+  return { peerName: nickname ?? 'Your person', midSentencePeerName: nickname ?? 'your person' };
 }

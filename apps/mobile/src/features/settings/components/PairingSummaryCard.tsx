@@ -1,20 +1,27 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { View } from 'react-native';
 
-import { AppText, Card, SealLogo } from '@/shared/components';
+import { AppText, Card, Icon, SealLogo } from '@/shared/components';
+import { useConversation, usePeerName } from '@/shared/hooks';
 
 import { styles } from './styles/PairingSummaryCard.styles';
 
-export function PairingSummaryCard({ sealedAt }: { sealedAt: number }) {
+export function PairingSummaryCard({ onPress }: { onPress: () => void }) {
+  const { pairing } = useConversation();
+  const { midSentencePeerName } = usePeerName();
+  const title = `You and ${midSentencePeerName}`;
+  const subtitle = `Sealed on ${format(pairing.sealedAt, 'd MMMM yyyy')}`;
+
   return (
-    <Card style={styles.container}>
+    <Card label={`${title}. ${subtitle}. Edit nickname`} onPress={onPress} style={styles.container}>
       <SealLogo size={54} />
       <View style={styles.text}>
-        <AppText variant="headline">You and your person</AppText>
+        <AppText variant="headline">{title}</AppText>
         <AppText variant="secondary" color="textMuted">
-          Sealed on {format(sealedAt, 'd MMMM yyyy')}
+          {subtitle}
         </AppText>
       </View>
+      <Icon name="chevron-forward" size={18} color="textMuted" />
     </Card>
   );
 }

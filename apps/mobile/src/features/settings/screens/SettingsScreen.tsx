@@ -1,23 +1,29 @@
 import Constants from 'expo-constants';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 
 import { LockSection } from '@/features/lock';
 import type { RootScreenProps } from '@/navigation/routes';
 import { AppText, ListRow, ListSection, Screen } from '@/shared/components';
-import { useConversation } from '@/shared/hooks';
-import { formatFingerprint } from '@/shared/utils';
+import { useConversation, useHistoryQuery } from '@/shared/hooks';
+import { formatByteSize, formatFingerprint } from '@/shared/utils';
 
+import { AppearanceRow } from '../components/AppearanceRow';
+import { DisappearingRow } from '../components/DisappearingRow';
 import { NotificationSection } from '../components/NotificationSection';
 import { PairingSummaryCard } from '../components/PairingSummaryCard';
+import { TypingIndicatorRow } from '../components/TypingIndicatorRow';
 import { styles } from './styles/SettingsScreen.styles';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
-  const { pairing } = useConversation();
+  const { pairing, history } = useConversation();
+  const loadMediaBytes = useCallback(() => history.getMediaBytes(), [history]);
+  const { data: mediaBytes } = useHistoryQuery(loadMediaBytes);
 
   return (
     <Screen title="Settings" gutter="settings" onBack={() => navigation.goBack()}>
       <View style={styles.sections}>
-        <PairingSummaryCard sealedAt={pairing.sealedAt} />
+        <PairingSummaryCard onPress={() => navigation.navigate('Nickname')} />
         <LockSection />
         <ListSection title="Conversation">
           <ListRow
@@ -26,6 +32,20 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
             value={formatFingerprint(pairing.fingerprint)}
             onPress={() => navigation.navigate('Fingerprint')}
           />
+          <ListRow
+            icon="images-outline"
+            label="Media and storage"
+            value={mediaBytes ? formatByteSize(mediaBytes) : undefined}
+            onPress={() => navigation.navigate('MediaStorage')}
+          />
+          <ListRow
+            icon="star-outline"
+            label="Starred messages"
+            onPress={() => navigation.navigate('Starred')}
+          />
+          <DisappearingRow />
+          <TypingIndicatorRow />
+          <AppearanceRow />
           <ListRow
             icon="shield-checkmark-outline"
             label="Privacy"

@@ -64,7 +64,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
         icon: 'camera-outline',
         tone: 'primary',
         title: 'Prevent screenshots',
-        description: 'Your person can capture or photograph anything you send.',
+        description: 'Anything you send can be captured or photographed on the other phone.',
       },
       {
         icon: 'phone-portrait-outline',

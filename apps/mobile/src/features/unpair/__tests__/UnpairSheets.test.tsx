@@ -18,7 +18,7 @@ function renderIncomingRequest() {
     state: atom<UnpairState>({ status: 'incoming' }),
     confirmRequest: jest.fn(() => Promise.resolve()),
   };
-  const session = { conversation: atom({ unpair }) };
+  const session = { conversation: atom({ unpair, settings: { nickname: atom(null) } }) };
   const appService = { state: atom({ status: 'ready', session }) } as unknown as AppService;
   renderWithProviders(<UnpairSheets />, { appService });
   return unpair;

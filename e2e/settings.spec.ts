@@ -1,0 +1,134 @@
+import { expect, test } from './support/fixtures';
+import { getSwitch, setPasscode } from './support/lockSteps';
+import { sendMedia } from './support/mediaSteps';
+import type { Phone } from './support/Phone';
+import {
+  chooseSetting,
+  enterNickname,
+  getSettingsRow,
+  selectOption,
+  setNickname,
+} from './support/settingsSteps';
+
+const TEXT_COLORS = { light: 'rgb(33, 26, 24)', dark: 'rgb(244, 237, 234)' };
+
+function getVisibleText(phone: Phone, text: string) {
+  return phone.page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+test.describe('nickname', () => {
+  test('survives a relaunch', async ({ pairedPhones: { initiator } }) => {
+    await setNickname(initiator, '  Mira ');
+
+    await initiator.relaunch();
+
+    await expect(getVisibleText(initiator, 'Mira')).toBeVisible();
+  });
+
+  test('stays on the phone that set it', async ({ pairedPhones: { initiator, joiner } }) => {
+    await setNickname(initiator, 'Mira');
+
+    await initiator.sendText('Hello');
+
+    await expect(joiner.getMessageRow('Hello')).toBeVisible();
+    await expect(getVisibleText(joiner, 'Your person')).toBeVisible();
+    await expect(joiner.page.getByText('Mira')).toHaveCount(0);
+  });
+
+  test('is removed by saving blank text', async ({ pairedPhones: { initiator } }) => {
+    await setNickname(initiator, 'Mira');
+
+    await setNickname(initiator, ' ');
+
+    await expect(getVisibleText(initiator, 'Your person')).toBeVisible();
+  });
+
+  test('is rejected above 30 characters', async ({ pairedPhones: { initiator } }) => {
+    await enterNickname(initiator, 'a'.repeat(31));
+
+    await initiator.pressButton('Save');
+
+    await expect(getVisibleText(initiator, 'Use 30 characters or fewer.')).toBeVisible();
+  });
+
+  test('stays in its field after a failed save', async ({ pairedPhones: { initiator } }) => {
+    await enterNickname(initiator, 'Mira');
+    await initiator.setFault('isDiskFull', true);
+
+    await initiator.pressButton('Save');
+
+    await expect(initiator.page.getByText("couldn't be saved")).toBeVisible();
+    await expect(initiator.getField('Nickname')).toHaveValue('Mira');
+  });
+
+  test('is discarded only after a confirmation', async ({ pairedPhones: { initiator } }) => {
+    await enterNickname(initiator, 'Mira');
+
+    await initiator.pressButton('Back');
+    await initiator.pressButton('Discard');
+
+    await expect(getVisibleText(initiator, 'You and your person')).toBeVisible();
+  });
+});
+
+test.describe('appearance', () => {
+  test('applies at once, on this phone only', async ({ pairedPhones: { initiator, joiner } }) => {
+    await chooseSetting(initiator, 'Appearance', 'Dark');
+
+    await expect(initiator.getField('Message')).toHaveCSS('color', TEXT_COLORS.dark);
+    await expect(joiner.getField('Message')).toHaveCSS('color', TEXT_COLORS.light);
+  });
+
+  test('applies to Unlock after a relaunch', async ({ pairedPhones: { initiator } }) => {
+    await chooseSetting(initiator, 'Appearance', 'Dark');
+    await setPasscode(initiator);
+
+    await initiator.relaunch();
+
+    await expect(initiator.getField('Passcode')).toHaveCSS('color', TEXT_COLORS.dark);
+  });
+
+  test('follows the phone only when set to System', async ({ createPairedPhones }) => {
+    const { initiator } = await createPairedPhones({ colorScheme: 'dark' });
+    await chooseSetting(initiator, 'Appearance', 'Light');
+    await expect(initiator.getField('Message')).toHaveCSS('color', TEXT_COLORS.light);
+
+    await chooseSetting(initiator, 'Appearance', 'System');
+
+    await expect(initiator.getField('Message')).toHaveCSS('color', TEXT_COLORS.dark);
+  });
+});
+
+test('a sheet reports a failed save and keeps its choice', async ({
+  pairedPhones: { initiator },
+}) => {
+  await initiator.pressButton('Settings');
+  await initiator.setFault('isDiskFull', true);
+
+  await selectOption(initiator, 'Disappearing messages', '1 day');
+
+  await expect(initiator.page.getByText("couldn't be saved")).toBeVisible();
+  await expect(initiator.page.getByRole('radio', { name: 'Off' })).toBeChecked();
+});
+
+test('the typing switch reports a failed save and stays on', async ({
+  pairedPhones: { initiator },
+}) => {
+  await initiator.pressButton('Settings');
+  await initiator.setFault('isDiskFull', true);
+
+  await getSwitch(initiator, 'Typing indicator').click();
+
+  await expect(initiator.page.getByText("couldn't be saved")).toBeVisible();
+  await expect(getSwitch(initiator, 'Typing indicator')).toBeChecked();
+});
+
+test('the storage row counts a photo that arrives', async ({
+  pairedPhones: { initiator, joiner },
+}) => {
+  await initiator.pressButton('Settings');
+
+  await sendMedia(joiner, ['sunset']);
+
+  await expect(getSettingsRow(initiator, 'Media and storage')).toContainText(/[1-9]\d* KB/);
+});

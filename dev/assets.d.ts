@@ -12,3 +12,8 @@ declare module '*.mp4' {
   const assetUrl: string;
   export default assetUrl;
 }
+
+declare module '*.m4a' {
+  const assetUrl: string;
+  export default assetUrl;
+}

@@ -2,13 +2,16 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { Appearance } from 'react-native';
 
 import { GRANTED_PERMISSIONS } from './adapters';
 import { createBrowserDevice } from './adapters/createBrowserDevice';
+import { cancelClicksAfterGestures } from './device/cancelClicksAfterGestures';
 import { DeviceApp } from './device/DeviceApp';
 import { DeviceControls } from './device/DeviceControls';
 import { keepFocusOnSubmit } from './device/keepFocusOnSubmit';
 import { pollPushes } from './device/pollPushes';
+import { setDocumentColorScheme } from './device/setDocumentColorScheme';
 import { PreviewPage } from './page/PreviewPage';
 
 const DEFAULT_RELAY_PORT = 3000;
@@ -21,7 +24,9 @@ const relayUrl =
 if (deviceName) {
   const controls = new DeviceControls(() => createBrowserDevice(deviceName));
   window.deviceControls = controls;
+  Appearance.setColorScheme = setDocumentColorScheme;
   window.addEventListener('keydown', keepFocusOnSubmit, { capture: true });
+  cancelClicksAfterGestures();
   // Permissions are not stored, and a page reload must not revoke them.
   controls.device.permissions.statuses.set(GRANTED_PERMISSIONS);
   pollPushes(controls, relayUrl);

@@ -89,3 +89,25 @@ test('Reset erases only its own phone', async ({ page }) => {
 
   await expect(otherPhone.getButton('Create code')).toBeVisible();
 });
+
+test('the demo conversation loads on both phones and can be continued', async ({ page }) => {
+  const theo = getPhone(page, 'Phone A');
+  const mira = getPhone(page, 'Phone B');
+
+  await page.getByRole('button', { name: 'Load demo conversation' }).click();
+
+  const progressBar = page.getByRole('progressbar', { name: 'Demo conversation' });
+  await expect(progressBar).toBeVisible();
+  await expect(progressBar).toBeHidden({ timeout: 60_000 });
+  await expect(theo.getMessageRow('Tell me everything after dinner')).toBeVisible();
+  await mira.sendText('Calling in ten');
+  await expect(theo.getMessageRow('Calling in ten')).toBeVisible();
+});
+
+test('the demo reports a relay that it cannot reach', async ({ page, relay }) => {
+  await page.route(`${relay.url}/**`, (route) => route.abort());
+
+  await page.getByRole('button', { name: 'Load demo conversation' }).click();
+
+  await expect(page.getByRole('alert')).toContainText('is unreachable');
+});

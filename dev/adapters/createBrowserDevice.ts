@@ -8,6 +8,10 @@ import { browserCodec } from './media/browserCodec';
 import { browserMicrophone } from './media/browserMicrophone';
 import { chooseBrowserFiles } from './media/chooseBrowserFiles';
 
+export function loadBrowserSqlJs() {
+  return initSqlJs({ locateFile: () => sqlWasmUrl });
+}
+
 /** Each `deviceName` has an IndexedDB database of its own. */
 export function createBrowserDevice(deviceName: string): FakeDevice {
   const objectStore = createStore(`sotto-preview/${deviceName}`, 'files');
@@ -19,7 +23,7 @@ export function createBrowserDevice(deviceName: string): FakeDevice {
       keys: () => keys<string>(objectStore),
       entries: () => entries<string, Uint8Array>(objectStore),
     },
-    loadSqlJs: () => initSqlJs({ locateFile: () => sqlWasmUrl }),
+    loadSqlJs: loadBrowserSqlJs,
     flushOn: 'commit',
     media: {
       uriRegistry: {

@@ -35,8 +35,13 @@ export class DeviceControls {
     this.currentLaunch.set({ launchId: this.launchCount, adapters: this.device.createAdapters() });
   }
 
-  async resetStorage(): Promise<void> {
-    await this.device.replaceStorage([]);
+  async hasDatabase(): Promise<boolean> {
+    const entries = await this.device.readStorage();
+    return entries.some(([key]) => key === 'database');
+  }
+
+  async resetStorage(entries: StorageEntry[] = []): Promise<void> {
+    await this.device.replaceStorage(entries);
     this.launchApp();
   }
 

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import type { DeviceControls } from '../device/DeviceControls';
 import { ControlPanel } from './ControlPanel';
 import { PhoneFrame } from './PhoneFrame';
@@ -10,10 +8,19 @@ interface PreviewPhoneProps {
   title: string;
   relayUrl: string;
   scale: number;
+  /** Undefined until the frame has loaded. */
+  controls: DeviceControls | undefined;
+  onLoad: (controls: DeviceControls | undefined) => void;
 }
 
-export function PreviewPhone({ deviceName, title, relayUrl, scale }: PreviewPhoneProps) {
-  const [controls, setControls] = useState<DeviceControls>();
+export function PreviewPhone({
+  deviceName,
+  title,
+  relayUrl,
+  scale,
+  controls,
+  onLoad,
+}: PreviewPhoneProps) {
   const query = new URLSearchParams({ device: deviceName, relay: relayUrl });
 
   return (
@@ -26,7 +33,7 @@ export function PreviewPhone({ deviceName, title, relayUrl, scale }: PreviewPhon
         <iframe
           title={title}
           src={`/?${query.toString()}`}
-          onLoad={(event) => setControls(event.currentTarget.contentWindow?.deviceControls)}
+          onLoad={(event) => onLoad(event.currentTarget.contentWindow?.deviceControls)}
         />
         {controls && <SystemOverlay device={controls.device} />}
       </PhoneFrame>

@@ -1,4 +1,5 @@
 import { createScriptedCodec } from '../../dev/adapters';
+import { sendContent, type ScriptedContent } from '../../dev/demo/sendContent';
 import {
   createPairedClients,
   runCleanups,
@@ -6,9 +7,9 @@ import {
   type RelayProcess,
   type TestClient,
 } from '../../integration/support';
-import { sendHistoryMessage, type HistoryMessage } from './sendHistoryMessage';
+import { readSample } from './samples';
 
-export type { HistoryMessage };
+export type HistoryMessage = ScriptedContent & { sender: 'initiator' | 'joiner' };
 
 /**
  * Pairs two devices and exchanges `history` through the real services in Node, which is faster
@@ -28,7 +29,7 @@ export async function createPairedStorage(
     }
     for (const [index, message] of history.entries()) {
       const client = clients[message.sender];
-      await sendHistoryMessage(client, message);
+      await sendContent(client, message, readSample);
       // Messages are ordered by arrival, and the next one could overtake an upload or the peer's text.
       const isSenderChanging = history[index + 1]?.sender !== message.sender;
       if (isSenderChanging || 'media' in message) await waitForDelivery(client);

@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { GRANTED_PERMISSIONS, type StorageEntry } from '../../dev/adapters';
 import { startRelayProcess, type RelayProcess } from '../../integration/support/relayProcess';
+import { createDemoSnapshot, type DemoSnapshot } from './createDemoSnapshot';
 import { createPageCodec } from './createPageCodec';
 import { createPairedStorage, type HistoryMessage } from './createPairedStorage';
 import { DevicePagePool, type PhoneOptions } from './DevicePagePool';
@@ -27,12 +28,15 @@ interface TestFixtures {
     options?: PhoneOptions & { history?: HistoryMessage[] },
   ) => Promise<PairedPhones>;
   pairedPhones: PairedPhones;
+  /** Returns two phones in Chat with the demo conversation. It resets the relay, so call it first. */
+  createDemoPhones: (options?: PhoneOptions) => Promise<{ theo: Phone; mira: Phone }>;
 }
 
 interface WorkerFixtures {
   /** Shared by the worker's tests, so its tables also hold the rows of earlier tests. */
   relay: RelayProcess;
   pagePool: DevicePagePool;
+  demoSnapshot: DemoSnapshot;
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
@@ -47,6 +51,14 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   pagePool: [
     ({ browser, relay }, provide) => provide(new DevicePagePool(browser, relay.url)),
+    { scope: 'worker' },
+  ],
+
+  demoSnapshot: [
+    async ({ relay, pagePool }, provide) => {
+      const codec = createPageCodec(await pagePool.getIdlePage({}));
+      await provide(await createDemoSnapshot(relay, codec));
+    },
     { scope: 'worker' },
   ],
 
@@ -82,6 +94,24 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       await expect(initiator.getField('Message')).toBeVisible();
       await expect(joiner.getField('Message')).toBeVisible();
       return { initiator, joiner };
+    });
+  },
+
+  createDemoPhones: async ({ demoSnapshot, createPhone }, provide) => {
+    async function createDemoPhone(name: 'theo' | 'mira', options?: PhoneOptions) {
+      const phone = await createPhone(name, { ...options, storage: demoSnapshot.storage[name] });
+      await phone.setClockSkew(demoSnapshot.now - Date.now());
+      await expect(phone.getField('Message')).toBeVisible();
+      return phone;
+    }
+
+    await provide(async (options) => {
+      await demoSnapshot.restoreRelay();
+      const [theo, mira] = await Promise.all([
+        createDemoPhone('theo', options),
+        createDemoPhone('mira', options),
+      ]);
+      return { theo, mira };
     });
   },
 

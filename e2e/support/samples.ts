@@ -2,26 +2,17 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { MediaFile } from '../../dev/adapters';
+import { SAMPLE_FILES, type SampleName } from '../../dev/samples/sampleFiles';
 
 const SAMPLE_DIRECTORY = path.join(__dirname, '../../dev/samples');
 
-const SAMPLES = {
-  sunset: { fileName: 'sunset.jpg', mediaType: 'image/jpeg' },
-  lighthouse: { fileName: 'lighthouse.jpg', mediaType: 'image/jpeg' },
-  panorama: { fileName: 'panorama.jpg', mediaType: 'image/jpeg' },
-  balloons: { fileName: 'balloons.jpg', mediaType: 'image/jpeg' },
-  aurora: { fileName: 'aurora.jpg', mediaType: 'image/jpeg' },
-  video: { fileName: 'video.mp4', mediaType: 'video/mp4' },
-  voice: { fileName: 'voice.m4a', mediaType: 'audio/mp4' },
-};
-
-export type SampleName = keyof typeof SAMPLES;
+export type { SampleName };
 
 export function getSamplePath(name: SampleName): string {
-  return path.join(SAMPLE_DIRECTORY, SAMPLES[name].fileName);
+  return path.join(SAMPLE_DIRECTORY, SAMPLE_FILES[name].fileName);
 }
 
 export function readSample(name: SampleName): MediaFile {
   const bytes = new Uint8Array(readFileSync(getSamplePath(name)));
-  return { bytes, mediaType: SAMPLES[name].mediaType };
+  return { bytes, mediaType: SAMPLE_FILES[name].mediaType };
 }

@@ -1,15 +1,11 @@
 import type { MediaSource } from '@/platform';
 
-import aurora from '../../samples/aurora.jpg';
-import balloons from '../../samples/balloons.jpg';
-import lighthouse from '../../samples/lighthouse.jpg';
-import panorama from '../../samples/panorama.jpg';
-import sunset from '../../samples/sunset.jpg';
-import videoUrl from '../../samples/video.mp4';
+import { fetchSample } from '../../samples/fetchSample';
+import type { SampleName } from '../../samples/sampleFiles';
 import { readBlob } from './blobs';
 import type { LibrarySource, MediaFile } from './mediaBackend';
 
-const PHOTO_URLS = [sunset, lighthouse, panorama, balloons, aurora].map(({ uri }) => uri);
+const PHOTO_NAMES: SampleName[] = ['sunset', 'lighthouse', 'panorama', 'balloons', 'aurora'];
 
 let cameraPhotoCount = 0;
 
@@ -17,28 +13,22 @@ export async function chooseBrowserFiles(
   source: MediaSource,
   librarySource: LibrarySource,
 ): Promise<MediaFile[]> {
-  const blobs =
-    source === 'library' && librarySource === 'fileChooser'
-      ? await showFileChooser()
-      : await Promise.all(selectSampleUrls(source).map(fetchBlob));
+  if (source !== 'library' || librarySource === 'samples') {
+    return Promise.all(selectSamples(source).map(fetchSample));
+  }
+  const blobs = await showFileChooser();
   return Promise.all(
     blobs.map(async (blob) => ({ bytes: await readBlob(blob), mediaType: blob.type })),
   );
 }
 
 /** The camera returns each sample photo in turn. */
-function selectSampleUrls(source: MediaSource): string[] {
-  if (source === 'library') return [...PHOTO_URLS, videoUrl];
-  if (source === 'cameraVideo') return [videoUrl];
-  const photoIndex = cameraPhotoCount % PHOTO_URLS.length;
+function selectSamples(source: MediaSource): SampleName[] {
+  if (source === 'library') return [...PHOTO_NAMES, 'video'];
+  if (source === 'cameraVideo') return ['video'];
+  const photoIndex = cameraPhotoCount % PHOTO_NAMES.length;
   cameraPhotoCount += 1;
-  return PHOTO_URLS.slice(photoIndex, photoIndex + 1);
-}
-
-async function fetchBlob(url: string): Promise<Blob> {
-  const response = await fetch(url);
-  if (!response.ok) throw new Error(`GET ${url} failed with status ${response.status}`);
-  return response.blob();
+  return PHOTO_NAMES.slice(photoIndex, photoIndex + 1);
 }
 
 async function showFileChooser(): Promise<Blob[]> {

@@ -74,13 +74,13 @@ export class Conversation {
       this.outbox,
       this.transfers,
       new Inbox(context, options.envelopeQueue),
-      new ReceiptProcessor(context),
+      new ReceiptProcessor(context, this.outbox),
       new FileCleaner(context),
     ];
-    for (const service of runningServices) {
-      const stopService = service.start();
-      context.stopSignal.addEventListener('abort', stopService);
-    }
+    const stopFunctions = runningServices.map((service) => service.start());
+    context.stopSignal.addEventListener('abort', () => {
+      for (const stopService of stopFunctions) stopService();
+    });
   }
 
   /** Resolves when the uploads and the outbox are done, or cannot make progress. */

@@ -64,6 +64,10 @@ export class Outbox {
     );
   }
 
+  scheduleSend(): void {
+    this.worker.schedule();
+  }
+
   waitUntilIdle(): Promise<void> {
     return this.worker.waitUntilIdle();
   }

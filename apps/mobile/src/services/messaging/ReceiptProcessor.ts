@@ -1,6 +1,7 @@
 import { BackgroundWorker } from '../shared/BackgroundWorker';
 import type { ConversationContext } from './context';
 import { recordReceipt, type Receipt } from './deliveryStatus';
+import type { Outbox } from './Outbox';
 
 const BATCH_SIZE = 100;
 
@@ -9,7 +10,10 @@ export class ReceiptProcessor {
   private readonly receipts: Receipt[] = [];
   private readonly worker: BackgroundWorker;
 
-  constructor(private readonly context: ConversationContext) {
+  constructor(
+    private readonly context: ConversationContext,
+    private readonly outbox: Outbox,
+  ) {
     this.worker = new BackgroundWorker(context.clock, () => this.processBatch());
   }
 
@@ -37,6 +41,8 @@ export class ReceiptProcessor {
     });
     this.receipts.splice(0, batch.length);
     for (const { envelopeId } of batch) void relay.acknowledge('receipt:ack', { envelopeId });
+    // A failed silent payload has been queued again.
+    if (batch.some(({ status }) => status === 'failed')) this.outbox.scheduleSend();
     return true;
   }
 }

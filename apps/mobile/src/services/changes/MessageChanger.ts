@@ -5,7 +5,7 @@ import type { Outbox } from '../messaging/Outbox';
 import type { ChangePayload } from '../messaging/payload';
 import { buildMessagePayload, createPayloadHeader } from '../messaging/payloadBuilders';
 import { normalizeText } from '../messaging/text';
-import { hasContent, removeContent } from './applyChanges';
+import { deleteLocalMessage, hasContent, removeContent } from './applyChanges';
 
 /** Whether the peer could have the message. A change to one that it cannot have stays local. */
 async function couldReachPeer(
@@ -61,11 +61,10 @@ export class MessageChanger {
 
   /** Also cancels a message that has not left the phone. */
   deleteForMe(messageIds: string[]): Promise<void> {
-    return this.context.database.runTransaction(async ({ messages, outbox }) => {
+    return this.context.database.runTransaction(async (repositories) => {
       for (const messageId of messageIds) {
-        const entry = await outbox.findUntransmitted(messageId);
-        if (entry) await outbox.delete(entry.envelopeId);
-        await messages.delete(messageId);
+        const message = await repositories.messages.findById(messageId);
+        if (message) await deleteLocalMessage(repositories, message);
       }
     });
   }

@@ -27,6 +27,15 @@ export async function removeContent(
   });
 }
 
+/** Also drops the message's pending payloads, except a deletion that the peer has yet to receive. */
+export async function deleteLocalMessage(
+  { messages, outbox }: Repositories,
+  { id, kind }: MessageRecord,
+): Promise<void> {
+  if (kind !== 'deleted') await outbox.detachMessage(id);
+  await messages.delete(id);
+}
+
 export async function applyPeerText(
   { messages }: Repositories,
   message: MessageRecord,

@@ -3,6 +3,7 @@ import { computed, type ReadableAtom } from 'nanostores';
 import type { CancelTimer } from '@/platform';
 import type { DisappearingSetting, MessageRecord } from '@/storage';
 
+import { deleteLocalMessage } from '../changes/applyChanges';
 import type { ConversationContext } from '../messaging/context';
 import type { Outbox } from '../messaging/Outbox';
 import { createPayloadHeader } from '../messaging/payloadBuilders';
@@ -13,7 +14,8 @@ const EXPIRY_PAGE_SIZE = 100;
 
 /** A file that is still downloading has not been displayed. */
 function isAwaitingDisplay({ isOutgoing, status, lifetimeMs, expiresAt }: MessageRecord): boolean {
-  return !isOutgoing && status === 'delivered' && lifetimeMs !== null && expiresAt === null;
+  const isDownloadPending = status === 'queued' || status === 'paused';
+  return !isOutgoing && !isDownloadPending && lifetimeMs !== null && expiresAt === null;
 }
 
 /** The shared timer setting, and the deletion of each message when its time is up. */
@@ -92,13 +94,14 @@ export class DisappearingService {
   /** Uses one transaction, so that after a launch no screen can load an expired message. */
   private async deleteExpiredMessages(): Promise<boolean> {
     const { database, clock, stopSignal } = this.context;
-    const nextExpiry = await database.runTransaction(async ({ history, messages }) => {
+    const nextExpiry = await database.runTransaction(async (repositories) => {
       let page;
       do {
-        page = await history.listExpiring(EXPIRY_PAGE_SIZE);
-        for (const { id, expiresAt } of page) {
+        page = await repositories.history.listExpiring(EXPIRY_PAGE_SIZE);
+        for (const message of page) {
+          const { expiresAt } = message;
           if (expiresAt !== null && expiresAt > clock.now()) return expiresAt;
-          await messages.delete(id);
+          await deleteLocalMessage(repositories, message);
         }
       } while (page.length === EXPIRY_PAGE_SIZE);
       return null;

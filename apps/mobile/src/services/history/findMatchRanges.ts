@@ -7,6 +7,9 @@ export interface TextRange {
   end: number;
 }
 
+/** A code point and the Hangul jamo or kana voicing marks that folding composes with it. */
+const CHARACTER_PATTERN = /[^](?:[\u1160-\u11ff]|\u3099|\u309a|\uff9e|\uff9f)*/gu;
+
 const foldCharacter = memoize(foldSearchText);
 
 /** Folding changes lengths, so each folded code unit records where its character starts in `text`. */
@@ -14,7 +17,7 @@ function foldWithOffsets(text: string): { foldedText: string; offsets: number[] 
   let foldedText = '';
   const offsets: number[] = [];
   let offset = 0;
-  for (const character of text) {
+  for (const character of text.match(CHARACTER_PATTERN) ?? []) {
     foldedText += foldCharacter(character);
     while (offsets.length < foldedText.length) offsets.push(offset);
     offset += character.length;

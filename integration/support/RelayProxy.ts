@@ -72,6 +72,13 @@ export class RelayProxy {
     this.interceptNext(filter, (packet, forward) => forward(transform(packet.payload)));
   }
 
+  duplicateNext(filter: PacketFilter): void {
+    this.interceptNext(filter, (_packet, forward) => {
+      forward();
+      forward();
+    });
+  }
+
   /** Drops the next matching packet and closes the connection. */
   disconnectAtNext(filter: PacketFilter): Promise<void> {
     return new Promise((resolve) => {

@@ -1,4 +1,5 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
+import type pg from 'pg';
 
 import { prepareDatabase } from '../dev/database.js';
 import { selectBinaryValue } from '../src/shared/database/binaryValue.js';
@@ -16,9 +17,13 @@ afterAll(async () => {
   await database.drop();
 });
 
+function destroyNextConnection(): void {
+  pool.once('acquire', (client: pg.PoolClient) => client.connection.stream.destroy());
+}
+
 describe('runTransaction', () => {
   it('releases its pool client when the connection is lost before begin', async () => {
-    pool.once('acquire', (client) => client.connection.stream.destroy());
+    destroyNextConnection();
 
     await expect(runTransaction(drizzle(pool), () => Promise.resolve())).rejects.toThrow('begin');
 
@@ -44,7 +49,7 @@ describe('selectBinaryValue', () => {
   });
 
   it('discards its pool client when the socket closes without an error message', async () => {
-    pool.once('acquire', (client) => client.connection.stream.destroy());
+    destroyNextConnection();
 
     await expect(selectChunk()).rejects.toThrow('Connection terminated');
 

@@ -10,7 +10,7 @@ import { ml_kem768_x25519 as hybridKem } from '@noble/post-quantum/hybrid.js';
 import { base32crockford } from '@scure/base';
 import { box, secretbox } from 'tweetnacl';
 
-import { generateKeyPair, hashPairingCode, type PairingRole } from '..';
+import { encryptTypingUpdate, generateKeyPair, hashPairingCode, type PairingRole } from '..';
 import { getMatchResult, runHandshakePair } from './support/handshake';
 import { Party } from './support/parties';
 
@@ -139,5 +139,14 @@ describe('the documented formula', () => {
     const chainKey = deriveBytes('ratchet', [dhOutput], ratchetRootKey, 64).slice(32);
 
     expect(decryptFirstEnvelope('initiator', chainKey)).toEqual(PADDED_TEXT);
+  });
+
+  it.each(['initiator', 'joiner'] as const)('decrypts a typing update from the %s', (role) => {
+    const { sessionKey } = getMatchResult(handshake.outcomes[role]);
+    const key = deriveBytes(`typing/${role}`, [sessionKey]);
+
+    const { ciphertext, nonce } = encryptTypingUpdate({ sessionKey, role }, PADDED_TEXT);
+
+    expect(decryptBox(ciphertext, nonce, key)).toEqual(PADDED_TEXT);
   });
 });

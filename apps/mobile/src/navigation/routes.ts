@@ -15,7 +15,7 @@ export type RootStackParamList = {
   MediaStorage: undefined;
   Nickname: undefined;
   MediaPreview: undefined;
-  MediaViewer: { messageId: string };
+  MediaViewer: { messageId: string; canShowInChat?: boolean };
   Settings: undefined;
   Fingerprint: undefined;
   Unpair: undefined;

@@ -1,8 +1,10 @@
 export { AttachButton } from './components/AttachButton';
 export { CameraButton } from './components/CameraButton';
+export { Thumbnail } from './components/Thumbnail';
 export { VisualMediaContent } from './components/VisualMediaContent';
 export { useImageCacheCleanup } from './hooks/useImageCacheCleanup';
 export { usePreviewPresentation } from './hooks/usePreviewPresentation';
+export { useStoredMedia } from './hooks/useStoredMedia';
+export { useTransfer, type Transfer } from './hooks/useTransfer';
 export { MediaPreviewScreen } from './screens/MediaPreviewScreen';
 export { MediaViewerScreen } from './screens/MediaViewerScreen';
-export { useTransfer, type Transfer } from './hooks/useTransfer';

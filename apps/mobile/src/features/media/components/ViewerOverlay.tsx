@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MediaMessage } from '@/services';
-import { AppText } from '@/shared/components';
+import { AppText, IconButton } from '@/shared/components';
 import { useDayLabel, usePeerName, useStyles, useTimeFormat } from '@/shared/hooks';
 import { spacing } from '@/theme';
 
@@ -13,12 +13,19 @@ import { buildStyles } from './styles/Viewer.styles';
 interface ViewerOverlayProps {
   message: MediaMessage;
   isVisible: boolean;
+  onShowInChat?: () => void;
   onClose: () => void;
   /** The video controls. They stay mounted while the overlay is hidden. */
   children: ReactNode;
 }
 
-export function ViewerOverlay({ message, isVisible, onClose, children }: ViewerOverlayProps) {
+export function ViewerOverlay({
+  message,
+  isVisible,
+  onShowInChat,
+  onClose,
+  children,
+}: ViewerOverlayProps) {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const { peerName } = usePeerName();
@@ -32,6 +39,16 @@ export function ViewerOverlay({ message, isVisible, onClose, children }: ViewerO
         <MediaTopBar
           title={message.isOutgoing ? 'You' : peerName}
           subtitle={`${dayLabel}, ${timeLabel}`}
+          trailing={
+            onShowInChat && (
+              <IconButton
+                icon="chatbubble-outline"
+                label="Show in chat"
+                color="onPrimary"
+                onPress={onShowInChat}
+              />
+            )
+          }
           onClose={onClose}
         />
       </View>

@@ -1,10 +1,10 @@
 import { clamp, upperFirst } from 'es-toolkit';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { ActivityIndicator, View, type AccessibilityActionEvent } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import type { MediaMessage } from '@/services';
-import { useStyles } from '@/shared/hooks';
+import { useDisplayTracking, useStyles } from '@/shared/hooks';
 import { spacing, useTheme } from '@/theme';
 
 import { useDecryptedFile } from '../hooks/useDecryptedFile';
@@ -22,24 +22,36 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ViewerPagerProps {
   messages: MediaMessage[];
-  initialMessage: MediaMessage;
+  currentMessage: MediaMessage;
+  onMessageChange: (messageId: string) => void;
+  onShowInChat?: () => void;
   onClose: () => void;
 }
 
 /** The gallery's gesture layer covers its pages, so the video controls and their player live here. */
-export function ViewerPager({ messages, initialMessage, onClose }: ViewerPagerProps) {
+export function ViewerPager({
+  messages,
+  currentMessage,
+  onMessageChange,
+  onShowInChat,
+  onClose,
+}: ViewerPagerProps) {
   const styles = useStyles(buildStyles);
   const { colors } = useTheme();
   const galleryRef = useRef<GalleryRefType>(null);
-  const initialIndex = messages.indexOf(initialMessage);
-  const [index, setIndex] = useState(initialIndex);
+  const index = messages.indexOf(currentMessage);
   const [isOverlayVisible, setIsOverlayVisible] = useState(true);
   const toggleOverlay = useCallback(() => setIsOverlayVisible((isVisible) => !isVisible), []);
   const handleVerticalPull = usePullToClose(onClose);
-  const currentMessage = messages[index] ?? initialMessage;
   const isVideo = currentMessage.kind === 'video';
   const video = useDecryptedFile(isVideo ? currentMessage : null);
   const player = usePrivateVideoPlayer(video.uri);
+  useDisplayTracking(useMemo(() => [currentMessage], [currentMessage]));
+
+  function handleIndexChange(nextIndex: number) {
+    const nextMessage = messages[nextIndex];
+    if (nextMessage) onMessageChange(nextMessage.id);
+  }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     const step = nativeEvent.actionName === 'increment' ? 1 : -1;
@@ -69,21 +81,28 @@ export function ViewerPager({ messages, initialMessage, onClose }: ViewerPagerPr
         style={styles.gallery}
       >
         <Gallery
+          // Gallery keeps its own index, which is invalid once an item is removed.
+          key={messages.length}
           ref={galleryRef}
           data={messages}
           keyExtractor={(message) => message.id}
           renderItem={renderPage}
-          initialIndex={initialIndex}
+          initialIndex={index}
           windowSize={MOUNTED_PAGE_COUNT}
           gap={spacing.lg}
           maxScale={MAX_SCALE}
           tapOnEdgeToItem={false}
-          onIndexChange={setIndex}
+          onIndexChange={handleIndexChange}
           onTap={toggleOverlay}
           onVerticalPull={handleVerticalPull}
         />
       </View>
-      <ViewerOverlay message={currentMessage} isVisible={isOverlayVisible} onClose={onClose}>
+      <ViewerOverlay
+        message={currentMessage}
+        isVisible={isOverlayVisible}
+        onShowInChat={onShowInChat}
+        onClose={onClose}
+      >
         {video.uri !== null && (
           <VideoControls
             key={video.uri}

@@ -24,9 +24,16 @@ interface VisualMediaContentProps {
   caption: ReactNode;
   /** Drawn over the picture when `caption` is null. */
   overlayFooter: ReactNode;
+  /** Drawn above the picture, at its width. */
+  quote?: ReactNode;
 }
 
-export function VisualMediaContent({ message, caption, overlayFooter }: VisualMediaContentProps) {
+export function VisualMediaContent({
+  message,
+  caption,
+  overlayFooter,
+  quote,
+}: VisualMediaContentProps) {
   const styles = useStyles(buildStyles);
   const navigation = useNavigation<RootScreenProps<'Chat'>['navigation']>();
   const size = computeBubbleSize(getAspectRatio(message), useWindowDimensions().width);
@@ -42,6 +49,7 @@ export function VisualMediaContent({ message, caption, overlayFooter }: VisualMe
 
   return (
     <View style={{ width: size.width + 2 * FRAME_PADDING }}>
+      {quote}
       <View style={[styles.picture, { minHeight: size.height }]}>
         <Pressable
           role="button"

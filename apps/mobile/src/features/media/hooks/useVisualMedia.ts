@@ -1,21 +1,23 @@
-import { useEffect, useState } from 'react';
+import { intersectionBy } from 'es-toolkit';
+import { useMemo, useState } from 'react';
 
 import type { MediaMessage } from '@/services';
-import { useConversation } from '@/shared/hooks';
 
-import { hasCompleteFile } from '../utils/transferStatus';
+import { useStoredMedia } from './useStoredMedia';
 
-/** The complete photos and videos, oldest first. Null while loading, empty after a failed read. */
-export function useVisualMedia(): MediaMessage[] | null {
-  const { mediaReader } = useConversation();
-  const [messages, setMessages] = useState<MediaMessage[] | null>(null);
+/**
+ * The photos and videos that were complete on mount and still exist, oldest first; null until they
+ * load. Each keeps its object identity, because a new object would be decrypted again.
+ */
+export function useVisualMedia() {
+  const { status, data } = useStoredMedia();
+  const [initialMessages, setInitialMessages] = useState<MediaMessage[] | null>(null);
 
-  useEffect(() => {
-    mediaReader.listVisualMedia().then(
-      (allMessages) => setMessages(allMessages.filter(hasCompleteFile)),
-      () => setMessages([]),
-    );
-  }, [mediaReader]);
+  if (data && !initialMessages) setInitialMessages(data.filter(({ kind }) => kind !== 'voice'));
 
-  return messages;
+  const messages = useMemo(
+    () => (data && initialMessages ? intersectionBy(initialMessages, data, ({ id }) => id) : null),
+    [data, initialMessages],
+  );
+  return { messages, hasFailed: status === 'failed' };
 }

@@ -1,0 +1,1 @@
+export { StarredScreen } from './screens/StarredScreen';

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -9,10 +9,18 @@ export interface TopBarProps {
   onBack?: () => void;
 }
 
-export function TopBar({ title, onBack }: TopBarProps) {
+interface TopBarAction {
+  label: string;
+  onPress: () => void;
+}
+
+export function TopBar({ title, onBack, action }: TopBarProps & { action?: TopBarAction }) {
+  // Both sides have the same width, which centres the title.
+  const sideStyle = action ? styles.wideSide : styles.side;
+
   return (
     <View style={styles.container}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
       </View>
       {title !== undefined && (
@@ -20,7 +28,20 @@ export function TopBar({ title, onBack }: TopBarProps) {
           {title}
         </AppText>
       )}
-      <View style={styles.side} />
+      <View style={sideStyle}>
+        {action && (
+          <Pressable
+            role="button"
+            aria-label={action.label}
+            onPress={action.onPress}
+            style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+          >
+            <AppText variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.2}>
+              {action.label}
+            </AppText>
+          </Pressable>
+        )}
+      </View>
     </View>
   );
 }

@@ -1,9 +1,10 @@
 const KILOBYTE = { name: 'KB', sizeBytes: 1024 };
-const MEGABYTE = { name: 'MB', sizeBytes: 1024 * 1024 };
+const MEGABYTE = { name: 'MB', sizeBytes: 1024 ** 2 };
+const GIGABYTE = { name: 'GB', sizeBytes: 1024 ** 3 };
 
 type ByteUnit = typeof KILOBYTE;
 
-/** "840 KB", "2.5 MB" or "18 MB". */
+/** "840 KB", "2.5 MB", "18 MB" or "1.2 GB". */
 export function formatByteSize(sizeBytes: number): string {
   const unit = selectUnit(sizeBytes);
   return `${formatAmount(sizeBytes, unit)} ${unit.name}`;
@@ -16,12 +17,13 @@ export function formatByteProgress(transferredBytes: number, totalBytes: number)
 }
 
 function selectUnit(sizeBytes: number): ByteUnit {
+  if (sizeBytes >= GIGABYTE.sizeBytes) return GIGABYTE;
   return sizeBytes < MEGABYTE.sizeBytes ? KILOBYTE : MEGABYTE;
 }
 
 /** Rounds up, so that a size just above a limit never reads as equal to it. */
 function formatAmount(sizeBytes: number, unit: ByteUnit): string {
   const amount = sizeBytes / unit.sizeBytes;
-  const hasDecimal = unit === MEGABYTE && amount < 10;
+  const hasDecimal = unit !== KILOBYTE && amount < 10;
   return (hasDecimal ? Math.ceil(amount * 10) / 10 : Math.ceil(amount)).toLocaleString();
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '@/theme';
+import { PRESSED_OPACITY, sizes, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   container: {
@@ -10,5 +10,13 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
   },
   side: { width: sizes.touchTarget },
+  wideSide: { width: 78 },
+  action: {
+    minHeight: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingEnd: spacing.md,
+  },
+  pressed: { opacity: PRESSED_OPACITY },
   title: { flex: 1 },
 });

@@ -8,6 +8,7 @@ describe('formatByteSize', () => {
     [840 * 1024, '840 KB'],
     [2.5 * MEGABYTE, '2.5 MB'],
     [20 * MEGABYTE, '20 MB'],
+    [1536 * MEGABYTE, '1.5 GB'],
   ])('formats %d bytes as %s', (sizeBytes, expected) => {
     expect(formatByteSize(sizeBytes)).toBe(expected);
   });

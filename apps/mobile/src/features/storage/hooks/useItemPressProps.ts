@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useJumpToMessage } from '@/features/history';
+import type { RootScreenProps } from '@/navigation/routes';
+import type { MediaMessage } from '@/services';
+
+import type { ItemSelection } from './useItemSelection';
+
+/** An item is a checkbox in selection mode, and otherwise a button that opens `message`. */
+export function useItemPressProps(message: MediaMessage, selection: ItemSelection) {
+  const navigation = useNavigation<RootScreenProps<'MediaStorage'>['navigation']>();
+  const jumpToMessage = useJumpToMessage();
+  const toggleItem = () => selection.toggleItem(message);
+
+  function openItem() {
+    if (message.kind === 'voice') jumpToMessage(message.id);
+    else navigation.navigate('MediaViewer', { messageId: message.id, canShowInChat: true });
+  }
+
+  return {
+    role: selection.isActive ? 'checkbox' : 'button',
+    'aria-checked': selection.isActive ? selection.isSelected(message) : undefined,
+    onPress: selection.isActive ? toggleItem : openItem,
+    onLongPress: toggleItem,
+  } as const;
+}

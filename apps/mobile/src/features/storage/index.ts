@@ -1,0 +1,1 @@
+export { MediaStorageScreen } from './screens/MediaStorageScreen';

@@ -22,7 +22,15 @@ import {
   SharedSecretScreen,
   ShowCodeScreen,
 } from '@/features/pairing';
-import { FingerprintScreen, PrivacyScreen, SettingsScreen } from '@/features/settings';
+import { SearchScreen } from '@/features/search';
+import {
+  FingerprintScreen,
+  NicknameScreen,
+  PrivacyScreen,
+  SettingsScreen,
+} from '@/features/settings';
+import { StarredScreen } from '@/features/starred';
+import { MediaStorageScreen } from '@/features/storage';
 import { UnpairScreen } from '@/features/unpair';
 
 import type { RootStackParamList } from './routes';
@@ -90,7 +98,11 @@ export function RootStack({ routeGroup }: { routeGroup: RouteGroup }) {
               component={MediaViewerScreen}
               options={MEDIA_OPTIONS}
             />
+            <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Nickname" component={NicknameScreen} />
+            <Stack.Screen name="MediaStorage" component={MediaStorageScreen} />
+            <Stack.Screen name="Starred" component={StarredScreen} />
             <Stack.Screen name="Fingerprint" component={FingerprintScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="PasscodeOptions" component={PasscodeOptionsScreen} />

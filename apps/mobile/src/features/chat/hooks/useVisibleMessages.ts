@@ -3,6 +3,18 @@ import { useEffect, useMemo, useState, type RefObject } from 'react';
 
 import type { ListItem } from '../utils/listItems';
 
+/**
+ * A list that cannot scroll has no scroll event to correct FlashList's estimated initial offset,
+ * so FlashList reports too few of its rows as viewable.
+ */
+function isEveryRowVisible(list: FlashListRef<ListItem> | null): boolean {
+  return list !== null && list.getChildContainerDimensions().height <= list.getWindowSize().height;
+}
+
+function collectKeys(entries: { key: string }[]): Set<string> {
+  return new Set(entries.map(({ key }) => key));
+}
+
 /** Returns the messages on screen, oldest first, and the list's viewability handler. */
 export function useVisibleMessages(
   listRef: RefObject<FlashListRef<ListItem> | null>,
@@ -13,7 +25,10 @@ export function useVisibleMessages(
   useEffect(() => {
     // FlashList compares indices, so it does not report a row that takes the index of another, as
     // a message does after the typing indicator. Its indices match `items` by the next frame.
-    const frameId = requestAnimationFrame(() => listRef.current?.recomputeViewableItems());
+    const frameId = requestAnimationFrame(() => {
+      if (isEveryRowVisible(listRef.current)) setVisibleKeys(collectKeys(items));
+      else listRef.current?.recomputeViewableItems();
+    });
     return () => cancelAnimationFrame(frameId);
   }, [listRef, items]);
 
@@ -24,7 +39,7 @@ export function useVisibleMessages(
   );
 
   function handleViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken<ListItem>[] }) {
-    setVisibleKeys(new Set(viewableItems.map(({ key }) => key)));
+    if (!isEveryRowVisible(listRef.current)) setVisibleKeys(collectKeys(viewableItems));
   }
 
   return { visibleMessages, handleViewableItemsChanged };

@@ -20,6 +20,9 @@ import { operationArbitrary } from './operations';
 const RUN_COUNT = 3;
 const OPERATION_COUNT = 80;
 
+// All runs share one test's timeout.
+jest.setTimeout(RUN_COUNT * 60_000);
+
 let relay: RelayProcess;
 beforeAll(async () => {
   relay = await startRelayProcess();

@@ -29,21 +29,21 @@ export function useJumpRequest(): JumpRequest {
   const { showErrorToast } = useToast();
   const [target, setTarget] = useState<JumpTarget | null>(null);
 
-  const loadTarget = useEffectEvent(async (messageId: string) => {
+  const loadTarget = useEffectEvent((messageId: string) => {
     const getFirstId = () => timeline.state.get().messages[0]?.id;
     const previousFirstId = getFirstId();
-    try {
-      const isFound = await timeline.showMessage(messageId);
-      if (isFound) setTarget({ messageId, isAnimated: getFirstId() === previousFirstId });
-      else showErrorToast('That message is no longer on this phone.');
-    } catch {
-      showErrorToast("That message couldn't be loaded. Try again.");
-    }
-    navigation.setParams({ focusMessageId: undefined });
+    timeline
+      .showMessage(messageId)
+      .then((isFound) => {
+        if (isFound) setTarget({ messageId, isAnimated: getFirstId() === previousFirstId });
+        else showErrorToast('That message is no longer on this phone.');
+      })
+      .catch(() => showErrorToast("That message couldn't be loaded. Try again."))
+      .finally(() => navigation.setParams({ focusMessageId: undefined }));
   });
 
   useEffect(() => {
-    if (focusMessageId !== undefined) void loadTarget(focusMessageId);
+    if (focusMessageId !== undefined) loadTarget(focusMessageId);
   }, [focusMessageId]);
 
   return {

@@ -49,9 +49,9 @@ export function useJumpScroll(
       if (signal.aborted) return;
       setHighlightedId(messageId);
       highlightOpacity.set(createHighlightAnimation());
-      // FlashList does not correct its offset for rows that it measures during scrollToIndex, and
-      // the native view can clamp the first scroll to its previous content height.
-      await centerRow(messageId, true);
+      // The first scroll can miss: FlashList does not correct its offset for rows that it measures
+      // during scrollToIndex, and a later correction interrupts an animation that is still running.
+      await centerRow(messageId, false);
       if (!signal.aborted) reportFinish();
     },
   );

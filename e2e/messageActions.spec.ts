@@ -75,7 +75,7 @@ test.describe('reactions', () => {
     await joiner.pressButton('More reactions');
 
     await joiner.page.getByPlaceholder('Search').fill('pizza');
-    await joiner.page.getByText('🍕').click();
+    await joiner.page.locator('[tabindex]', { hasText: /^🍕$/ }).click();
 
     await expect(initiator.page.getByLabel('Your person reacted 🍕')).toBeVisible();
   });

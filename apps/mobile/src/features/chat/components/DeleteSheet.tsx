@@ -23,7 +23,9 @@ export function DeleteSheet({ message, onClose }: DeleteSheetProps) {
 
   return (
     <Sheet isVisible={message !== undefined} onDismiss={onClose}>
-      {lastMessage && <DeleteOptions message={lastMessage} onClose={onClose} />}
+      <View style={!message && styles.closing}>
+        {lastMessage && <DeleteOptions message={lastMessage} onClose={onClose} />}
+      </View>
     </Sheet>
   );
 }
@@ -46,8 +48,8 @@ function DeleteOptions({ message, onClose }: { message: Message; onClose: () => 
       </AppText>
       <AppText color="textMuted" align="center" style={styles.explanation}>
         {canDeleteForBoth
-          ? `If you delete it for both, ${midSentencePeerName} sees that a message was deleted. There is no undo.`
-          : 'It is erased from this phone only. There is no undo.'}
+          ? `If you delete it for both, ${midSentencePeerName} sees that a message was deleted.\nThere is no undo.`
+          : 'It is erased from this phone only.\nThere is no undo.'}
       </AppText>
       {canDeleteForBoth && (
         <Button

@@ -13,6 +13,7 @@ import { useIsReadOnly } from '../hooks/useIsReadOnly';
 import { useLiftAnimation } from '../hooks/useLiftAnimation';
 import { useMessageMutations } from '../hooks/useMessageMutations';
 import { canRespondTo, listAvailableActions, type ActionName } from '../utils/availableActions';
+import { isEmojiOnlyMessage } from '../utils/emojiOnly';
 import { ActionList } from './ActionList';
 import { MessageContent } from './MessageContent';
 import { MessageFrame } from './MessageFrame';
@@ -93,7 +94,10 @@ export function MessageMenu({
             </Animated.View>
           )}
           <ScrollView bounces={false} style={styles.bubbleViewport}>
-            <View aria-hidden style={styles.bubble}>
+            <View
+              aria-hidden
+              style={[styles.bubble, isEmojiOnlyMessage(message) && styles.emojiBubble]}
+            >
               <MessageFrame message={message} hasTail={false}>
                 <MessageContent message={message} timeLabel={timeLabel} />
               </MessageFrame>

@@ -14,7 +14,7 @@ export function ReplyQuote({ reply }: { reply: Message }) {
   const styles = useStyles(buildStyles);
   const { peerName, midSentencePeerName } = usePeerName();
   const jumpToMessage = useMessageJump();
-  const original = reply.quoted;
+  const original = reply.quoted && { ...reply.quoted, quoted: null };
 
   return (
     <View style={styles.quote}>
@@ -35,7 +35,7 @@ export function ReplyQuote({ reply }: { reply: Message }) {
         >
           <QuoteCard
             title={original.isOutgoing ? 'You' : peerName}
-            message={{ ...original, quoted: null }}
+            message={original}
             lineCount={2}
           />
         </Pressable>

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { gutters, radii, type Theme } from '@/theme';
+import { gutters, radii, spacing, type Theme } from '@/theme';
 
 import { MAX_BUBBLE_WIDTH } from './MessageFrame.styles';
 import { REACTION_BAR_HEIGHT } from './ReactionBar.styles';
@@ -28,4 +28,6 @@ export const buildStyles = ({ colors }: Theme) =>
     outgoing: { alignItems: 'flex-end' },
     bubbleViewport: { flexGrow: 0, maxWidth: MAX_BUBBLE_WIDTH, borderRadius: radii.bubble },
     bubble: { pointerEvents: 'box-only' },
+    // Without a frame, the footer would be unreadable on the scrim.
+    emojiBubble: { padding: spacing.md, backgroundColor: colors.surface },
   });

@@ -8,11 +8,12 @@ export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     card: {
       flexDirection: 'row',
+      justifyContent: 'space-between',
       minHeight: sizes.touchTarget,
       borderStartWidth: 3,
       borderStartColor: colors.primary,
     },
-    text: { flexGrow: 1, flexShrink: 1, paddingVertical: 5, paddingHorizontal: spacing.sm },
+    text: { flexShrink: 1, paddingVertical: 5, paddingHorizontal: spacing.sm },
     title: { fontFamily: fontFamilies.semiBold },
     thumbnail: { width: 46, overflow: 'hidden', backgroundColor: colors.outline },
   });

@@ -28,6 +28,10 @@ export const buildPickerStyles = (bottomInset: number) => ({
     borderTopRightRadius: radii.sheet,
   },
   header: typography.overline,
+  // By default, the category row is clipped at both ends on a narrow screen and cannot scroll.
+  category: {
+    container: { alignSelf: 'center', alignItems: 'stretch', maxWidth: '100%' } as const,
+  },
   searchBar: {
     container: { marginRight: 0 },
     text: { ...typography.body, minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },

@@ -22,7 +22,7 @@ const test = baseTest.extend<{ recipient: Phone }>({
 
 /** Returns the photo, once it and its neighbouring photo are decrypted. */
 async function openThirdItem(phone: Phone): Promise<Locator> {
-  await phone.getMessageRow('Third').getByRole('button').click();
+  await phone.getMessageRow('Third').getByRole('button', { name: 'Photo' }).click();
   const photos = getMediaScreen(phone).getByTestId('full-photo');
   await expect(photos).toHaveCount(2);
   return photos.first();

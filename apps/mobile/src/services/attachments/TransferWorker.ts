@@ -1,7 +1,7 @@
 import type { MapStore } from 'nanostores';
 
 import { isFinalRefusal } from '@/relay';
-import type { Repositories, Transfer, TransferQueue } from '@/storage';
+import type { Repositories, StoredFile, Transfer, TransferQueue } from '@/storage';
 
 import type { ConversationContext } from '../messaging/context';
 import type { Outbox } from '../messaging/Outbox';
@@ -9,7 +9,7 @@ import { buildMessagePayload } from '../messaging/payloadBuilders';
 import { BackgroundWorker } from '../shared/BackgroundWorker';
 import { copyMissingChunks } from './copyChunks';
 import { ChunkWriteError, EncryptedFile, InvalidChunkError } from './EncryptedFile';
-import { isMediaMessage, type MediaMessage } from './mediaMessage';
+import { isMediaMessage } from './mediaMessage';
 
 export interface TransferProgress {
   transferredBytes: number;
@@ -61,9 +61,11 @@ export class TransferWorker {
     this.activeAttempt = { messageId: transfer.messageId, abortController };
     let isSuccessful = true;
     try {
-      if (isMediaMessage(message)) await this.copyFile(transfer, message, signal);
-      else if (transfer.isOutgoing)
+      if (message?.attachment) {
+        await this.copyFile(transfer, { id: message.id, attachment: message.attachment }, signal);
+      } else if (transfer.isOutgoing) {
         await attachmentApi.deleteAttachment(transfer.attachmentId, signal);
+      }
     } catch (error) {
       if (signal.aborted) return true;
       if (!isFinalRefusal(error) && !(error instanceof InvalidChunkError)) throw error;
@@ -83,7 +85,7 @@ export class TransferWorker {
     return true;
   }
 
-  private async copyFile(transfer: Transfer, message: MediaMessage, signal: AbortSignal) {
+  private async copyFile(transfer: Transfer, message: StoredFile, signal: AbortSignal) {
     let transferredBytes = this.progress.get()[message.id]?.transferredBytes ?? -1;
     const onProgress = (fraction: number) => {
       const currentBytes = Math.round(fraction * message.attachment.sizeBytes);

@@ -11,6 +11,8 @@ import {
 import type { ListItem } from '../utils/listItems';
 import type { JumpTarget } from './useJumpRequest';
 
+const MAX_CORRECTION_COUNT = 3;
+
 /** Fades in, holds and fades out. It has no movement, so it also runs under Reduce Motion. */
 function createHighlightAnimation() {
   const reduceMotion = ReduceMotion.Never;
@@ -32,27 +34,33 @@ export function useJumpScroll(
   const highlightOpacity = useSharedValue(0);
   const [highlightedId, setHighlightedId] = useState<string | null>(null);
 
-  async function centerRow(messageId: string, isAnimated: boolean) {
+  /** Resolves to the row's distance from the top of the list. */
+  async function centerRow(messageId: string, isAnimated: boolean): Promise<number | null> {
     const list = listRef.current;
-    await list?.scrollToIndex({
-      index: list.props.data?.findIndex((item) => item.key === messageId) ?? -1,
-      viewPosition: 0.5,
-      animated: isAnimated && !isMotionReduced,
-    });
+    if (!list) return null;
+    const index = list.props.data?.findIndex((item) => item.key === messageId) ?? -1;
+    await list.scrollToIndex({ index, viewPosition: 0.5, animated: isAnimated });
+    const layout = list.getLayout(index);
+    return layout ? Math.round(layout.y - list.getAbsoluteLastScrollOffset()) : null;
   }
 
   const reportFinish = useEffectEvent(onFinish);
 
   const runJump = useEffectEvent(
     async ({ messageId, isAnimated }: JumpTarget, signal: AbortSignal) => {
-      await centerRow(messageId, isAnimated);
+      let rowTop = await centerRow(messageId, isAnimated && !isMotionReduced);
       if (signal.aborted) return;
       setHighlightedId(messageId);
       highlightOpacity.set(createHighlightAnimation());
-      // The first scroll can miss: FlashList does not correct its offset for rows that it measures
+      // A scroll can miss: FlashList does not correct its offset for rows that it measures
       // during scrollToIndex, and a later correction interrupts an animation that is still running.
-      await centerRow(messageId, false);
-      if (!signal.aborted) reportFinish();
+      for (let count = 0; count < MAX_CORRECTION_COUNT; count++) {
+        const previousRowTop = rowTop;
+        rowTop = await centerRow(messageId, false);
+        if (signal.aborted) return;
+        if (rowTop === previousRowTop) break;
+      }
+      reportFinish();
     },
   );
 

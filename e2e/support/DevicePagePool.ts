@@ -26,6 +26,7 @@ export class DevicePagePool {
   constructor(
     private readonly browser: Browser,
     private readonly relayUrl: string,
+    private readonly deviceScaleFactor = 1,
   ) {}
 
   /** Returns a page on which the app is not running. */
@@ -65,7 +66,10 @@ export class DevicePagePool {
 
   private async loadPage(options: Required<PhoneOptions>): Promise<Page> {
     // Each page has a browser context of its own, so the device name need not be unique.
-    const page = await this.browser.newPage(options);
+    const page = await this.browser.newPage({
+      ...options,
+      deviceScaleFactor: this.deviceScaleFactor,
+    });
     await openPreview(page, { device: 'test', launch: 'manual', relay: this.relayUrl });
     if (!(await page.evaluate(() => 'deviceControls' in window))) {
       const pageErrors = await page.pageErrors();

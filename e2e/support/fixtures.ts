@@ -50,7 +50,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   ],
 
   pagePool: [
-    ({ browser, relay }, provide) => provide(new DevicePagePool(browser, relay.url)),
+    ({ browser, relay }, provide, { project }) =>
+      provide(new DevicePagePool(browser, relay.url, project.use.deviceScaleFactor)),
     { scope: 'worker' },
   ],
 

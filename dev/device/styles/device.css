@@ -29,6 +29,13 @@ body > [style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }
 
+/* Phones of this size have a home button and no notch. */
+@media (max-width: 375px) and (max-height: 667px) {
+  body > [style*='safe-area-inset'] {
+    padding: 20px 0 0 !important;
+  }
+}
+
 /* react-native-web draws a small switch with a teal thumb. These rules give it the iOS geometry. */
 div:has(> input[role='switch']) {
   width: 51px !important;

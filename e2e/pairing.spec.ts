@@ -1,17 +1,16 @@
 import { expect, test } from './support/fixtures';
 import {
+  CODE_LIFETIME_MS,
+  COMPARISON_TIMEOUT_MS,
   createCode,
   enterCode,
   joinPhones,
   readCode,
   SHARED_SECRET,
   submitSecret,
+  UNREGISTERED_CODE,
 } from './support/pairingSteps';
 import type { Phone } from './support/Phone';
-
-const CODE_LIFETIME_MS = 10 * 60_000;
-const COMPARISON_TIMEOUT_MS = 2 * 60_000;
-const UNREGISTERED_CODE = ['lantern', 'velvet', 'orbit', 'maple', 'canyon', 'lemon'];
 
 function getHeading(phone: Phone, name: string) {
   return phone.page.getByRole('heading', { name, exact: true });

@@ -23,6 +23,7 @@ import { FakeAudioRecorder } from './media/FakeAudioRecorder';
 import { FakeMediaPicker } from './media/FakeMediaPicker';
 import { FakeMediaProcessor } from './media/FakeMediaProcessor';
 import type { MediaBackend } from './media/mediaBackend';
+import { waitUntilFalse } from './media/waitUntilFalse';
 import { decryptChunk, deriveArgon2id, encryptChunk } from './sodiumCrypto';
 import { showSystemPrompt } from './systemPrompt';
 
@@ -95,7 +96,10 @@ export class FakeDevice {
       privateFiles: bindPrivateFiles(process, this.privateFiles),
       temporaryFiles: this.temporaryFiles.createAdapter(process),
       nativeCrypto: {
-        deriveArgon2id: process.bindFunction(deriveArgon2id),
+        deriveArgon2id: process.bindFunction(async (password, salt, parameters) => {
+          await waitUntilFalse(this.faults.isKeyDerivationStalled);
+          return deriveArgon2id(password, salt, parameters);
+        }),
         encryptChunk: process.bindFunction(encryptChunk),
         decryptChunk: process.bindFunction(decryptChunk),
       },

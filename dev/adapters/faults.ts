@@ -6,6 +6,8 @@ export function createFaults() {
     isDiskFull: atom(false),
     /** `SecureStorage.getItem` rejects, as the Keychain does before the first unlock. */
     isSecureStorageUnreadable: atom(false),
+    /** `NativeCrypto.deriveArgon2id` stays pending until this is false. */
+    isKeyDerivationStalled: atom(false),
   };
 }
 

@@ -33,6 +33,16 @@ export async function captureState({ page }: Phone, stateName: string): Promise<
   await applyVariant(page, VARIANTS[0]);
 }
 
+/** Waits until `expectedText` is visible, then captures the state. */
+export async function captureStateWithText(
+  phone: Phone,
+  stateName: string,
+  expectedText: string,
+): Promise<void> {
+  await expect(phone.page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await captureState(phone, stateName);
+}
+
 export function getScreenshotPath(variantName: string, stateName: string): string {
   return path.join(OUTPUT_DIRECTORY, variantName, `${stateName}.png`);
 }

@@ -3,6 +3,9 @@ import { expect } from '@playwright/test';
 import type { PhoneScreen } from './PhoneScreen';
 
 export const SHARED_SECRET = 'river stone 42';
+export const CODE_LIFETIME_MS = 10 * 60_000;
+export const COMPARISON_TIMEOUT_MS = 2 * 60_000;
+export const UNREGISTERED_CODE = ['lantern', 'velvet', 'orbit', 'maple', 'canyon', 'lemon'];
 
 /** Starts at Show Code. */
 export async function readCode(phone: PhoneScreen): Promise<string[]> {

@@ -33,6 +33,7 @@ export function ConfirmationDialog({
 
   return (
     <Modal
+      aria-label={title}
       visible={isVisible}
       transparent
       statusBarTranslucent
@@ -41,12 +42,7 @@ export function ConfirmationDialog({
       onRequestClose={onCancel}
     >
       <View style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-        <Pressable
-          aria-hidden
-          focusable={false}
-          onPress={onCancel}
-          style={StyleSheet.absoluteFill}
-        />
+        <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
         <View style={styles.dialog} onAccessibilityEscape={onCancel}>
           <ScrollView
             alwaysBounceVertical={false}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile, type IconTone } from './IconTile';
@@ -20,16 +21,22 @@ export function FeatureRow({
   tone,
   hasChevron = false,
 }: FeatureRowProps) {
+  const isCompact = useIsNarrowWindow();
+
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} />
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <IconTile icon={icon} tone={tone} size={isCompact ? 'small' : 'regular'} />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="secondary" color="textMuted">
           {description}
         </AppText>
       </View>
-      {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={18} color="textMuted" />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { Pressable, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { useTheme } from '@/theme';
 
@@ -55,20 +55,27 @@ export function ListRow({
     );
   }
 
+  if (!onToggle) return <View style={styles.container}>{content}</View>;
+
   return (
     <View style={styles.container}>
       {content}
-      {onToggle && (
-        <Switch
-          // The native Switch does not translate `aria-label`.
-          accessibilityLabel={label}
-          value={isOn}
-          onValueChange={onToggle}
-          ios_backgroundColor={colors.outline}
-          thumbColor={colors.onPrimary}
-          trackColor={{ false: colors.outline, true: colors.accentDark }}
-        />
-      )}
+      {/* The native switch is lower than a touch target, so the whole row toggles it. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onToggle(!isOn)}
+        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressedOverlay]}
+      />
+      <Switch
+        // The native Switch does not translate `aria-label`.
+        accessibilityLabel={label}
+        value={isOn}
+        onValueChange={onToggle}
+        ios_backgroundColor={colors.outline}
+        thumbColor={colors.onPrimary}
+        trackColor={{ false: colors.outline, true: colors.accentDark }}
+      />
     </View>
   );
 }

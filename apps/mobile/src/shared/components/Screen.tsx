@@ -34,6 +34,9 @@ export function Screen({
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight - styles.content.paddingBottom > viewportHeight;
   const hasTopBar = title !== undefined || onBack !== undefined;
   const gutterStyle = { paddingHorizontal: gutters[gutter] };
 
@@ -45,6 +48,10 @@ export function Screen({
         bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
+        // Lets a hardware keyboard scroll content that has no controls.
+        tabIndex={isOverflowing ? 0 : undefined}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         contentContainerStyle={[styles.content, gutterStyle, isCentered && styles.centered]}
       >
         {children}
@@ -53,7 +60,7 @@ export function Screen({
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[styles.footer, gutterStyle]}
+          style={[styles.footer, gutterStyle, isOverflowing && styles.footerDivider]}
         >
           {footer}
         </KeyboardStickyView>

@@ -18,6 +18,8 @@ import { buildStyles } from './styles/Sheet.styles';
 const SLIDE_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
 
 interface SheetProps {
+  /** The accessible name of the sheet. */
+  label?: string;
   isVisible: boolean;
   /**
    * Called after a swipe down, a backdrop tap or Android's back button, and must clear `isVisible`.
@@ -28,7 +30,7 @@ interface SheetProps {
 }
 
 /** A modal bottom sheet as high as its content. It covers toasts, so errors go in `children`. */
-export function Sheet({ isVisible, onDismiss, children }: SheetProps) {
+export function Sheet({ label = 'Options', isVisible, onDismiss, children }: SheetProps) {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
@@ -72,7 +74,7 @@ export function Sheet({ isVisible, onDismiss, children }: SheetProps) {
   if (!isMounted) return null;
 
   return (
-    <SheetWindow onRequestClose={dismissSheet}>
+    <SheetWindow label={label} onRequestClose={dismissSheet}>
       <BottomSheet
         ref={sheetRef}
         // The defaults present the whole sheet to a screen reader as one slider.
@@ -88,7 +90,7 @@ export function Sheet({ isVisible, onDismiss, children }: SheetProps) {
         backgroundStyle={styles.background}
         onClose={dismissSheet}
       >
-        <BottomSheetScrollView alwaysBounceVertical={false}>
+        <BottomSheetScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
           <View
             onAccessibilityEscape={dismissSheet}
             style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}

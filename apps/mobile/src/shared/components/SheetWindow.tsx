@@ -4,13 +4,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
 interface SheetWindowProps {
+  label: string;
   /** Called for Android's back button, which then reaches no screen below. */
   onRequestClose: () => void;
   children: ReactNode;
 }
 
 /** A layer above every screen, outside which a screen reader cannot move. */
-export function SheetWindow({ onRequestClose, children }: SheetWindowProps) {
+export function SheetWindow({ label, onRequestClose, children }: SheetWindowProps) {
   const content = <GestureHandlerRootView>{children}</GestureHandlerRootView>;
 
   // iOS refuses to present a Modal while another one, or a system picker, is presented.
@@ -22,6 +23,7 @@ export function SheetWindow({ onRequestClose, children }: SheetWindowProps) {
 
   return (
     <Modal
+      aria-label={label}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -24,7 +24,13 @@ export function TopBar({ title, onBack, action }: TopBarProps & { action?: TopBa
         {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
       </View>
       {title !== undefined && (
-        <AppText role="heading" variant="headline" align="center" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="headline"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </AppText>
       )}

@@ -2,7 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_HEIGHT = 740;
 
-/** True on small phones, where a screen reduces its illustration and spacing to avoid scrolling. */
+/** True on small phones and at large text sizes, where a screen reduces illustration and spacing. */
 export function useIsShortWindow(): boolean {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return height / Math.max(fontScale, 1) < MIN_REGULAR_HEIGHT;
 }

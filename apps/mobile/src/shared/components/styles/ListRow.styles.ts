@@ -13,6 +13,7 @@ export const buildStyles = ({ colors }: Theme) =>
       backgroundColor: colors.surface,
     },
     pressed: { backgroundColor: colors.surfaceVariant },
+    pressedOverlay: { backgroundColor: colors.halo },
     // The value wraps below the label on a narrow screen or at a large text size.
     text: {
       flex: 1,

@@ -13,4 +13,6 @@ export const buildStyles = ({ colors }: Theme) =>
       paddingBottom: spacing.md,
       backgroundColor: colors.background,
     },
+    // A shadow takes no space, so it cannot cause the overflow that it indicates.
+    footerDivider: { boxShadow: `0 -1px 0 ${colors.outline}` },
   });

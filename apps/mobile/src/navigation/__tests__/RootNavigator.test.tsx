@@ -157,12 +157,12 @@ describe('without a pairing', () => {
 });
 
 describe('with a sealed pairing', () => {
-  it('displays the pairing date in Settings', async () => {
+  it("displays the pairing date in the locale's format", async () => {
     renderWithPairingState({ status: 'sealed', pairing: PAIRING });
 
     await pressButton('Open settings');
 
-    expect(screen.getByText('Sealed on 9 January 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Sealed on January 9, 2027')).toBeOnTheScreen();
   });
 
   it('opens the fingerprint from Settings', async () => {

@@ -52,7 +52,7 @@ export function ChoiceRow<Value extends string>({
         value={options.find((option) => option.value === selectedValue)?.label}
         onPress={() => setStatus('open')}
       />
-      <Sheet isVisible={status !== 'closed'} onDismiss={() => setStatus('closed')}>
+      <Sheet label={label} isVisible={status !== 'closed'} onDismiss={() => setStatus('closed')}>
         <View style={styles.content}>
           <View style={styles.header}>
             <AppText role="heading" variant="subtitle">

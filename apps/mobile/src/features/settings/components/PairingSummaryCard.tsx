@@ -1,16 +1,18 @@
-import { format } from 'date-fns/format';
 import { View } from 'react-native';
 
 import { AppText, Card, Icon, SealLogo } from '@/shared/components';
-import { useConversation, usePeerName } from '@/shared/hooks';
+import { useConversation, useDateFormat, usePeerName } from '@/shared/hooks';
 
 import { styles } from './styles/PairingSummaryCard.styles';
+
+const DATE_OPTIONS = { day: 'numeric', month: 'long', year: 'numeric' } as const;
 
 export function PairingSummaryCard({ onPress }: { onPress: () => void }) {
   const { pairing } = useConversation();
   const { midSentencePeerName } = usePeerName();
+  const dateFormat = useDateFormat(DATE_OPTIONS);
   const title = `You and ${midSentencePeerName}`;
-  const subtitle = `Sealed on ${format(pairing.sealedAt, 'd MMMM yyyy')}`;
+  const subtitle = `Sealed on ${dateFormat.format(pairing.sealedAt)}`;
 
   return (
     <Card label={`${title}. ${subtitle}. Edit nickname`} onPress={onPress} style={styles.container}>

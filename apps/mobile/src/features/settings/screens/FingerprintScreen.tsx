@@ -2,21 +2,24 @@ import { View } from 'react-native';
 
 import type { RootScreenProps } from '@/navigation/routes';
 import { AppText, FeatureRow, FingerprintCard, Halo, Screen, SealLogo } from '@/shared/components';
-import { useConversation } from '@/shared/hooks';
+import { useConversation, useIsShortWindow } from '@/shared/hooks';
 
 import { styles } from './styles/FingerprintScreen.styles';
 
 export function FingerprintScreen({ navigation }: RootScreenProps<'Fingerprint'>) {
   const { pairing } = useConversation();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <Screen onBack={() => navigation.goBack()}>
       <View style={styles.content}>
         <View style={styles.header}>
-          <Halo size={148}>
-            <SealLogo size={76} />
-          </Halo>
-          <AppText role="heading" variant="title" align="center">
+          {!isShortWindow && (
+            <Halo size={148}>
+              <SealLogo size={76} />
+            </Halo>
+          )}
+          <AppText role="heading" variant={isShortWindow ? 'subtitle' : 'title'} align="center">
             Check your seal
           </AppText>
         </View>

@@ -8,9 +8,8 @@ import { AppText, ListRow, ListSection, Screen } from '@/shared/components';
 import { useConversation, useHistoryQuery } from '@/shared/hooks';
 import { formatByteSize, formatFingerprint } from '@/shared/utils';
 
-import { AppearanceRow } from '../components/AppearanceRow';
 import { DisappearingRow } from '../components/DisappearingRow';
-import { NotificationSection } from '../components/NotificationSection';
+import { GeneralSection } from '../components/GeneralSection';
 import { PairingSummaryCard } from '../components/PairingSummaryCard';
 import { TypingIndicatorRow } from '../components/TypingIndicatorRow';
 import { styles } from './styles/SettingsScreen.styles';
@@ -45,14 +44,8 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
           />
           <DisappearingRow />
           <TypingIndicatorRow />
-          <AppearanceRow />
-          <ListRow
-            icon="shield-checkmark-outline"
-            label="Privacy"
-            onPress={() => navigation.navigate('Privacy')}
-          />
         </ListSection>
-        <NotificationSection />
+        <GeneralSection onOpenPrivacy={() => navigation.navigate('Privacy')} />
         <ListSection>
           <ListRow
             icon="flame-outline"

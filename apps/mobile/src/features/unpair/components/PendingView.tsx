@@ -1,13 +1,14 @@
 import { useStore } from '@nanostores/react';
-import { format } from 'date-fns/format';
 
 import { Button, FeatureRow } from '@/shared/components';
-import { usePeerName, useSession, useTimeFormat } from '@/shared/hooks';
+import { useDateFormat, usePeerName, useSession, useTimeFormat } from '@/shared/hooks';
 
 import { useHasTimePassed } from '../hooks/useHasTimePassed';
 import type { UnpairAction } from '../hooks/useUnpairAction';
 import { LocalEraseView } from './LocalEraseView';
 import { UnpairLayout } from './UnpairLayout';
+
+const DATE_OPTIONS = { day: 'numeric', month: 'long' } as const;
 
 interface PendingViewProps {
   request: { requestedAt: number; eraseAllowedAt: number };
@@ -17,13 +18,14 @@ interface PendingViewProps {
 
 export function PendingView({ request, action, onReturnToChat }: PendingViewProps) {
   const { midSentencePeerName } = usePeerName();
+  const dateFormat = useDateFormat(DATE_OPTIONS);
   const timeFormat = useTimeFormat();
   const connectionStatus = useStore(useSession().connectionStatus);
   const isEraseAllowed = useHasTimePassed(request.eraseAllowedAt);
   const isDisconnected = connectionStatus === 'offline' || connectionStatus === 'unreachable';
 
   const formatDateTime = (timestamp: number) =>
-    `${format(timestamp, 'd MMMM')} at ${timeFormat.format(timestamp)}`;
+    `${dateFormat.format(timestamp)} at ${timeFormat.format(timestamp)}`;
 
   const withdrawButton = (
     <Button
@@ -55,7 +57,7 @@ export function PendingView({ request, action, onReturnToChat }: PendingViewProp
           icon="cloud-offline-outline"
           tone="primary"
           title="You're not connected"
-          description="This waits until you are."
+          description="The request and their answer wait until you are."
         />
       )}
       <FeatureRow

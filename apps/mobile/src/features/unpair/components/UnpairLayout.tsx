@@ -32,7 +32,8 @@ export function UnpairLayout({
   const navigation = useNavigation();
   const isShort = useIsShortWindow();
   const hasRows = children !== undefined;
-  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT || !hasRows;
+  const { height, fontScale } = useWindowDimensions();
+  const hasIllustration = height / fontScale >= MIN_ILLUSTRATED_HEIGHT || !hasRows;
   const haloSize = isShort && hasRows ? 112 : 180;
   useAnnouncement(title);
 

@@ -15,10 +15,11 @@ export function UnpairSheets() {
 
   return (
     <>
-      <Sheet isVisible={status === 'incoming'}>
+      <Sheet label="Request to end the pairing" isVisible={status === 'incoming'}>
         <IncomingRequestPrompt />
       </Sheet>
       <Sheet
+        label="Pairing ended"
         isVisible={status === 'endedByPeer' && !isEndedSheetDismissed}
         onDismiss={dismissEndedSheet}
       >

@@ -6,5 +6,5 @@ export const styles = StyleSheet.create({
   illustration: { marginBottom: spacing.lg },
   description: { marginTop: spacing.sm },
   rows: { gap: 20, marginTop: spacing.xxl },
-  compactRows: { gap: spacing.lg, marginTop: spacing.xl },
+  compactRows: { gap: spacing.lg, marginTop: 20 },
 });

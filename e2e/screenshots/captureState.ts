@@ -13,7 +13,7 @@ const DOM_IDLE_TIMEOUT_MS = 1_200;
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
-const VARIANTS = [
+export const VARIANTS = [
   { name: 'light', colorScheme: 'light', viewport: REGULAR_VIEWPORT, runsAxe: true },
   { name: 'dark', colorScheme: 'dark', viewport: REGULAR_VIEWPORT, runsAxe: true },
   { name: 'small', colorScheme: 'light', viewport: SMALL_VIEWPORT, runsAxe: false },
@@ -47,7 +47,7 @@ export function getScreenshotPath(variantName: string, stateName: string): strin
   return path.join(OUTPUT_DIRECTORY, variantName, `${stateName}.png`);
 }
 
-async function applyVariant(page: Page, variant: (typeof VARIANTS)[number]): Promise<void> {
+export async function applyVariant(page: Page, variant: (typeof VARIANTS)[number]): Promise<void> {
   await page.emulateMedia({ colorScheme: variant.colorScheme });
   await page.setViewportSize(variant.viewport);
   await waitUntilDomIdle(page);

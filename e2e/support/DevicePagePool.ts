@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import type { Browser, BrowserContextOptions, Page, ViewportSize } from '@playwright/test';
 
 import { openPreview } from './openPreview';
@@ -5,6 +7,8 @@ import { openPreview } from './openPreview';
 export interface PhoneOptions extends Pick<BrowserContextOptions, 'colorScheme' | 'reducedMotion'> {
   viewport?: ViewportSize;
 }
+
+const DEVICE_STYLESHEET_PATH = path.join(__dirname, '../../dev/device/styles/device.css');
 
 const DEFAULT_OPTIONS: Required<PhoneOptions> = {
   colorScheme: 'light',
@@ -77,6 +81,8 @@ export class DevicePagePool {
         `the bundle at ${page.url()} failed to build or run\n${pageErrors.join('\n')}`,
       );
     }
+    // PREVIEW_URL can be a Metro started with `--no-dev`, which serves no CSS.
+    await page.addStyleTag({ path: DEVICE_STYLESHEET_PATH });
     this.entries.push({ page, reducedMotion: options.reducedMotion, isAcquired: true });
     return page;
   }

@@ -1,9 +1,9 @@
 import type { HistoryMessage } from './support/createPairedStorage';
 import { test as baseTest, expect, type PairedPhones } from './support/fixtures';
-import { getMediaScreen, sendMedia } from './support/mediaSteps';
+import { getMediaScreen, openStorage, sendMedia } from './support/mediaSteps';
 import { deleteMessage, getBubble } from './support/actionSteps';
 import type { Phone } from './support/Phone';
-import { chooseSetting, getSettingsRow } from './support/settingsSteps';
+import { chooseSetting } from './support/settingsSteps';
 
 const HOUR_MS = 3_600_000;
 
@@ -24,11 +24,6 @@ const test = baseTest.extend<{ phones: PairedPhones }>({
 
 function getTile(phone: Phone, caption: string) {
   return phone.page.getByTestId('gallery-tile').and(phone.page.getByLabel(caption));
-}
-
-async function openStorage(phone: Phone): Promise<void> {
-  await phone.pressButton('Settings');
-  await getSettingsRow(phone, 'Media and storage').click();
 }
 
 /** Returns the total size of the attachments that satisfy the SQL `condition`. */

@@ -1,13 +1,9 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { expect, test } from './support/fixtures';
 import { getMediaScreen, pickMedia, sendMedia } from './support/mediaSteps';
 import type { Phone } from './support/Phone';
+import { readOverLimitVideo } from './support/samples';
 
 const VIDEO_LABEL = 'Video, 0:06';
-/** 185 seconds of black, 16 pixels square. */
-const OVER_LIMIT_VIDEO_PATH = path.join(__dirname, 'support/overLimitVideo.mp4');
 
 function readPositionSeconds(phone: Phone): Promise<number> {
   return phone.page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
@@ -22,6 +18,13 @@ test('a sent video plays on the other phone', async ({ pairedPhones: { initiator
 });
 
 test.describe('the preview', () => {
+  test('displays a poster in the strip', async ({ pairedPhones: { initiator } }) => {
+    await pickMedia(initiator, ['video']);
+
+    const tile = initiator.page.getByRole('tab', { name: 'Video 1 of 1' });
+    await expect(tile.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+  });
+
   test('seeks with the slider', async ({ pairedPhones: { initiator } }) => {
     await pickMedia(initiator, ['video'], 'Record video');
 
@@ -44,9 +47,7 @@ test.describe('the preview', () => {
   test('refuses an over-limit video and names its duration', async ({
     pairedPhones: { initiator },
   }) => {
-    const bytes = new Uint8Array(readFileSync(OVER_LIMIT_VIDEO_PATH));
-
-    await pickMedia(initiator, [{ bytes, mediaType: 'video/mp4' }]);
+    await pickMedia(initiator, [readOverLimitVideo()]);
 
     await expect(getMediaScreen(initiator)).toContainText('It lasts 3:05, and the limit is 3:00.');
     await expect(initiator.getButton('Send')).toBeDisabled();

@@ -13,6 +13,9 @@ const HISTORY: HistoryMessage[] = [
   { sender: 'initiator', media: 'aurora', caption: 'Fourth' },
 ];
 
+/** `HTMLMediaElement.HAVE_ENOUGH_DATA` */
+const HAVE_ENOUGH_DATA = 4;
+
 const test = baseTest.extend<{ recipient: Phone }>({
   recipient: async ({ createPairedPhones }, provide) => {
     const { joiner } = await createPairedPhones({ history: HISTORY });
@@ -77,24 +80,37 @@ test('a double tap zooms in', async ({ recipient }) => {
   await expect.poll(readWidth).toBeGreaterThan(2 * initialWidth);
 });
 
-test.describe('when the app locks with the viewer open', () => {
+test.describe('when the app locks after a swipe to a video', () => {
   test.beforeEach(async ({ recipient }) => {
     await setPasscode(recipient, { locksOnBackground: true });
     await recipient.pressButton('Back');
     await openThirdItem(recipient);
+    await dragViewer(recipient, { deltaX: 300 });
+    await expect(recipient.getButton('Pause video')).toBeVisible();
     await recipient.moveToBackground();
   });
 
-  test('no image or temporary file remains', async ({ recipient }) => {
-    await expect(recipient.page.locator('img')).toHaveCount(0);
+  test('no image, video or temporary file remains', async ({ recipient }) => {
+    await expect(recipient.page.locator('img, video')).toHaveCount(0);
     await expect.poll(() => recipient.listTemporaryFiles()).toEqual([]);
   });
 
-  test('unlocking returns to the viewer', async ({ recipient }) => {
+  test('unlocking returns to that video', async ({ recipient }) => {
     await recipient.moveToForeground();
 
     await submitPasscode(recipient);
 
-    await expect(getMediaScreen(recipient)).toContainText('Third');
+    await expect(getMediaScreen(recipient)).toContainText('Second');
+  });
+
+  test('unlocking does not start playback', async ({ recipient }) => {
+    await recipient.moveToForeground();
+
+    await submitPasscode(recipient);
+
+    const video = recipient.page.locator('video');
+    await expect(video).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
+    await expect(video).toHaveJSProperty('paused', true);
+    await expect(video).toHaveJSProperty('currentTime', 0);
   });
 });

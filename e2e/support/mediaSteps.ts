@@ -1,6 +1,7 @@
 import { expect, type Locator } from '@playwright/test';
 
 import type { Phone } from './Phone';
+import { getSettingsRow } from './settingsSteps';
 
 const DRAG_STEP_COUNT = 50;
 const DRAG_DURATION_SECONDS = 0.4;
@@ -29,6 +30,12 @@ export async function sendMedia(phone: Phone, files: PickerFiles, caption = ''):
   await phone.getField('Caption').fill(caption);
   await phone.pressButton('Send');
   await expect(getMediaScreen(phone)).toBeHidden();
+}
+
+/** Starts at Chat and ends at Media and storage. */
+export async function openStorage(phone: Phone): Promise<void> {
+  await phone.pressButton('Settings');
+  await getSettingsRow(phone, 'Media and storage').click();
 }
 
 /**

@@ -16,3 +16,9 @@ export function readSample(name: SampleName): MediaFile {
   const bytes = new Uint8Array(readFileSync(getSamplePath(name)));
   return { bytes, mediaType: SAMPLE_FILES[name].mediaType };
 }
+
+/** 185 seconds of black, 16 pixels square. */
+export function readOverLimitVideo(): MediaFile {
+  const bytes = new Uint8Array(readFileSync(path.join(__dirname, 'overLimitVideo.mp4')));
+  return { bytes, mediaType: 'video/mp4' };
+}

@@ -60,7 +60,7 @@ describe('temporary plaintext', () => {
 
   it('is deleted when the selection is discarded', async () => {
     const { sender } = await createMediaClients(relay);
-    await pickFiles(sender, [createPhoto()]);
+    await pickFiles(sender, [createPhoto(), await createVideo()]);
 
     sender.app.mediaSelection.clear();
 

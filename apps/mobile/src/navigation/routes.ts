@@ -15,7 +15,7 @@ export type RootStackParamList = {
   MediaStorage: undefined;
   Nickname: undefined;
   MediaPreview: undefined;
-  MediaViewer: { messageId: string; canShowInChat?: boolean };
+  MediaViewer: { messageId: string; shouldAutoplay: boolean; canShowInChat?: boolean };
   Settings: undefined;
   Fingerprint: undefined;
   Unpair: undefined;

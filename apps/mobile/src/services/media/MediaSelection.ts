@@ -1,3 +1,4 @@
+import { compact, partition } from 'es-toolkit';
 import { atom } from 'nanostores';
 
 import type { MediaSource, PermissionName, PickedFile, PlatformAdapters } from '@/platform';
@@ -22,6 +23,8 @@ const PERMISSIONS_BY_SOURCE: Record<MediaSource, MediaPermission[]> = {
 
 export interface SelectedItem extends PickedFile {
   durationMs?: number;
+  /** A frame of a video, in a temporary file that is deleted with the item. */
+  posterUri?: string;
   error: MediaError | null;
 }
 
@@ -75,14 +78,23 @@ export class MediaSelection {
   }
 
   removeItem(uri: string): void {
-    this.setItems(this.state.get().items.filter((item) => item.uri !== uri));
-    void deleteTemporaryFiles(this.adapters.temporaryFiles, [uri]);
+    const [removedItems, remainingItems] = partition(
+      this.state.get().items,
+      (item) => item.uri === uri,
+    );
+    this.setItems(remainingItems);
+    this.deleteItemFiles(removedItems);
   }
 
   clear(): void {
     if (this.openPick) this.openPick.isCancelled = true;
-    const uris = this.state.get().items.map((item) => item.uri);
+    const { items } = this.state.get();
     this.state.set({ items: [], caption: '' });
+    this.deleteItemFiles(items);
+  }
+
+  private deleteItemFiles(items: SelectedItem[]): void {
+    const uris = compact(items.flatMap(({ uri, posterUri }) => [uri, posterUri]));
     void deleteTemporaryFiles(this.adapters.temporaryFiles, uris);
   }
 
@@ -102,7 +114,9 @@ export class MediaSelection {
       if (sizeBytes === 0) throw new MediaImportError({ cause: 'empty' });
       const durationMs = await mediaProcessor.readVideoDurationMs(file.uri);
       assertVideoDurationWithinLimit(durationMs);
-      return { ...file, durationMs, error: null };
+      // A full disk has no room for the poster, but the video can be sent once there is space.
+      const posterUri = await mediaProcessor.extractVideoFrame(file.uri).catch(() => undefined);
+      return { ...file, durationMs, posterUri, error: null };
     } catch (error) {
       return { ...file, error: getMediaError(error) };
     }

@@ -16,7 +16,7 @@ interface HistoryPlaceholderProps {
 /** Replaces a list that has nothing to display. */
 export function HistoryPlaceholder({ icon, title, description, action }: HistoryPlaceholderProps) {
   const haloSize = useIsShortWindow() ? 96 : 132;
-  useAnnouncement(title);
+  useAnnouncement(`${title}. ${description}`);
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

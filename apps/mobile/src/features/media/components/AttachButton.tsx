@@ -26,7 +26,11 @@ export function AttachButton({ label = 'Attach' }: { label?: string }) {
         label={label}
         onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet isVisible={isSheetVisible} onDismiss={() => setIsSheetVisible(false)}>
+      <Sheet
+        label="Send a photo or video"
+        isVisible={isSheetVisible}
+        onDismiss={() => setIsSheetVisible(false)}
+      >
         <SourceMenu onSelect={selectSource} />
       </Sheet>
     </>

@@ -24,6 +24,7 @@ export function PreviewStrip({ items, currentUri, onSelect }: PreviewStripProps)
     <View style={styles.strip}>
       {items.length > 0 && (
         <ScrollView
+          role="tablist"
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
@@ -53,15 +54,19 @@ export function PreviewStrip({ items, currentUri, onSelect }: PreviewStripProps)
 }
 
 function TileContent({ item }: { item: SelectedItem }) {
+  const styles = useStyles(buildStyles);
   if (item.error) return <Icon name="alert-circle" color="danger" />;
   if (item.kind === 'photo') return <PrivateImage uri={item.uri} />;
 
   return (
     <>
-      <Icon name="videocam" size={18} />
-      <AppText variant="caption" maxFontSizeMultiplier={1.3}>
-        {formatSeconds((item.durationMs ?? 0) / millisecondsInSecond)}
-      </AppText>
+      {item.posterUri !== undefined && <PrivateImage uri={item.posterUri} />}
+      <View style={styles.duration}>
+        <Icon name="videocam" size={11} color="onPrimary" />
+        <AppText variant="caption" color="onPrimary" maxFontSizeMultiplier={1.2}>
+          {formatSeconds((item.durationMs ?? 0) / millisecondsInSecond)}
+        </AppText>
+      </View>
     </>
   );
 }

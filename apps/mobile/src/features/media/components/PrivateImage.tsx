@@ -14,6 +14,8 @@ export function PrivateImage({ uri, ...imageProps }: PrivateImageProps) {
   return (
     <Image
       {...imageProps}
+      // The enclosing control carries the label.
+      accessibilityLabel=""
       source={{ uri }}
       recyclingKey={uri}
       cachePolicy="memory"

@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
 
-import { AppText, Icon, type IconName } from '@/shared/components';
+import { AppText, Halo, Icon, type IconName } from '@/shared/components';
 import { useAnnouncement } from '@/shared/hooks';
 
 import { styles } from './styles/StatusPanel.styles';
@@ -18,8 +18,10 @@ export function StatusPanel({ title, description, icon }: StatusPanelProps) {
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <Icon name={icon ?? 'alert-circle-outline'} size={48} color={icon ? 'textMuted' : 'danger'} />
-      <AppText role="heading" variant="subtitle" align="center">
+      <Halo size={112}>
+        <Icon name={icon ?? 'alert-circle-outline'} size={40} color={icon ? 'primary' : 'danger'} />
+      </Halo>
+      <AppText role="heading" variant="subtitle" align="center" style={styles.title}>
         {title}
       </AppText>
       <AppText color="textMuted" align="center" style={styles.description}>

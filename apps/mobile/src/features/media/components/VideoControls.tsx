@@ -47,6 +47,7 @@ export function VideoControls({
       </AppText>
       <Slider
         accessibilityLabel="Video position"
+        aria-valuetext={`${formatSeconds(positionSeconds)} of ${formatSeconds(durationSeconds)}`}
         tapToSeek
         maximumValue={durationSeconds}
         value={dragStartSeconds ?? positionSeconds}

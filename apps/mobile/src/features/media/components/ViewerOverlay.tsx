@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import Animated, { ReduceMotion, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MediaMessage } from '@/services';
@@ -9,6 +10,9 @@ import { spacing } from '@/theme';
 
 import { MediaTopBar } from './MediaTopBar';
 import { buildStyles } from './styles/Viewer.styles';
+
+/** A fade moves nothing, so it also runs under Reduce Motion. */
+const FADE_TIMING = { duration: 180, reduceMotion: ReduceMotion.Never };
 
 interface ViewerOverlayProps {
   message: MediaMessage;
@@ -31,11 +35,14 @@ export function ViewerOverlay({
   const { peerName } = usePeerName();
   const dayLabel = useDayLabel(message.createdAt);
   const timeLabel = useTimeFormat().format(message.createdAt);
-  const barStyle = [styles.bar, !isVisible && styles.hidden];
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isVisible ? 1 : 0, FADE_TIMING),
+  }));
+  const barStyle = [styles.bar, fadeStyle, !isVisible && styles.inert];
 
   return (
     <>
-      <View style={[barStyle, styles.topBar]}>
+      <Animated.View style={[barStyle, styles.topBar]}>
         <MediaTopBar
           title={message.isOutgoing ? 'You' : peerName}
           subtitle={`${dayLabel}, ${timeLabel}`}
@@ -51,9 +58,11 @@ export function ViewerOverlay({
           }
           onClose={onClose}
         />
-      </View>
+      </Animated.View>
       {(message.body !== null || message.kind === 'video') && (
-        <View style={[barStyle, styles.bottomBar, { paddingBottom: insets.bottom + spacing.sm }]}>
+        <Animated.View
+          style={[barStyle, styles.bottomBar, { paddingBottom: insets.bottom + spacing.sm }]}
+        >
           {message.body !== null && (
             <ScrollView key={message.id} alwaysBounceVertical={false} style={styles.caption}>
               <AppText color="onPrimary" align="center">
@@ -62,7 +71,7 @@ export function ViewerOverlay({
             </ScrollView>
           )}
           {children}
-        </View>
+        </Animated.View>
       )}
     </>
   );

@@ -23,6 +23,8 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 interface ViewerPagerProps {
   messages: MediaMessage[];
   currentMessage: MediaMessage;
+  /** Whether `currentMessage` starts playing by itself, if it is a video. */
+  shouldAutoplay: boolean;
   onMessageChange: (messageId: string) => void;
   onShowInChat?: () => void;
   onClose: () => void;
@@ -32,6 +34,7 @@ interface ViewerPagerProps {
 export function ViewerPager({
   messages,
   currentMessage,
+  shouldAutoplay,
   onMessageChange,
   onShowInChat,
   onClose,
@@ -50,7 +53,7 @@ export function ViewerPager({
 
   function handleIndexChange(nextIndex: number) {
     const nextMessage = messages[nextIndex];
-    if (nextMessage) onMessageChange(nextMessage.id);
+    if (nextMessage && nextIndex !== index) onMessageChange(nextMessage.id);
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
@@ -108,7 +111,7 @@ export function ViewerPager({
             key={video.uri}
             player={player}
             durationMs={currentMessage.attachment.durationMs}
-            playsOnMount
+            playsOnMount={shouldAutoplay}
           />
         )}
         {isVideo && video.uri === null && !video.hasFailed && (

@@ -16,6 +16,7 @@ import { hasCompleteFile } from '../utils/transferStatus';
 import { buildStyles, FRAME_PADDING } from './styles/VisualMediaContent.styles';
 import { Thumbnail } from './Thumbnail';
 import { TransferButton } from './TransferButton';
+import { TransferError } from './TransferError';
 
 interface VisualMediaContentProps {
   /** A message of kind `photo` or `video`. */
@@ -40,60 +41,55 @@ export function VisualMediaContent({
   const transfer = useTransfer(message);
   const isVideo = message.kind === 'video';
   const badgeText = buildBadgeText(message, transfer);
-  const errorText = buildErrorText(message, transfer);
 
   function openViewer() {
     Keyboard.dismiss();
-    navigation.navigate('MediaViewer', { messageId: message.id });
+    navigation.navigate('MediaViewer', { messageId: message.id, shouldAutoplay: true });
   }
 
   return (
     <View style={{ width: size.width + 2 * FRAME_PADDING }}>
       {quote}
-      <View style={[styles.picture, { minHeight: size.height }]}>
-        <Pressable
-          role="button"
-          aria-label={compact([upperFirst(message.kind), badgeText]).join(', ')}
-          disabled={!hasCompleteFile(message)}
-          onPress={openViewer}
-          style={({ pressed }) => [styles.openButton, pressed && styles.pressed]}
-        >
-          <Thumbnail message={message} transferredBytes={transfer.transferredBytes} />
-          {badgeText !== '' && (
-            <View style={[styles.badge, styles.topBadge]}>
-              {isVideo && <Icon name="videocam" size={14} color="onPrimary" />}
-              <AppText
-                variant="caption"
-                color="onPrimary"
-                maxFontSizeMultiplier={1.3}
-                style={styles.badgeText}
-              >
-                {badgeText}
-              </AppText>
+      <View style={[styles.frame, { minHeight: size.height }]}>
+        <View style={styles.picture}>
+          <Pressable
+            role="button"
+            aria-label={compact([upperFirst(message.kind), badgeText]).join(', ')}
+            disabled={!hasCompleteFile(message)}
+            onPress={openViewer}
+            style={({ pressed }) => [styles.openButton, pressed && styles.pressed]}
+          >
+            <Thumbnail message={message} transferredBytes={transfer.transferredBytes} />
+            {badgeText !== '' && (
+              <View style={[styles.badge, styles.topBadge]}>
+                {isVideo && <Icon name="videocam" size={14} color="onPrimary" />}
+                <AppText
+                  variant="caption"
+                  color="onPrimary"
+                  maxFontSizeMultiplier={1.3}
+                  style={styles.badgeText}
+                >
+                  {badgeText}
+                </AppText>
+              </View>
+            )}
+            {isVideo && transfer.status === 'idle' && (
+              <View style={[styles.circle, styles.playCircle]}>
+                <Icon name="play" size={24} color="onPrimary" />
+              </View>
+            )}
+          </Pressable>
+          <TransferButton transfer={transfer} sizeBytes={message.attachment.sizeBytes} />
+          {transfer.status === 'downloadFailed' && (
+            <View style={styles.circle}>
+              <Icon name="cloud-offline-outline" size={24} color="onPrimary" />
             </View>
           )}
-          {isVideo && transfer.status === 'idle' && (
-            <View style={[styles.circle, styles.playCircle]}>
-              <Icon name="play" size={24} color="onPrimary" />
-            </View>
+          {caption === null && (
+            <View style={[styles.badge, styles.footerBadge]}>{overlayFooter}</View>
           )}
-        </Pressable>
-        <TransferButton transfer={transfer} sizeBytes={message.attachment.sizeBytes} />
-        {transfer.status === 'downloadFailed' && (
-          <View style={styles.circle}>
-            <Icon name="alert" size={24} color="onPrimary" />
-          </View>
-        )}
-        {errorText !== null && (
-          <View style={styles.error}>
-            <AppText variant="caption" color="onPrimary" align="center">
-              {errorText}
-            </AppText>
-          </View>
-        )}
-        {caption === null && (
-          <View style={[styles.badge, styles.footerBadge]}>{overlayFooter}</View>
-        )}
+        </View>
+        <TransferError message={message} status={transfer.status} />
       </View>
       {caption}
     </View>
@@ -109,11 +105,4 @@ function buildBadgeText({ attachment }: MediaMessage, { status, transferredBytes
     isTransferring && formatByteProgress(transferredBytes, sizeBytes),
     status === 'paused' && formatByteSize(sizeBytes),
   ]).join(' · ');
-}
-
-function buildErrorText({ kind, attachment }: MediaMessage, { status }: Transfer) {
-  if (status === 'storageFull') {
-    return `This phone is full. Free up ${formatByteSize(attachment.sizeBytes)} and this ${kind} will arrive.`;
-  }
-  return status === 'downloadFailed' ? `This ${kind} didn't arrive whole. Ask for it again.` : null;
 }

@@ -30,6 +30,12 @@ export function MediaPreviewScreen() {
   const { isSending, startSending, cancelSending } = useSelectionSending();
   const dismissal = usePreviewDismissal(cancelSending);
 
+  function sendSelection() {
+    // The progress belongs to the item that is prepared first.
+    setCurrentUri(items.find(isSendableItem)?.uri);
+    startSending();
+  }
+
   const removeButton = currentItem && (
     <IconButton
       icon="trash-outline"
@@ -72,7 +78,7 @@ export function MediaPreviewScreen() {
             isEditable={items.length > 0}
             canSend={items.some(isSendableItem)}
             onChange={(text) => mediaSelection.setCaption(text)}
-            onSend={startSending}
+            onSend={sendSelection}
           />
         )}
       </KeyboardStickyView>

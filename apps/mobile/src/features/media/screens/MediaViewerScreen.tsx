@@ -12,11 +12,15 @@ import { useVisualMedia } from '../hooks/useVisualMedia';
 export function MediaViewerScreen({ navigation, route }: RootScreenProps<'MediaViewer'>) {
   const { messages, hasFailed } = useVisualMedia();
   const { showErrorToast } = useToast();
-  const [currentId, setCurrentId] = useState(route.params.messageId);
-  const currentMessage = messages?.find(({ id }) => id === currentId);
+  // An unlock mounts the screen again from its route parameters, so they hold the current item.
+  const { messageId, shouldAutoplay, canShowInChat } = route.params;
+  const [restoredMessageId] = useState(shouldAutoplay ? null : messageId);
+  const currentMessage = messages?.find(({ id }) => id === messageId);
   const isRemoved = messages !== null && !currentMessage;
   const closeViewer = useCallback(() => navigation.goBack(), [navigation]);
-  const showInChat = () => navigation.popTo('Chat', { focusMessageId: currentId });
+  const showInChat = () => navigation.popTo('Chat', { focusMessageId: messageId });
+
+  useEffect(() => navigation.setParams({ shouldAutoplay: false }), [navigation]);
 
   // Advancing instead would start the disappearing timer of an item that the user did not open.
   useEffect(() => {
@@ -31,8 +35,9 @@ export function MediaViewerScreen({ navigation, route }: RootScreenProps<'MediaV
         <ViewerPager
           messages={messages}
           currentMessage={currentMessage}
-          onMessageChange={setCurrentId}
-          onShowInChat={route.params.canShowInChat ? showInChat : undefined}
+          shouldAutoplay={messageId !== restoredMessageId}
+          onMessageChange={(nextId) => navigation.setParams({ messageId: nextId })}
+          onShowInChat={canShowInChat ? showInChat : undefined}
           onClose={closeViewer}
         />
       ) : (

@@ -38,6 +38,7 @@ export function SearchBar({ text, onChangeText, onBack }: SearchBarProps) {
           autoCorrect={false}
           autoCapitalize="none"
           autoComplete="off"
+          maxFontSizeMultiplier={2}
           returnKeyType="search"
           selectionColor={colors.accent}
           placeholderTextColor={colors.textMuted}

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MediaMessage } from '@/services';
 import { AppText, Button, ConfirmationDialog } from '@/shared/components';
-import { usePeerName, useStyles } from '@/shared/hooks';
+import { useAnnouncement, usePeerName, useStyles } from '@/shared/hooks';
 import { formatByteSize } from '@/shared/utils';
 import { spacing } from '@/theme';
 
@@ -24,6 +24,8 @@ export function SelectionBar({ messages, onDeleted }: SelectionBarProps) {
   const { isDeleting, deleteMedia } = useMediaDeletion(onDeleted);
   const [isConfirming, setIsConfirming] = useState(false);
   const isEmpty = messages.length === 0;
+  const countLabel = `${messages.length.toLocaleString()} selected`;
+  useAnnouncement(countLabel);
 
   // Every selected message can expire while the dialog is open.
   if (isConfirming && isEmpty) setIsConfirming(false);
@@ -36,7 +38,7 @@ export function SelectionBar({ messages, onDeleted }: SelectionBarProps) {
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
       <View accessible style={styles.summary}>
-        <AppText variant="bodyStrong">{messages.length.toLocaleString()} selected</AppText>
+        <AppText variant="bodyStrong">{countLabel}</AppText>
         <AppText variant="secondary" color="textMuted">
           {isEmpty ? 'Tap what to delete' : formatByteSize(sumSizeBytes(messages))}
         </AppText>

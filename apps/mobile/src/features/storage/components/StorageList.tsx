@@ -1,11 +1,10 @@
-import { useLocales } from 'expo-localization';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { HistoryList, HistoryPlaceholder } from '@/features/history';
 import type { MediaMessage } from '@/services';
-import { AppText } from '@/shared/components';
-import { useStyles } from '@/shared/hooks';
+import { AppText, Button, IconTile } from '@/shared/components';
+import { useDateFormat, useStyles } from '@/shared/hooks';
 
 import type { ItemSelection } from '../hooks/useItemSelection';
 import {
@@ -29,7 +28,7 @@ interface StorageListProps {
 
 export function StorageList({ messages, selection }: StorageListProps) {
   const styles = useStyles(buildStyles);
-  const [{ languageTag }] = useLocales();
+  const monthFormat = useDateFormat(MONTH_FORMAT);
   const [view, setView] = useState<StorageView>('gallery');
   const items = useMemo(() => buildStorageItems(messages, view), [messages, view]);
 
@@ -38,7 +37,7 @@ export function StorageList({ messages, selection }: StorageListProps) {
       case 'month':
         return (
           <AppText role="heading" variant="overline" color="textMuted" style={styles.month}>
-            {new Intl.DateTimeFormat(languageTag, MONTH_FORMAT).format(item.timestamp)}
+            {monthFormat.format(item.timestamp)}
           </AppText>
         );
       case 'tiles':
@@ -81,9 +80,13 @@ export function StorageList({ messages, selection }: StorageListProps) {
         </View>
       }
       ListEmptyComponent={
-        <AppText color="textMuted" align="center" style={styles.emptyText}>
-          No photos or videos yet. Your voice notes are under Largest first.
-        </AppText>
+        <View style={styles.emptyGallery}>
+          <IconTile icon="images-outline" tone="primary" />
+          <AppText role="heading" variant="headline" align="center" style={styles.emptyTitle}>
+            No photos or videos yet
+          </AppText>
+          <Button label="Show voice notes" variant="text" onPress={() => setView('largest')} />
+        </View>
       }
     />
   );

@@ -13,8 +13,12 @@ export function useItemPressProps(message: MediaMessage, selection: ItemSelectio
   const toggleItem = () => selection.toggleItem(message);
 
   function openItem() {
-    if (message.kind === 'voice') jumpToMessage(message.id);
-    else navigation.navigate('MediaViewer', { messageId: message.id, canShowInChat: true });
+    const messageId = message.id;
+    if (message.kind === 'voice') {
+      jumpToMessage(messageId);
+    } else {
+      navigation.navigate('MediaViewer', { messageId, shouldAutoplay: true, canShowInChat: true });
+    }
   }
 
   return {

@@ -18,6 +18,17 @@ export const buildStyles = ({ colors }: Theme) =>
       overflow: 'hidden',
       backgroundColor: colors.surface,
     },
+    duration: {
+      position: 'absolute',
+      bottom: 0,
+      width: '100%',
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 3,
+      paddingBottom: 2,
+      backgroundColor: colors.mediaScrim,
+    },
     selectionBorder: {
       position: 'absolute',
       inset: 0,

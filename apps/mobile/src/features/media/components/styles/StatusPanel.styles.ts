@@ -10,5 +10,6 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: gutters.form,
   },
-  description: { maxWidth: 290 },
+  title: { marginTop: spacing.sm },
+  description: { maxWidth: 272 },
 });

@@ -6,7 +6,7 @@ export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     gallery: { flex: 1 },
     bar: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.mediaScrim },
-    hidden: { opacity: 0, pointerEvents: 'none' },
+    inert: { pointerEvents: 'none' },
     topBar: { top: 0 },
     bottomBar: { bottom: 0, paddingTop: spacing.sm },
     caption: { maxHeight: 120, marginVertical: spacing.md, paddingHorizontal: spacing.xl },

@@ -5,17 +5,21 @@ import { fontFamilies, PRESSED_OPACITY, radii, spacing, type Theme } from '@/the
 export const FRAME_PADDING = 3;
 export const CIRCLE_SIZE = 52;
 const BADGE_RADIUS = 11;
+const MIN_PICTURE_HEIGHT = 2 * CIRCLE_SIZE;
 
 export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    picture: {
+    frame: {
       margin: FRAME_PADDING,
-      // Keeps an error clear of the badges.
-      paddingVertical: spacing.xxl,
-      alignItems: 'center',
-      justifyContent: 'center',
       borderRadius: radii.bubble - FRAME_PADDING,
       overflow: 'hidden',
+    },
+    // An error takes its height from the picture, so that the last row does not grow out of view.
+    picture: {
+      flexGrow: 1,
+      minHeight: MIN_PICTURE_HEIGHT,
+      alignItems: 'center',
+      justifyContent: 'center',
       backgroundColor: colors.outline,
     },
     openButton: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
@@ -44,11 +48,4 @@ export const buildStyles = ({ colors }: Theme) =>
     topBadge: { top: spacing.sm, start: spacing.sm },
     footerBadge: { bottom: spacing.sm, end: spacing.sm },
     badgeText: { flexShrink: 1, fontFamily: fontFamilies.medium, fontVariant: ['tabular-nums'] },
-    error: {
-      margin: spacing.sm,
-      paddingVertical: 6,
-      paddingHorizontal: spacing.md,
-      borderRadius: BADGE_RADIUS,
-      backgroundColor: colors.dangerFill,
-    },
   });

@@ -9,7 +9,8 @@ const TILE_PADDING = 2;
 export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     header: { gap: spacing.lg, paddingVertical: spacing.sm, paddingHorizontal: gutters.settings },
-    emptyText: { padding: spacing.xxl },
+    emptyGallery: { alignItems: 'center', padding: spacing.xxl },
+    emptyTitle: { marginTop: spacing.md },
     month: {
       paddingTop: spacing.lg,
       paddingBottom: spacing.sm,

@@ -8,6 +8,9 @@ export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     bar: {
       flexDirection: 'row',
+      // At a large text size the button moves below the summary.
+      flexWrap: 'wrap',
+      gap: spacing.md,
       alignItems: 'center',
       paddingTop: spacing.md,
       paddingHorizontal: gutters.settings,
@@ -15,7 +18,7 @@ export const buildStyles = ({ colors }: Theme) =>
       borderTopColor: colors.outline,
       backgroundColor: colors.surface,
     },
-    summary: { flex: 1, marginEnd: spacing.md },
+    summary: { flexGrow: 1 },
     deleteButton: { minWidth: 128 },
     mark: {
       width: MARK_SIZE,

@@ -6,6 +6,7 @@ import type { SqlConnection, SqlDatabase, SqlValue } from '@/platform';
 import type { Faults } from './faults';
 import { InMemoryDatabase } from './InMemoryDatabase';
 import type { KeyValueStore } from './keyValueStore';
+import { waitUntilFalse } from './media/waitUntilFalse';
 import { decryptFile, encryptFile } from './sodiumCrypto';
 
 const FILE_KEY = 'database';
@@ -101,6 +102,8 @@ export class FakeSqlDatabase implements SqlDatabase {
   }
 
   private async executeSql(file: OpenFile, sql: string, parameters?: SqlValue[]) {
+    const { isDatabaseStalled } = this.faults;
+    if (isDatabaseStalled.get()) await waitUntilFalse(isDatabaseStalled);
     if (this.openFile !== file) throw new Error(`cannot run "${sql}": the connection is closed`);
     const isWrite = WRITE_STATEMENT.test(sql);
     if (isWrite) this.assertDiskHasSpace();

@@ -8,6 +8,8 @@ export function createFaults() {
     isSecureStorageUnreadable: atom(false),
     /** `NativeCrypto.deriveArgon2id` stays pending until this is false. */
     isKeyDerivationStalled: atom(false),
+    /** Every SQL statement stays pending until this is false. */
+    isDatabaseStalled: atom(false),
   };
 }
 

@@ -74,10 +74,21 @@ test.describe('reactions', () => {
     await openMessageMenu(getBubble(joiner, TEXT));
     await joiner.pressButton('More reactions');
 
-    await joiner.page.getByPlaceholder('Search').fill('pizza');
-    await joiner.page.locator('[tabindex]', { hasText: /^🍕$/ }).click();
+    await joiner.getField('Search emoji').fill('pizza');
+    await joiner.pressButton('pizza');
 
     await expect(initiator.page.getByLabel('Your person reacted 🍕')).toBeVisible();
+  });
+
+  test('the picker applies the chosen skin tone', async ({ phones: { initiator, joiner } }) => {
+    await openMessageMenu(getBubble(joiner, TEXT));
+    await joiner.pressButton('More reactions');
+
+    await joiner.pressButton('Skin tone');
+    await joiner.page.getByRole('radio', { name: 'Medium', exact: true }).click();
+    await joiner.pressButton('waving hand');
+
+    await expect(initiator.page.getByLabel('Your person reacted 👋🏽')).toBeVisible();
   });
 
   test('a tap on an own reaction removes it from both phones', async ({

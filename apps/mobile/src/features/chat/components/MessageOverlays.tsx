@@ -5,8 +5,9 @@ import type { View } from 'react-native';
 import { useConversation } from '@/shared/hooks';
 
 import { useInteractionState } from '../hooks/useInteractionState';
-import { DeleteSheet } from './DeleteSheet';
+import { DeleteOptions } from './DeleteOptions';
 import { MessageMenu } from './MessageMenu';
+import { MessageSheet } from './MessageSheet';
 import { ReactionPicker } from './ReactionPicker';
 
 /** Reads the message from the timeline, so an open overlay follows an edit, deletion or expiry. */
@@ -32,12 +33,17 @@ export function MessageOverlays({ blurTargetRef }: { blurTargetRef: RefObject<Vi
           onClose={closeOverlay}
         />
       )}
-      {message && openOverlay?.type === 'emojiPicker' && (
-        <ReactionPicker message={message} onClose={closeOverlay} />
-      )}
-      <DeleteSheet
+      <MessageSheet
+        label="Choose a reaction"
+        message={openOverlay?.type === 'emojiPicker' ? message : undefined}
+        onClose={closeOverlay}
+        renderContent={(target) => <ReactionPicker message={target} onClose={closeOverlay} />}
+      />
+      <MessageSheet
+        label="Delete message"
         message={openOverlay?.type === 'deleteSheet' ? message : undefined}
         onClose={closeOverlay}
+        renderContent={(target) => <DeleteOptions message={target} onClose={closeOverlay} />}
       />
     </>
   );

@@ -1,8 +1,9 @@
-import { Pressable, Text, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '@/shared/components';
 import { useStyles } from '@/shared/hooks';
 
+import { EmojiButton } from './EmojiButton';
 import { buildStyles } from './styles/ReactionBar.styles';
 
 const DEFAULT_REACTIONS = ['❤️', '😂', '😍', '😢', '👍'];
@@ -29,21 +30,13 @@ export function ReactionBar({ currentReaction, onChange, onOpenPicker }: Reactio
       {listReactions(currentReaction).map((emoji) => {
         const isCurrent = emoji === currentReaction;
         return (
-          <Pressable
+          <EmojiButton
             key={emoji}
-            role="button"
-            aria-label={isCurrent ? `Remove your reaction ${emoji}` : `React with ${emoji}`}
+            emoji={emoji}
+            label={isCurrent ? `Remove your reaction ${emoji}` : `React with ${emoji}`}
+            isHighlighted={isCurrent}
             onPress={() => onChange(isCurrent ? null : emoji)}
-            style={({ pressed }) => [
-              styles.option,
-              isCurrent && styles.current,
-              pressed && styles.pressed,
-            ]}
-          >
-            <Text allowFontScaling={false} style={styles.emoji}>
-              {emoji}
-            </Text>
-          </Pressable>
+          />
         );
       })}
       <IconButton

@@ -16,18 +16,4 @@ export const buildStyles = ({ colors }: Theme) =>
       borderRadius: radii.pill,
       backgroundColor: colors.surface,
     },
-    option: {
-      width: sizes.touchTarget,
-      height: sizes.touchTarget,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: radii.pill,
-    },
-    current: {
-      borderWidth: 1.5,
-      borderColor: colors.primary,
-      backgroundColor: colors.primaryContainer,
-    },
-    pressed: { transform: [{ scale: 1.2 }] },
-    emoji: { fontSize: 26, lineHeight: 34, color: colors.text },
   });

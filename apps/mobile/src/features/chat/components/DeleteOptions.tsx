@@ -1,36 +1,15 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Message } from '@/services';
-import { AppText, Button, Sheet } from '@/shared/components';
+import { AppText, Button } from '@/shared/components';
 import { usePeerName } from '@/shared/hooks';
 
 import { useIsReadOnly } from '../hooks/useIsReadOnly';
 import { useMessageMutations } from '../hooks/useMessageMutations';
 import { canRespondTo } from '../utils/availableActions';
-import { styles } from './styles/DeleteSheet.styles';
+import { styles } from './styles/DeleteOptions.styles';
 
-interface DeleteSheetProps {
-  /** The sheet is open while this is defined. */
-  message: Message | undefined;
-  onClose: () => void;
-}
-
-export function DeleteSheet({ message, onClose }: DeleteSheetProps) {
-  // Keeps the content in place while the sheet slides out.
-  const [lastMessage, setLastMessage] = useState(message);
-  if (message && message !== lastMessage) setLastMessage(message);
-
-  return (
-    <Sheet isVisible={message !== undefined} onDismiss={onClose}>
-      <View style={!message && styles.closing}>
-        {lastMessage && <DeleteOptions message={lastMessage} onClose={onClose} />}
-      </View>
-    </Sheet>
-  );
-}
-
-function DeleteOptions({ message, onClose }: { message: Message; onClose: () => void }) {
+export function DeleteOptions({ message, onClose }: { message: Message; onClose: () => void }) {
   const { midSentencePeerName } = usePeerName();
   const { deleteForMe, deleteForBoth } = useMessageMutations(message);
   const isReadOnly = useIsReadOnly();
@@ -48,7 +27,7 @@ function DeleteOptions({ message, onClose }: { message: Message; onClose: () => 
       </AppText>
       <AppText color="textMuted" align="center" style={styles.explanation}>
         {canDeleteForBoth
-          ? `If you delete it for both, ${midSentencePeerName} sees that a message was deleted.\nThere is no undo.`
+          ? `If you delete it for both, ${midSentencePeerName} sees that a message was deleted. There is no undo.`
           : 'It is erased from this phone only.\nThere is no undo.'}
       </AppText>
       {canDeleteForBoth && (

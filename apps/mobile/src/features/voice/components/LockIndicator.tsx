@@ -12,7 +12,7 @@ export function LockIndicator({ gesture }: { gesture: RecordGesture }) {
   const { cancelProgress, lockProgress } = gesture;
 
   const dragStyle = useAnimatedStyle(() => ({
-    opacity: 1 - cancelProgress.get(),
+    opacity: Math.max(0, 1 - 2 * cancelProgress.get()),
     transform: [{ translateY: (-lockProgress.get() * SLIDE_THRESHOLD) / 2 }],
   }));
 

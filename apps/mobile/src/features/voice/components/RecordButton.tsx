@@ -1,7 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { FadeIn, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, {
+  FadeIn,
+  ReduceMotion,
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { AppText, Icon, PermissionDialog } from '@/shared/components';
 import { useStyles } from '@/shared/hooks';
@@ -35,7 +40,10 @@ export function RecordButton({ controls }: { controls: RecordingControls }) {
     <View>
       {isHeld && <LockIndicator gesture={controls.gesture} />}
       {hint !== undefined && (
-        <Animated.View entering={FadeIn} style={styles.hintContainer}>
+        <Animated.View
+          entering={FadeIn.reduceMotion(ReduceMotion.Never)}
+          style={styles.hintContainer}
+        >
           <AppText variant="secondary" color="background" style={styles.hint}>
             {hint}
           </AppText>

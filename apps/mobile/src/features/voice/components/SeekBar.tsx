@@ -47,6 +47,7 @@ export function SeekBar({ playback, disabled = false }: SeekBarProps) {
     seekTo(clamp(positionMs + (direction * durationMs) / ACCESSIBILITY_STEP_COUNT, 0, durationMs));
   }
 
+  const fraction = durationMs > 0 ? positionMs / durationMs : 0;
   const valueText = [positionMs, durationMs]
     .map((timeMs) => formatSeconds(timeMs / millisecondsInSecond))
     .join(' of ');
@@ -58,6 +59,9 @@ export function SeekBar({ playback, disabled = false }: SeekBarProps) {
         accessibilityRole="adjustable"
         aria-label="Voice note position"
         aria-disabled={disabled}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(fraction * 100)}
         aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={stepPosition}
@@ -66,7 +70,7 @@ export function SeekBar({ playback, disabled = false }: SeekBarProps) {
       >
         <Waveform
           levels={resampleWaveform(samples, barCount)}
-          highlightedCount={Math.round((positionMs / durationMs) * barCount)}
+          highlightedCount={Math.round(fraction * barCount)}
         />
       </View>
     </GestureDetector>

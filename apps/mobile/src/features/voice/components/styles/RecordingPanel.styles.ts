@@ -38,11 +38,11 @@ export const buildStyles = ({ colors }: Theme) =>
       paddingHorizontal: spacing.md,
       backgroundColor: colors.background,
     },
-    cancelIcon: {
+    cancelTarget: {
       position: 'absolute',
       height: '100%',
-      justifyContent: 'center',
-      paddingEnd: spacing.sm,
-      backgroundColor: colors.background,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
     },
   });

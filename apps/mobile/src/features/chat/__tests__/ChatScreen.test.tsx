@@ -61,7 +61,7 @@ describe('message rows', () => {
   it('explains a message of an unsupported kind', async () => {
     await renderMessages([buildMessage(1, { kind: 'unsupported', body: null })]);
 
-    expect(screen.getByText('This message needs a newer version of Sotto.')).toBeOnTheScreen();
+    expect(screen.getByText('Update Sotto to see this message.')).toBeOnTheScreen();
   });
 });
 

@@ -1,10 +1,10 @@
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AttachButton, CameraButton } from '@/features/media';
 import { RecordButton, RecordingPanel, useRecordingControls } from '@/features/voice';
 import { Notice, SendButton } from '@/shared/components';
-import { usePeerName, useStyles } from '@/shared/hooks';
+import { useIsShortWindow, usePeerName, useStyles } from '@/shared/hooks';
 import { spacing, useTheme } from '@/theme';
 
 import { useComposer } from '../hooks/useComposer';
@@ -13,13 +13,14 @@ import { useMessageEditor } from '../hooks/useMessageEditor';
 import { useReplyTarget } from '../hooks/useReplyTarget';
 import { validateText } from '../utils/validateText';
 import { ComposerQuote } from './ComposerQuote';
-import { buildStyles } from './styles/ComposerBar.styles';
+import { buildStyles, getMaxInputHeight, MAX_FONT_SCALE } from './styles/ComposerBar.styles';
 
 /** Owns the text, so a keystroke renders nothing outside this component. */
 export function ComposerBar({ onSent }: { onSent: () => void }) {
   const styles = useStyles(buildStyles);
   const { colors, colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
+  const maxInputHeight = getMaxInputHeight(useWindowDimensions().fontScale, useIsShortWindow());
   const { midSentencePeerName } = usePeerName();
   const { inputRef } = useInteractionState();
   const composer = useComposer(onSent);
@@ -68,11 +69,14 @@ export function ComposerBar({ onSent }: { onSent: () => void }) {
         />
       )}
       <View style={[styles.controls, !editor && styles.controlsWithAttachButton]}>
-        {/* The field stays mounted during a recording, so that a hold leaves the keyboard open. */}
+        {/* During a hold the field is only transparent, so that the keyboard stays open. */}
         <View
           collapsable={false}
-          aria-hidden={recording.hasRecording}
-          style={[styles.textControls, recording.hasRecording && styles.hidden]}
+          style={[
+            styles.textControls,
+            recording.isHeld && styles.transparent,
+            recording.canSend && styles.hidden,
+          ]}
         >
           {!editor && <AttachButton />}
           <View style={[styles.field, errorMessage !== null && styles.invalidField]}>
@@ -88,8 +92,8 @@ export function ComposerBar({ onSent }: { onSent: () => void }) {
               value={text}
               onChangeText={changeText}
               hitSlop={spacing.sm}
-              maxFontSizeMultiplier={2}
-              style={styles.input}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={[styles.input, { maxHeight: maxInputHeight }]}
             />
             <View style={styles.fieldAccessory}>{!hasText && !editor && <CameraButton />}</View>
           </View>

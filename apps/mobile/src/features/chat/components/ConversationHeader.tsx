@@ -41,7 +41,13 @@ export function ConversationHeader({ onOpenSearch, onOpenSettings }: Conversatio
           )}
         </View>
         <View style={styles.titles}>
-          <AppText role="heading" variant="headline" color="onPrimary" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="headline"
+            color="onPrimary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
             {peerName}
           </AppText>
           <ConversationSubtitle />

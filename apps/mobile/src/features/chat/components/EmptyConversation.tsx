@@ -4,20 +4,9 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText, Halo, SealLogo } from '@/shared/components';
 
-import { useIsReadOnly } from '../hooks/useIsReadOnly';
 import { styles } from './styles/EmptyConversation.styles';
 
-const WRITABLE_TEXTS = {
-  title: "It's just you two here",
-  description: 'Say the first thing. Only these two phones can ever open it.',
-};
-const READ_ONLY_TEXTS = {
-  title: 'No messages',
-  description: 'There is nothing to read on this phone.',
-};
-
 export function EmptyConversation() {
-  const { title, description } = useIsReadOnly() ? READ_ONLY_TEXTS : WRITABLE_TEXTS;
   // The parent moves by `keyboardOffset`; reversing half of it keeps the content centred.
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const centeringStyle = useAnimatedStyle(() => ({
@@ -31,10 +20,10 @@ export function EmptyConversation() {
           <SealLogo size={88} />
         </Halo>
         <AppText role="heading" variant="subtitle" align="center" style={styles.title}>
-          {title}
+          {"It's just you two here"}
         </AppText>
         <AppText color="textMuted" align="center" style={styles.description}>
-          {description}
+          Say the first thing. Only these two phones can ever open it.
         </AppText>
       </ScrollView>
     </Animated.View>

@@ -1,5 +1,5 @@
 import { Pressable, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 
 import { AppText, Icon } from '@/shared/components';
 import { useStyles } from '@/shared/hooks';
@@ -18,7 +18,7 @@ export function JumpToLatestButton({ unreadCount, onPress }: JumpToLatestButtonP
   const hasUnread = unreadCount > 0;
 
   return (
-    <Animated.View entering={FadeIn} style={styles.container}>
+    <Animated.View entering={FadeIn.reduceMotion(ReduceMotion.Never)} style={styles.container}>
       <Pressable
         role="button"
         aria-label={hasUnread ? `Jump to latest, ${unreadCount} unread` : 'Jump to latest'}

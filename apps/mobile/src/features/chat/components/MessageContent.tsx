@@ -15,7 +15,7 @@ const PLACEHOLDERS = {
   deleted: { icon: 'ban-outline', text: 'Message deleted' },
   unsupported: {
     icon: 'arrow-up-circle-outline',
-    text: 'This message needs a newer version of Sotto.',
+    text: 'Update Sotto to see this message.',
   },
 } as const;
 

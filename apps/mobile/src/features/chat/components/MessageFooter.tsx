@@ -5,8 +5,10 @@ import type { Message } from '@/services';
 import { AppText, Icon } from '@/shared/components';
 import { usePeerName } from '@/shared/hooks';
 
+import { useIconScale } from '../hooks/useIconScale';
 import { StatusIndicator } from './StatusIndicator';
 import { MARK_ICON_SIZE, styles } from './styles/MessageFooter.styles';
+import { STATUS_ICON_SIZE } from './styles/StatusIndicator.styles';
 
 const STAR_MARK = { icon: 'star', label: 'Starred' } as const;
 const TIMER_MARK = { icon: 'timer-outline', label: 'Disappearing message' } as const;
@@ -32,14 +34,15 @@ export function MessageFooter({
 }: MessageFooterProps & { isOverMedia?: boolean }) {
   const { midSentencePeerName } = usePeerName();
   const { isEdited, label, marks } = getFooterContent(message, timeLabel);
+  const iconScale = useIconScale();
   const senderName = message.isOutgoing ? 'you' : midSentencePeerName;
   const color = isOverMedia ? 'onPrimary' : 'textMuted';
 
   return (
     <View testID="message-footer" accessible={message.attachment !== null} style={styles.footer}>
       {marks.map((mark) => (
-        <View key={mark.icon} role="img" aria-label={mark.label} style={styles.mark}>
-          <Icon name={mark.icon} size={MARK_ICON_SIZE} color={color} />
+        <View key={mark.icon} role="img" aria-label={mark.label}>
+          <Icon name={mark.icon} size={MARK_ICON_SIZE * iconScale} color={color} />
         </View>
       ))}
       <AppText
@@ -60,15 +63,17 @@ export function MessageFooter({
 /** An invisible view as wide as the footer in every locale and font scale. */
 export function MessageFooterSpacer({ message, timeLabel }: MessageFooterProps) {
   const { label, marks } = getFooterContent(message, timeLabel);
+  const iconScale = useIconScale();
 
   return (
-    <View aria-hidden style={[styles.spacer, message.isOutgoing && styles.spacerWithStatus]}>
+    <View aria-hidden style={styles.spacer}>
       <AppText variant="caption" style={styles.label}>
         {label}
       </AppText>
       {marks.map((mark) => (
-        <View key={mark.icon} style={styles.mark} />
+        <View key={mark.icon} style={{ width: MARK_ICON_SIZE * iconScale }} />
       ))}
+      {message.isOutgoing && <View style={{ width: STATUS_ICON_SIZE * iconScale }} />}
     </View>
   );
 }

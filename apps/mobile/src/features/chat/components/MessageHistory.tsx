@@ -1,5 +1,8 @@
 import type { Ref } from 'react';
 
+import { HistoryPlaceholder } from '@/features/history';
+
+import { useIsReadOnly } from '../hooks/useIsReadOnly';
 import { useJumpRequest } from '../hooks/useJumpRequest';
 import { useNewMessageDetector } from '../hooks/useNewMessageDetector';
 import { useTimeline } from '../hooks/useTimeline';
@@ -11,10 +14,21 @@ export function MessageHistory({ listRef }: { listRef: Ref<MessageListHandle> })
   const { timelineState, hasOpenFailed, openTimeline } = useTimeline();
   const isNewMessage = useNewMessageDetector();
   const jumpRequest = useJumpRequest();
+  const isReadOnly = useIsReadOnly();
+  const isEmpty = timelineState.messages.length === 0;
 
   if (hasOpenFailed) return <HistoryLoadError onRetry={openTimeline} />;
   if (!timelineState.isLoaded) return null;
-  if (timelineState.messages.length === 0) return <EmptyConversation />;
+  if (isEmpty && isReadOnly) {
+    return (
+      <HistoryPlaceholder
+        icon="chatbubbles-outline"
+        title="No messages"
+        description="Nothing from this conversation is stored on this phone."
+      />
+    );
+  }
+  if (isEmpty) return <EmptyConversation />;
   return (
     <MessageList
       ref={listRef}

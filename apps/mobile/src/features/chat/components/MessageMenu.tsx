@@ -62,7 +62,13 @@ export function MessageMenu({
   }
 
   return (
-    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label="Message menu"
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
       <AnimatedBlurView
         tint="dark"
         blurMethod="dimezisBlurViewSdk31Plus"

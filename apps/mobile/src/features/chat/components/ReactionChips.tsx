@@ -23,7 +23,12 @@ export function ReactionChips({ message }: { message: Message }) {
   return (
     <View style={[styles.chips, isOutgoing && styles.outgoing]}>
       {peerReaction !== null && (
-        <View accessible aria-label={`${peerName} reacted ${peerReaction}`} style={styles.chip}>
+        <View
+          accessible
+          role="img"
+          aria-label={`${peerName} reacted ${peerReaction}`}
+          style={styles.chip}
+        >
           {renderEmoji(peerReaction)}
         </View>
       )}

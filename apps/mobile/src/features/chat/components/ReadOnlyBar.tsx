@@ -23,7 +23,7 @@ export function ReadOnlyBar({ onOpenUnpair }: { onOpenUnpair: () => void }) {
         {title}
       </AppText>
       <AppText variant="secondary" color="textMuted" align="center" maxFontSizeMultiplier={1.6}>
-        You can still read, but not send.
+        Messages can no longer be sent.
       </AppText>
       <Button
         label={hasEnded ? 'Erase and start over' : 'End pairing'}

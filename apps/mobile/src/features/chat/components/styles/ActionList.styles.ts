@@ -17,6 +17,7 @@ export const buildStyles = ({ colors }: Theme) =>
       alignItems: 'center',
       justifyContent: 'space-between',
       minHeight: 48,
+      paddingVertical: spacing.xs,
       paddingHorizontal: spacing.lg,
     },
     divider: { borderTopWidth: 1, borderTopColor: colors.outline },

@@ -2,8 +2,15 @@ import { StyleSheet } from 'react-native';
 
 import { gutters, sizes, spacing, typography, type Theme } from '@/theme';
 
-const MAX_VISIBLE_LINE_COUNT = 5;
+export const MAX_FONT_SCALE = 2;
 const FIELD_BORDER_WIDTH = 1;
+
+/** A short window shows fewer lines, so that a quote or an error still fits above the keyboard. */
+export function getMaxInputHeight(fontScale: number, isShortWindow: boolean): number {
+  const lineCount = isShortWindow ? 3 : 5;
+  const lineHeight = typography.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  return lineCount * lineHeight + 2 * spacing.xs;
+}
 
 export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
@@ -19,7 +26,8 @@ export const buildStyles = ({ colors }: Theme) =>
     // The button's touch target is wider than its icon.
     controlsWithAttachButton: { marginStart: -spacing.xs },
     textControls: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
-    hidden: { position: 'absolute', width: '100%', opacity: 0, pointerEvents: 'none' },
+    hidden: { display: 'none' },
+    transparent: { position: 'absolute', width: '100%', opacity: 0, pointerEvents: 'none' },
     field: {
       flex: 1,
       flexDirection: 'row',
@@ -35,7 +43,6 @@ export const buildStyles = ({ colors }: Theme) =>
       // Scrolled text is clipped inside this margin, clear of the border.
       marginVertical: 6,
       minHeight: typography.body.lineHeight + 2 * spacing.xs,
-      maxHeight: MAX_VISIBLE_LINE_COUNT * typography.body.lineHeight + 2 * spacing.xs,
       paddingTop: spacing.xs,
       paddingBottom: spacing.xs,
       paddingStart: spacing.lg,

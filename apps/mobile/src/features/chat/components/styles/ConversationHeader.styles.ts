@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { radii, spacing, type Theme } from '@/theme';
 
-export const buildStyles = ({ colors }: Theme) =>
+export const buildStyles = ({ colors, colorScheme }: Theme) =>
   StyleSheet.create({
     bar: {
       flexDirection: 'row',
@@ -11,6 +11,9 @@ export const buildStyles = ({ colors }: Theme) =>
       paddingBottom: spacing.sm,
       paddingStart: spacing.lg,
       paddingEnd: spacing.sm,
+      // The dark header has the colour of the incoming bubbles that scroll under it.
+      borderBottomWidth: colorScheme === 'dark' ? 1 : 0,
+      borderBottomColor: colors.outline,
     },
     avatar: {
       width: 40,

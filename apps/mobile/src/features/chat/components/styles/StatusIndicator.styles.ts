@@ -3,6 +3,6 @@ import { StyleSheet } from 'react-native';
 export const STATUS_ICON_SIZE = 16;
 
 export const styles = StyleSheet.create({
-  container: { width: STATUS_ICON_SIZE, height: STATUS_ICON_SIZE },
+  container: { aspectRatio: 1 },
   layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 });

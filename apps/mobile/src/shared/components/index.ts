@@ -2,6 +2,7 @@ export { AppText } from './AppText';
 export { Button } from './Button';
 export { Card } from './Card';
 export { ConfirmationDialog } from './ConfirmationDialog';
+export { ConfirmedSecretFields } from './ConfirmedSecretFields';
 export { FeatureRow } from './FeatureRow';
 export { FingerprintCard } from './FingerprintCard';
 export { Flame } from './Flame';

@@ -14,7 +14,7 @@ function measurePasscode(passcode: string): number {
 /** The rules apply to the normalized passcode, from which the key is derived. */
 export const newPasscodeSchema = z
   .object({
-    passcode: z
+    secret: z
       .string()
       .refine((passcode) => measurePasscode(passcode) >= MIN_PASSCODE_LENGTH, {
         error: `Too short. Use at least ${MIN_PASSCODE_LENGTH} characters.`,
@@ -25,6 +25,6 @@ export const newPasscodeSchema = z
     confirmation: z.string(),
   })
   .refine(
-    ({ passcode, confirmation }) => normalizePasscode(passcode) === normalizePasscode(confirmation),
+    ({ secret, confirmation }) => normalizePasscode(secret) === normalizePasscode(confirmation),
     { path: ['confirmation'], error: "The two passcodes don't match." },
   );

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { MIN_SHARED_SECRET_LENGTH } from '@/services';
-import { Button, Notice, Screen, SecretField } from '@/shared/components';
+import { Button, ConfirmedSecretFields, Notice, Screen } from '@/shared/components';
 import { triggerErrorHaptic } from '@/shared/utils';
 
 import { sharedSecretSchema } from '../utils/sharedSecretSchema';
@@ -17,16 +17,11 @@ interface SharedSecretFormProps {
 }
 
 export function SharedSecretForm({ onSubmit, onBack }: SharedSecretFormProps) {
-  const {
-    control,
-    handleSubmit,
-    setFocus,
-    formState: { isValid },
-  } = useForm({
+  const form = useForm({
     resolver: zodResolver(sharedSecretSchema),
     defaultValues: { secret: '', confirmation: '' },
   });
-  const submitForm = handleSubmit(({ secret }) => onSubmit(secret), triggerErrorHaptic);
+  const submitForm = form.handleSubmit(({ secret }) => onSubmit(secret), triggerErrorHaptic);
 
   return (
     <Screen
@@ -36,47 +31,19 @@ export function SharedSecretForm({ onSubmit, onBack }: SharedSecretFormProps) {
       <StepHeader
         step={2}
         title="Your shared secret"
-        description="Agree on something only you two would know, and both type it. It never leaves this phone."
+        description="Agree on something only you two know, and both type it."
       />
       <ConnectionNotice />
       <View style={styles.fields}>
-        <Controller
-          control={control}
-          name="secret"
-          rules={{ deps: 'confirmation' }}
-          render={({ field, fieldState }) => (
-            <SecretField
-              ref={field.ref}
-              label="Secret"
-              value={field.value}
-              errorMessage={fieldState.error?.message}
-              autoFocus
-              returnKeyType="next"
-              submitBehavior="submit"
-              onChangeText={field.onChange}
-              onSubmitEditing={() => setFocus('confirmation')}
-            />
-          )}
-        />
-        <Controller
-          control={control}
-          name="confirmation"
-          render={({ field, fieldState }) => (
-            <SecretField
-              ref={field.ref}
-              label="Confirm"
-              value={field.value}
-              errorMessage={fieldState.error?.message}
-              hint={`At least ${MIN_SHARED_SECRET_LENGTH} characters. Capitals don't matter.`}
-              isValid={isValid}
-              returnKeyType="go"
-              onChangeText={field.onChange}
-              onSubmitEditing={() => void submitForm()}
-            />
-          )}
+        <ConfirmedSecretFields
+          form={form}
+          secretLabel="Secret"
+          confirmationLabel="Confirm"
+          hint={`${MIN_SHARED_SECRET_LENGTH}+ characters. Capitals don't matter.`}
+          onSubmit={() => void submitForm()}
         />
       </View>
-      <Notice tone="info" message="If the secrets match, you know that no one is in the middle." />
+      <Notice tone="info" message="It's never sent. A match proves that no one is in the middle." />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { newPasscodeSchema } from '../newPasscodeSchema';
 
 function getErrorMessages(passcode: string, confirmation = passcode): string[] {
-  const { error } = newPasscodeSchema.safeParse({ passcode, confirmation });
+  const { error } = newPasscodeSchema.safeParse({ secret: passcode, confirmation });
   return error?.issues.map(({ message }) => message) ?? [];
 }
 

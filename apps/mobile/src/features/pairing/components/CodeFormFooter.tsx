@@ -21,8 +21,8 @@ export function CodeFormFooter({ form }: { form: CodeForm }) {
 
   return (
     <>
-      {joinButton}
       {suggestionBar}
+      {joinButton}
     </>
   );
 }

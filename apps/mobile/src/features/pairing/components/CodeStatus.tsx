@@ -6,6 +6,7 @@ import { useAnnouncement } from '@/shared/hooks';
 import { useTheme } from '@/theme';
 
 import { useLayoutSize } from '../hooks/useLayoutSize';
+import { CountdownBadge } from './CountdownBadge';
 import { CountdownRing } from './CountdownRing';
 import { styles } from './styles/CodeStatus.styles';
 
@@ -19,15 +20,19 @@ export function CodeStatus({ state, isConnected }: CodeStatusProps) {
   const { isShort } = useLayoutSize();
   const statusText = getStatusText(state, isConnected);
   useAnnouncement(statusText);
+  // The screen has no space for both the ring and the connection notice.
+  const Countdown = isConnected ? CountdownRing : CountdownBadge;
 
   return (
-    <View style={[styles.container, isShort && styles.compactContainer]}>
+    <View
+      style={[styles.container, isShort && styles.compactContainer, !isConnected && styles.row]}
+    >
       {state.status === 'waiting' ? (
-        <CountdownRing expiresAt={state.expiresAt} />
+        <Countdown expiresAt={state.expiresAt} />
       ) : (
         <ActivityIndicator aria-hidden size="large" color={colors.accent} />
       )}
-      <AppText color="textMuted" style={styles.text}>
+      <AppText variant={isShort ? 'secondary' : 'body'} color="textMuted" style={styles.text}>
         {statusText}
       </AppText>
     </View>

@@ -6,7 +6,7 @@ import { useFadeProgress } from '../hooks/useFadeProgress';
 
 interface FadeInViewProps {
   delayMs?: number;
-  style: ViewStyle;
+  style?: ViewStyle;
   children: ReactNode;
 }
 

@@ -4,6 +4,7 @@ import Animated, {
   Easing,
   useAnimatedStyle,
   useDerivedValue,
+  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -33,7 +34,8 @@ export function RingPair({
   isPeerPending = false,
   isDrifting = false,
 }: RingPairProps) {
-  const distance = useSharedValue(CENTER_DISTANCES.initial);
+  const isMotionReduced = useReducedMotion();
+  const distance = useSharedValue(CENTER_DISTANCES[isMotionReduced ? position : 'initial']);
   const drift = useSharedValue(0);
 
   useEffect(() => {

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import Animated, {
   interpolate,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withDelay,
   withSpring,
@@ -23,6 +24,7 @@ const LOGO_SPRING = { mass: 1, stiffness: 280, damping: 18 };
 
 /** The rings interlock, the logo stamps down over them, and the halo ripples out on impact. */
 export function SuccessAnimation({ size }: { size: number }) {
+  const isMotionReduced = useReducedMotion();
   const fadeProgress = useFadeProgress(INTERLOCK_DURATION_MS);
   const springProgress = useSharedValue(0);
 
@@ -34,7 +36,8 @@ export function SuccessAnimation({ size }: { size: number }) {
 
   const ringsStyle = useAnimatedStyle(() => ({ opacity: 1 - fadeProgress.get() }));
   const logoStyle = useAnimatedStyle(() => ({
-    opacity: fadeProgress.get(),
+    // Opaque by the midpoint of the spring, so that the scaling is visible.
+    opacity: isMotionReduced ? fadeProgress.get() : Math.min(springProgress.get() * 2, 1),
     transform: [
       { scale: interpolate(springProgress.get(), [0, 1], [1.8, 1]) },
       { rotate: `${interpolate(springProgress.get(), [0, 1], [-20, 0]).toFixed(2)}deg` },
@@ -42,7 +45,7 @@ export function SuccessAnimation({ size }: { size: number }) {
   }));
 
   return (
-    <Halo size={size} hasRipple rippleDelayMs={IMPACT_DELAY_MS}>
+    <Halo size={size} hasRipple={!isMotionReduced} rippleDelayMs={IMPACT_DELAY_MS}>
       <Animated.View style={[styles.rings, ringsStyle]}>
         <RingPair
           ringSize={size * RING_SIZE_RATIO}

@@ -15,7 +15,7 @@ export function PairChoiceScreen({ navigation }: RootScreenProps<'PairChoice'>) 
 
   return (
     <Screen>
-      {!isShort && <View style={styles.topBarSpacer} />}
+      <View style={isShort ? styles.compactSpacer : styles.topBarSpacer} />
       <StepHeader
         step={1}
         title="Pair with your person"
@@ -31,7 +31,7 @@ export function PairChoiceScreen({ navigation }: RootScreenProps<'PairChoice'>) 
             icon="sparkles-outline"
             tone="primary"
             title="Create code"
-            description="Get six words to read aloud."
+            description="Read six words aloud."
             hasChevron
           />
         </Card>
@@ -40,7 +40,7 @@ export function PairChoiceScreen({ navigation }: RootScreenProps<'PairChoice'>) 
             icon="keypad-outline"
             tone="secondary"
             title="Enter code"
-            description="Type the six words you hear."
+            description="Type what you hear."
             hasChevron
           />
         </Card>

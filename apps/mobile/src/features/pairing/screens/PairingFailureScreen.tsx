@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { AppText, Button, Flame, Halo, Screen } from '@/shared/components';
+import { useAnnouncement } from '@/shared/hooks';
 import { triggerErrorHaptic } from '@/shared/utils';
 import { ThemeProvider } from '@/theme';
 
@@ -38,9 +39,11 @@ export function PairingFailureScreen() {
   const { pairing, state } = usePairing();
   const { isShort } = useLayoutSize();
   useEffect(() => triggerErrorHaptic(), []);
-  if (state.status !== 'failed') return null;
+  const message = state.status === 'failed' ? FAILURE_MESSAGES[state.reason] : undefined;
+  useAnnouncement(message?.title);
+  if (!message) return null;
 
-  const { title, description } = FAILURE_MESSAGES[state.reason];
+  const { title, description } = message;
   const haloSize = isShort ? 190 : 260;
 
   return (

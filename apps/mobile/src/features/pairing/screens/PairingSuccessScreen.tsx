@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { RootScreenProps } from '@/navigation/routes';
 import { AppText, Button, FingerprintCard, Screen } from '@/shared/components';
+import { useAnnouncement } from '@/shared/hooks';
 
 import { FadeInView } from '../components/FadeInView';
 import { SuccessAnimation } from '../components/SuccessAnimation';
@@ -10,19 +11,25 @@ import { usePairing } from '../hooks/usePairing';
 import { styles } from './styles/PairingResult.styles';
 
 const TEXT_FADE_DELAY_MS = 650;
+const BUTTON_FADE_DELAY_MS = 950;
 
 export function PairingSuccessScreen({ navigation }: RootScreenProps<'PairingSuccess'>) {
   const { state } = usePairing();
   const { isShort } = useLayoutSize();
+  useAnnouncement('Sealed');
   if (state.status !== 'succeeded') return null;
 
   return (
     <Screen
       isCentered
-      footer={<Button label="Continue" onPress={() => navigation.navigate('PasscodeOffer')} />}
+      footer={
+        <FadeInView delayMs={BUTTON_FADE_DELAY_MS}>
+          <Button label="Continue" onPress={() => navigation.navigate('PasscodeOffer')} />
+        </FadeInView>
+      }
     >
       <View style={styles.illustration}>
-        <SuccessAnimation size={isShort ? 140 : 260} />
+        <SuccessAnimation size={isShort ? 164 : 260} />
       </View>
       <FadeInView delayMs={TEXT_FADE_DELAY_MS} style={styles.summary}>
         <AppText role="heading" variant={isShort ? 'title' : 'display'} align="center">
@@ -34,7 +41,7 @@ export function PairingSuccessScreen({ navigation }: RootScreenProps<'PairingSuc
           align="center"
           style={styles.description}
         >
-          This space now belongs to the two of you.
+          This space now belongs to the&nbsp;two&nbsp;of&nbsp;you.
         </AppText>
         <FingerprintCard fingerprint={state.pairing.fingerprint} />
       </FadeInView>

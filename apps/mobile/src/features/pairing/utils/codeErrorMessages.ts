@@ -1,16 +1,22 @@
 import type { JoinError } from '@/services';
+import type { IconName } from '@/shared/components';
 
 export type CodeError = JoinError | 'tooManyWords';
 
 interface ErrorMessage {
   title: string;
   message: string;
+  /** Defaults to `danger`. */
+  tone?: 'warning';
+  icon?: IconName;
 }
+
+const CONNECTION_ERROR_STYLE = { tone: 'warning', icon: 'cloud-offline-outline' } as const;
 
 export const CODE_ERROR_MESSAGES: Record<CodeError, ErrorMessage> = {
   codeUnknown: {
     title: "This code wasn't found",
-    message: 'Check the words and their order with your person.',
+    message: 'Check the words and their order.',
   },
   codeExpired: {
     title: 'Code expired',
@@ -25,10 +31,12 @@ export const CODE_ERROR_MESSAGES: Record<CodeError, ErrorMessage> = {
     message: 'Wait a minute, then join again.',
   },
   offline: {
+    ...CONNECTION_ERROR_STYLE,
     title: "You're offline",
     message: 'Connect to the internet, then join again.',
   },
   unreachable: {
+    ...CONNECTION_ERROR_STYLE,
     title: "Can't reach Sotto",
     message: 'Wait a moment, then join again.',
   },

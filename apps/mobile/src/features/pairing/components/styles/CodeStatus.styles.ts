@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.md,
   },
-  compactContainer: { flexDirection: 'row' },
+  compactContainer: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.md },
   text: { flexShrink: 1 },
 });

@@ -13,6 +13,7 @@ export const buildStyles = ({ colors }: Theme) =>
       justifyContent: 'center',
       gap: spacing.sm,
       paddingHorizontal: spacing.md,
+      paddingBottom: spacing.sm,
     },
     chip: {
       minWidth: 80,

@@ -25,6 +25,15 @@ test('a retry after unreadable secure storage opens the history', async ({
   await expect(phone.getMessageRow(MESSAGE_TEXT)).toBeVisible();
 });
 
+test('a failed retry is reported', async ({ relay, createPhone }) => {
+  const storage = await createStorageWithout(relay, /storeKeyRecord$/);
+  const phone = await createPhone('restored', { storage });
+
+  await phone.pressButton('Try again');
+
+  await expect(phone.page.getByRole('alert')).toContainText("That still didn't work.");
+});
+
 test('a reinstall shows Welcome and deletes the stale keys', async ({ relay, createPhone }) => {
   const storage = await createStorageWithout(relay, /^database$/);
 

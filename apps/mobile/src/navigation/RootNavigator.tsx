@@ -23,9 +23,7 @@ export function RootNavigator() {
   if (appState.status === 'erasing') return <EraseScreen reason={appState.reason} />;
 
   if (appState.status === 'launchFailed') {
-    return (
-      <LaunchFailureScreen reason={appState.reason} onRetry={() => void appService.launch()} />
-    );
+    return <LaunchFailureScreen reason={appState.reason} onRetry={() => appService.launch()} />;
   }
 
   // Locking changes the key, which unmounts every screen, dialog and toast in one commit.

@@ -1,4 +1,5 @@
 export { EraseButton } from './components/EraseButton';
+export { IllustratedHeader } from './components/IllustratedHeader';
 export { LockSection } from './components/LockSection';
 export { BiometricOfferScreen } from './screens/BiometricOfferScreen';
 export { ChangePasscodeScreen } from './screens/ChangePasscodeScreen';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Card } from '@/shared/components';
 import { useIsShortWindow } from '@/shared/hooks';
 
 import { styles } from './styles/FeatureList.styles';
@@ -8,5 +8,5 @@ import { styles } from './styles/FeatureList.styles';
 export function FeatureList({ children }: { children: ReactNode }) {
   const isShortWindow = useIsShortWindow();
 
-  return <View style={isShortWindow ? styles.compactFeatures : styles.features}>{children}</View>;
+  return <Card style={isShortWindow ? styles.compactFeatures : styles.features}>{children}</Card>;
 }

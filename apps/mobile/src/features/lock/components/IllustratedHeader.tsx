@@ -16,8 +16,8 @@ export function IllustratedHeader({ icon, title, description }: IllustratedHeade
 
   return (
     <View style={isShortWindow ? styles.compactContainer : styles.container}>
-      <Halo size={isShortWindow ? 76 : 168}>
-        <Icon name={icon} size={isShortWindow ? 30 : 60} color="primary" />
+      <Halo size={isShortWindow ? 96 : 168}>
+        <Icon name={icon} size={isShortWindow ? 36 : 60} color="primary" />
       </Halo>
       <View style={styles.text}>
         <AppText role="heading" variant={isShortWindow ? 'subtitle' : 'title'} align="center">

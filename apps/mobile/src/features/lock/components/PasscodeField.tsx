@@ -15,6 +15,7 @@ interface PasscodeFieldProps {
   entry: PasscodeEntry;
   label: string;
   isLabelHidden?: boolean;
+  placeholder?: string;
   autoFocus?: boolean;
   ref?: Ref<TextInput>;
 }

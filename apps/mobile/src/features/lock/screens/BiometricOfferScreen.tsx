@@ -16,9 +16,9 @@ export function BiometricOfferScreen() {
       <IllustratedHeader
         icon={label.icon}
         title={`Unlock with ${label.name}?`}
-        description="Your passcode is set. This is a shortcut."
+        description="Your passcode is set. Turn this on to open Sotto without typing it."
       />
-      <ListSection footer="Remember your passcode all the same. It is the only other way in.">
+      <ListSection footer="Don't forget your passcode. It's the only other way in.">
         <BiometricRow label={label} />
       </ListSection>
     </Screen>

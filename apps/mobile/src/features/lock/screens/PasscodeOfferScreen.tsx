@@ -50,7 +50,7 @@ export function PasscodeOfferScreen({ navigation }: RootScreenProps<'PasscodeOff
           icon="flame-outline"
           tone="danger"
           title="No room for guessing"
-          description={`${MAX_PASSCODE_ATTEMPTS} wrong attempts erase your copy.`}
+          description={`${MAX_PASSCODE_ATTEMPTS} wrong tries erase the chat.`}
         />
       </FeatureList>
     </Screen>

@@ -13,7 +13,7 @@ export function PasscodeOptionsScreen({ navigation }: RootScreenProps<'PasscodeO
         description="It encrypts your history on this phone."
       />
       <ListSection
-        footer={`Both need your current passcode. ${MAX_PASSCODE_ATTEMPTS} wrong attempts erase the conversation on this phone.`}
+        footer={`Both need your current passcode. After ${MAX_PASSCODE_ATTEMPTS} wrong attempts, this phone erases the conversation.`}
       >
         <ListRow
           icon="keypad"

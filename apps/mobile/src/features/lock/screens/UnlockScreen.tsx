@@ -49,14 +49,25 @@ export function UnlockScreen({ navigation }: RootScreenProps<'Unlock'>) {
   return (
     <Screen footer={footer}>
       <View style={styles.content}>
-        <View style={!isShortWindow && styles.header}>
+        <View style={isShortWindow ? styles.compactHeader : styles.header}>
           {/* On a short phone, the space above the keyboard is needed for the attempts warning. */}
-          {!isShortWindow && <SealLogo size={76} />}
-          <AppText role="heading" variant={isShortWindow ? 'subtitle' : 'title'} align="center">
+          <SealLogo size={isShortWindow ? 32 : 76} />
+          <AppText
+            role="heading"
+            variant={isShortWindow ? 'subtitle' : 'title'}
+            align="center"
+            style={styles.title}
+          >
             Enter your passcode
           </AppText>
         </View>
-        <PasscodeField ref={inputRef} entry={entry} label="Passcode" isLabelHidden />
+        <PasscodeField
+          ref={inputRef}
+          entry={entry}
+          label="Passcode"
+          isLabelHidden
+          placeholder="Passcode"
+        />
         {biometrics.isInvalidated && biometricLabel && (
           <Notice
             tone="warning"

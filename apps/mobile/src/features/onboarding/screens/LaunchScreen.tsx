@@ -4,7 +4,7 @@ import { Screen, SealLogo } from '@/shared/components';
 
 import { styles } from './styles/LaunchScreen.styles';
 
-/** Matches the native splash screen, which covers it on a cold start but not on a retry. */
+/** Matches the native splash screen, which covers it until the launch ends. */
 export function LaunchScreen() {
   return (
     <Screen isCentered>

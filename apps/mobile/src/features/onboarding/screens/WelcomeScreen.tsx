@@ -31,7 +31,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
       <Screen footer={footer}>
         <View style={[styles.content, isShortWindow && styles.compactGap]}>
           <View style={styles.header}>
-            <SealLogo size={isShortWindow ? 56 : 112} />
+            <SealLogo size={isShortWindow ? 72 : 112} />
             <AppText
               role="heading"
               variant={isShortWindow ? 'title' : 'display'}
@@ -51,17 +51,17 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
             <FeatureRow
               icon="heart-outline"
               title="Only the two of you"
-              description="No contacts, groups, strangers or feed."
+              description={'No contacts, groups, strangers\u00A0or\u00A0feed.'}
             />
             <FeatureRow
               icon="lock-closed-outline"
               title="Sealed end to end"
-              description="Nobody else can open it, not even us."
+              description={'Nobody else can open it, not\u00A0even\u00A0us.'}
             />
             <FeatureRow
               icon="phone-portrait-outline"
               title="Kept on your phones"
-              description="No number, no account, no cloud copy."
+              description={'No number, no account, no\u00A0cloud\u00A0copy.'}
             />
           </View>
         </View>

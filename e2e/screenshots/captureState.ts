@@ -58,12 +58,17 @@ async function waitUntilDomIdle(page: Page): Promise<void> {
     async ({ idleMs, timeoutMs }) => {
       const deadline = performance.now() + timeoutMs;
       await new Promise(requestAnimationFrame);
-      let lastMutationTime = performance.now();
-      const observer = new MutationObserver(() => (lastMutationTime = performance.now()));
+      let lastChangeTime = performance.now();
+      const observer = new MutationObserver(() => (lastChangeTime = performance.now()));
       observer.observe(document.body, { attributes: true, childList: true, subtree: true });
       do {
         await new Promise(requestAnimationFrame);
-      } while (performance.now() < Math.min(lastMutationTime + idleMs, deadline));
+        // A CSS animation changes no attribute.
+        const isAnimating = document
+          .getAnimations()
+          .some(({ playState }) => playState === 'running');
+        if (isAnimating) lastChangeTime = performance.now();
+      } while (performance.now() < Math.min(lastChangeTime + idleMs, deadline));
       observer.disconnect();
     },
     { idleMs: DOM_IDLE_MS, timeoutMs: DOM_IDLE_TIMEOUT_MS },

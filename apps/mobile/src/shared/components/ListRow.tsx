@@ -63,6 +63,7 @@ export function ListRow({
       {/* The native switch is lower than a touch target, so the whole row toggles it. */}
       <Pressable
         aria-hidden
+        accessible={false}
         tabIndex={-1}
         onPress={() => onToggle(!isOn)}
         style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressedOverlay]}
@@ -72,9 +73,9 @@ export function ListRow({
         accessibilityLabel={label}
         value={isOn}
         onValueChange={onToggle}
-        ios_backgroundColor={colors.outline}
+        ios_backgroundColor={colors.switchTrack}
         thumbColor={colors.onPrimary}
-        trackColor={{ false: colors.outline, true: colors.accentDark }}
+        trackColor={{ false: colors.switchTrack, true: colors.accentDark }}
       />
     </View>
   );

@@ -36,14 +36,21 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
-  const isOverflowing = contentHeight - styles.content.paddingBottom > viewportHeight;
+  const [isScrolled, setIsScrolled] = useState(false);
+  const isOverflowing = contentHeight - spacing.lg > viewportHeight;
   const hasTopBar = title !== undefined || onBack !== undefined;
   const gutterStyle = { paddingHorizontal: gutters[gutter] };
+  // Without a footer, the content scrolls behind the home bar and ends above it.
+  const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
 
   return (
-    <View style={[styles.container, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View style={[styles.container, { paddingTop: insets.top }]}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      {hasTopBar && <TopBar title={title} onBack={onBack} />}
+      {hasTopBar && (
+        <View style={[styles.header, isScrolled && styles.headerDivider]}>
+          <TopBar title={title} onBack={onBack} />
+        </View>
+      )}
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
         keyboardShouldPersistTaps="handled"
@@ -51,8 +58,14 @@ export function Screen({
         // Lets a hardware keyboard scroll content that has no controls.
         tabIndex={isOverflowing ? 0 : undefined}
         onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
-        contentContainerStyle={[styles.content, gutterStyle, isCentered && styles.centered]}
+        contentContainerStyle={[
+          styles.content,
+          gutterStyle,
+          { paddingBottom },
+          isCentered && styles.centered,
+        ]}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -60,7 +73,12 @@ export function Screen({
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[styles.footer, gutterStyle, isOverflowing && styles.footerDivider]}
+          style={[
+            styles.footer,
+            gutterStyle,
+            { marginBottom: insets.bottom },
+            isOverflowing && styles.footerDivider,
+          ]}
         >
           {footer}
         </KeyboardStickyView>

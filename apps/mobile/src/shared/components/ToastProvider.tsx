@@ -58,7 +58,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
               exiting={FadeOut}
               style={[styles.toast, { top: insets.top }]}
             >
-              <Notice tone={toast.tone} message={toast.message} />
+              <Notice
+                tone={toast.tone}
+                icon={toast.tone === 'info' ? 'checkmark-circle-outline' : undefined}
+                message={toast.message}
+              />
             </Animated.View>
           )}
         </View>

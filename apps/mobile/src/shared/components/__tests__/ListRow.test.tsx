@@ -14,7 +14,8 @@ describe('ListRow', () => {
     const onToggle = jest.fn();
     renderWithProviders(<ListRow icon="key" label="Lock" isOn={false} onToggle={onToggle} />);
 
-    fireEvent(screen.getByRole('switch', { name: 'Lock' }), 'valueChange', true);
+    // Testing Library's role query does not recognise AndroidSwitch.
+    fireEvent(screen.getByLabelText('Lock'), 'valueChange', true);
 
     expect(onToggle).toHaveBeenCalledWith(true);
   });

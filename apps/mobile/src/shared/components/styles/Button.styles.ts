@@ -6,13 +6,17 @@ export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     container: {
       minHeight: sizes.touchTarget,
-      paddingHorizontal: spacing.xl,
+      paddingHorizontal: spacing.sm,
       paddingVertical: spacing.sm,
       borderRadius: radii.pill,
       justifyContent: 'center',
       overflow: 'hidden',
     },
-    filled: { minHeight: sizes.control, backgroundColor: colors.outline },
+    filled: {
+      minHeight: sizes.control,
+      paddingHorizontal: spacing.xl,
+      backgroundColor: colors.outline,
+    },
     pressed: { opacity: PRESSED_OPACITY },
     hidden: { opacity: 0 },
   });

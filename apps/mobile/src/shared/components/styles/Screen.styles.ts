@@ -5,7 +5,9 @@ import { spacing, type Theme } from '@/theme';
 export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     container: { flex: 1, backgroundColor: colors.background },
-    content: { flexGrow: 1, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+    header: { borderBottomWidth: 1, borderColor: colors.background },
+    headerDivider: { borderColor: colors.outline },
+    content: { flexGrow: 1, paddingTop: spacing.sm },
     centered: { justifyContent: 'center' },
     footer: {
       gap: spacing.xs,

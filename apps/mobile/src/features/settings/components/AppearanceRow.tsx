@@ -18,7 +18,7 @@ export function AppearanceRow() {
     <ChoiceRow
       icon="contrast"
       label="Appearance"
-      description="System follows your phone between light and dark."
+      description="System matches your phone's own setting."
       options={OPTIONS}
       selectedValue={setting}
       onChange={(value) => appearance.changeSetting(value)}

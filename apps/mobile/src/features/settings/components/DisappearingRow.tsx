@@ -20,8 +20,8 @@ export function DisappearingRow() {
     <ChoiceRow
       icon="timer-outline"
       label="Disappearing messages"
-      description={`New messages are erased from both phones, even starred ones. Earlier ones stay. ${peerName} is told, and can change it too.`}
-      footnote="The sender's timer starts on delivery. The recipient's starts when they first see the message."
+      description={`After this time, new messages are erased from both phones, even starred ones. Earlier ones stay. ${peerName} is told, and can change it too.`}
+      footnote="The sender's timer starts on delivery, and the recipient's when they see the message."
       options={OPTIONS}
       selectedValue={setting}
       onChange={(value) => disappearing.changeSetting(value)}

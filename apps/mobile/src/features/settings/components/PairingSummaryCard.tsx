@@ -5,7 +5,7 @@ import { useConversation, useDateFormat, usePeerName } from '@/shared/hooks';
 
 import { styles } from './styles/PairingSummaryCard.styles';
 
-const DATE_OPTIONS = { day: 'numeric', month: 'long', year: 'numeric' } as const;
+const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 
 export function PairingSummaryCard({ onPress }: { onPress: () => void }) {
   const { pairing } = useConversation();

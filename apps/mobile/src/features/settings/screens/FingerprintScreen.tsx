@@ -27,7 +27,7 @@ export function FingerprintScreen({ navigation }: RootScreenProps<'Fingerprint'>
         <FeatureRow
           icon="chatbubbles-outline"
           title="Read it to each other"
-          description="Do it in person or on a call. It never changes while you are paired."
+          description="In person or on a call. It never changes while you're paired."
         />
         <FeatureRow
           icon="shield-checkmark-outline"
@@ -38,7 +38,7 @@ export function FingerprintScreen({ navigation }: RootScreenProps<'Fingerprint'>
           icon="warning-outline"
           tone="danger"
           title="If it differs"
-          description="This phone is paired with someone else. Don't send anything private."
+          description="This phone is paired with someone else. Send nothing, and end the pairing."
         />
       </View>
     </Screen>

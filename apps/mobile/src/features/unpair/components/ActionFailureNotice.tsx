@@ -9,7 +9,7 @@ export function ActionFailureNotice() {
     <View style={styles.container}>
       <Notice
         tone="danger"
-        message="That couldn't be saved, so nothing has changed. Check that this phone has free space, then try again."
+        message="That couldn't be saved, so nothing has changed. Free up some space and try again."
       />
     </View>
   );

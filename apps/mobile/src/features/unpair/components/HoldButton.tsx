@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
 import { AppText, ConfirmationDialog, Icon } from '@/shared/components';
-import { useStyles } from '@/shared/hooks';
+import { useIsNarrowWindow, useStyles } from '@/shared/hooks';
 
 import { useHoldGesture } from '../hooks/useHoldGesture';
 import { buildStyles } from './styles/HoldButton.styles';
@@ -18,6 +18,7 @@ interface HoldButtonProps {
 
 export function HoldButton({ label, confirmation, onComplete }: HoldButtonProps) {
   const styles = useStyles(buildStyles);
+  const isNarrowWindow = useIsNarrowWindow();
   const isMotionReduced = useReducedMotion();
   const { gesture, progress, remainingSeconds } = useHoldGesture(onComplete);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
@@ -41,7 +42,7 @@ export function HoldButton({ label, confirmation, onComplete }: HoldButtonProps)
           style={styles.button}
         >
           <Animated.View style={[styles.fill, fillStyle]} />
-          <Icon name="flame" size={18} color="onPrimary" />
+          {!isNarrowWindow && <Icon name="flame" size={18} color="onPrimary" />}
           <AppText variant="headline" color="onPrimary" align="center" style={styles.label}>
             {remainingSeconds === null ? label : `Keep holding… ${remainingSeconds}`}
           </AppText>

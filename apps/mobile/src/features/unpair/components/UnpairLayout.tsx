@@ -8,8 +8,8 @@ import { useAnnouncement, useIsShortWindow } from '@/shared/hooks';
 import { ActionFailureNotice } from './ActionFailureNotice';
 import { styles } from './styles/UnpairLayout.styles';
 
-/** In a window shorter than this, the rows need the illustration's space. */
-const MIN_ILLUSTRATED_HEIGHT = 640;
+/** In a window shorter than this, the rows need the halo's space. */
+const MIN_HALO_WINDOW_HEIGHT = 640;
 
 interface UnpairLayoutProps {
   title: string;
@@ -33,8 +33,8 @@ export function UnpairLayout({
   const isShort = useIsShortWindow();
   const hasRows = children !== undefined;
   const { height, fontScale } = useWindowDimensions();
-  const hasIllustration = height / fontScale >= MIN_ILLUSTRATED_HEIGHT || !hasRows;
-  const haloSize = isShort && hasRows ? 112 : 180;
+  const hasHalo = height / fontScale >= MIN_HALO_WINDOW_HEIGHT || !hasRows;
+  const haloSize = (isShort || hasActionFailed) && hasRows ? 112 : 180;
   useAnnouncement(title);
 
   return (
@@ -48,17 +48,27 @@ export function UnpairLayout({
         </>
       }
     >
-      {hasIllustration && (
+      {hasHalo && (
         <View style={styles.illustration}>
           <Halo size={haloSize}>
             <Illustration size={haloSize / 2} />
           </Halo>
         </View>
       )}
+      {!hasHalo && !hasActionFailed && (
+        <View style={styles.compactIllustration}>
+          <Illustration size={52} />
+        </View>
+      )}
       <AppText role="heading" variant={isShort ? 'subtitle' : 'title'} align="center">
         {title}
       </AppText>
-      <AppText color="textMuted" align="center" style={styles.description}>
+      <AppText
+        variant={isShort ? 'secondary' : 'body'}
+        color="textMuted"
+        align="center"
+        style={styles.description}
+      >
         {description}
       </AppText>
       <View style={[styles.rows, isShort && styles.compactRows]}>{children}</View>

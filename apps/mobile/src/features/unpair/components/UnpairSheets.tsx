@@ -35,7 +35,7 @@ function IncomingRequestPrompt() {
 
   return (
     <SheetPrompt
-      title={`${peerName} wants to end the pairing`}
+      title={`${peerName} wants to end the\u00A0pairing`}
       description="If you confirm, the whole conversation is erased on both phones. There is no undo."
       hasActionFailed={hasFailed}
     >
@@ -61,7 +61,7 @@ function EndedByPeerPrompt({ onDismiss }: { onDismiss: () => void }) {
 
   return (
     <SheetPrompt
-      title={`${peerName} has ended the pairing`}
+      title={`${peerName} has ended the\u00A0pairing`}
       description="Their copy is gone. Yours stays readable until you erase it. There is no undo."
       hasActionFailed={hasFailed}
     >

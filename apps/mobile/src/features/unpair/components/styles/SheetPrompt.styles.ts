@@ -7,6 +7,5 @@ export const styles = StyleSheet.create({
   buttons: { gap: spacing.md },
   inert: { pointerEvents: 'none' },
   summary: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.md },
-  // A narrow title wraps into two lines of similar length.
-  title: { maxWidth: 260, marginTop: spacing.xs },
+  title: { marginTop: spacing.xs },
 });

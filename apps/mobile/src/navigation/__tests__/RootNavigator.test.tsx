@@ -35,6 +35,7 @@ function renderNavigator(appState: AppState) {
     createIdentity: jest.fn(),
     eraseAndStartOver: jest.fn(),
     visibility: atom('active'),
+    appearance: { setting: atom('system') },
     lock: {
       settings: atom({
         hasPasscode: true,
@@ -55,7 +56,13 @@ function renderWithPairingState(initialState: PairingState) {
     connectionStatus: atom('connected'),
     pairing: { state: pairingState },
     notifications: { permission: atom('granted') },
-    conversation: atom({ pairing: PAIRING }),
+    conversation: atom({
+      pairing: PAIRING,
+      // The query stays pending, so that it updates no screen after its test has ended.
+      history: { changeCount: atom(0), getMediaBytes: () => new Promise(() => {}) },
+      settings: { nickname: atom(null), isTypingIndicatorEnabled: atom(true) },
+      disappearing: { setting: atom('off') },
+    }),
   };
   const readyState: AppState = { status: 'ready', session: session as unknown as Session };
   const { state: appState } = renderNavigator(readyState);
@@ -162,7 +169,7 @@ describe('with a sealed pairing', () => {
 
     await pressButton('Open settings');
 
-    expect(screen.getByText('Sealed on January 9, 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Sealed on Jan 9, 2027')).toBeOnTheScreen();
   });
 
   it('opens the fingerprint from Settings', async () => {

@@ -1,13 +1,9 @@
 import { expect, test } from './support/fixtures';
-import { getMediaScreen, pickMedia, sendMedia } from './support/mediaSteps';
+import { getMediaScreen, pickMedia, readPositionSeconds, sendMedia } from './support/mediaSteps';
 import type { Phone } from './support/Phone';
 import { readOverLimitVideo } from './support/samples';
 
 const VIDEO_LABEL = 'Video, 0:06';
-
-function readPositionSeconds(phone: Phone): Promise<number> {
-  return phone.page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
-}
 
 test('a sent video plays on the other phone', async ({ pairedPhones: { initiator, joiner } }) => {
   await sendMedia(initiator, ['video']);

@@ -3,7 +3,7 @@ import type { Locator } from '@playwright/test';
 import type { HistoryMessage } from './support/createPairedStorage';
 import { test as baseTest, expect } from './support/fixtures';
 import { setPasscode, submitPasscode } from './support/lockSteps';
-import { dragViewer, getMediaScreen } from './support/mediaSteps';
+import { dragViewer, getMediaScreen, readPositionSeconds } from './support/mediaSteps';
 import type { Phone } from './support/Phone';
 
 const HISTORY: HistoryMessage[] = [
@@ -86,7 +86,7 @@ test.describe('when the app locks after a swipe to a video', () => {
     await recipient.pressButton('Back');
     await openThirdItem(recipient);
     await dragViewer(recipient, { deltaX: 300 });
-    await expect(recipient.getButton('Pause video')).toBeVisible();
+    await expect.poll(() => readPositionSeconds(recipient)).toBeGreaterThan(0);
     await recipient.moveToBackground();
   });
 

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { getMediaScreen, openStorage } from '../support/mediaSteps';
+import { getMediaScreen, openStorage, readPositionSeconds } from '../support/mediaSteps';
 import { captureState } from './captureState';
 
 test('gallery and viewer', async ({ createDemoPhones }) => {
@@ -11,6 +11,7 @@ test('gallery and viewer', async ({ createDemoPhones }) => {
   await captureState(theo, 'storage/gallery');
 
   await tiles.and(theo.page.getByLabel('Video')).click();
+  await expect.poll(() => readPositionSeconds(theo)).toBeGreaterThan(0);
   await theo.pressButton('Pause video');
   await theo.page.getByRole('slider', { name: 'Video position' }).click();
   await captureState(theo, 'media/video-player');

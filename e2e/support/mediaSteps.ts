@@ -13,6 +13,10 @@ export function getMediaScreen(phone: Phone): Locator {
   return phone.page.getByTestId('media-screen');
 }
 
+export function readPositionSeconds(phone: Phone): Promise<number> {
+  return phone.page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
+}
+
 /** Starts at Chat and ends at the preview. */
 export async function pickMedia(
   phone: Phone,

@@ -3,7 +3,7 @@ import { Pressable, View, type PressableProps } from 'react-native';
 
 import { isMediaMessage, type Message } from '@/services';
 import { AppText } from '@/shared/components';
-import { useDayLabel, usePeerName, useStyles, useTimeFormat } from '@/shared/hooks';
+import { useDayLabel, usePeerName, useStyles } from '@/shared/hooks';
 
 import { describeAttachment } from '../utils/describeAttachment';
 import { MessageSnippet } from './MessageSnippet';
@@ -17,6 +17,7 @@ interface HistoryRowProps extends Pick<PressableProps, 'role' | 'aria-checked' |
   title?: string;
   query?: string;
   maxLineCount?: number;
+  variant?: 'row' | 'card';
   leading?: ReactNode;
   /** A separate control at the end of the row. */
   action?: ReactNode;
@@ -28,6 +29,7 @@ export function HistoryRow({
   title,
   query = '',
   maxLineCount = 2,
+  variant = 'row',
   leading,
   action,
   ...pressableProps
@@ -35,14 +37,17 @@ export function HistoryRow({
   const styles = useStyles(buildStyles);
   const { peerName } = usePeerName();
   const dayLabel = useDayLabel(message.createdAt);
-  const timeLabel = useTimeFormat().format(message.createdAt);
 
   return (
-    <View testID="history-row" style={styles.container}>
+    <View testID="history-row" style={styles[variant]}>
       <Pressable
         role="button"
         {...pressableProps}
-        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+        style={({ pressed }) => [
+          styles.button,
+          variant === 'card' && styles.cardButton,
+          pressed && styles.pressed,
+        ]}
       >
         {leading}
         <MessageTile message={message} />
@@ -52,7 +57,7 @@ export function HistoryRow({
               {title ?? (message.isOutgoing ? 'You' : peerName)}
             </AppText>
             <AppText variant="caption" color="textMuted">
-              {dayLabel}, {timeLabel}
+              {dayLabel}
             </AppText>
           </View>
           {message.body ? (

@@ -15,7 +15,14 @@ export function QueryStatus({ status, onRetry }: QueryStatusProps) {
   const { colors } = useTheme();
 
   if (status === 'loading') {
-    return <ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.spinner} />;
+    return (
+      <ActivityIndicator
+        aria-label="Loading"
+        size="large"
+        color={colors.primary}
+        style={styles.spinner}
+      />
+    );
   }
 
   return (

@@ -35,7 +35,7 @@ export function ResultList({ results, onEndReached }: ResultListProps) {
       <HistoryPlaceholder
         icon="chatbubbles-outline"
         title="No results"
-        description="No message has all of those words. Check the spelling, or try fewer."
+        description="Check the spelling, or try fewer or different words."
       />
     );
   }

@@ -29,6 +29,7 @@ export function StarredList({ messages, onUnstar }: StarredListProps) {
       getMessages={(message) => [message]}
       renderItem={({ item }) => (
         <HistoryRow
+          variant="card"
           message={item}
           maxLineCount={MAX_LINE_COUNT}
           onPress={() => jumpToMessage(item.id)}

@@ -40,7 +40,7 @@ export function UsageCard({ messages }: { messages: MediaMessage[] }) {
       </View>
       <View style={styles.legend}>
         {categories.map(({ label, backgroundColor, sizeBytes }) => (
-          <View key={label} accessible>
+          <View key={label} accessible style={styles.legendItem}>
             <View style={styles.legendLabel}>
               <View style={[styles.swatch, { backgroundColor }]} />
               <AppText variant="caption" color="textMuted">

@@ -6,13 +6,23 @@ const THUMBNAIL_SIZE = 48;
 
 export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    container: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.outline },
+    row: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.outline },
+    card: {
+      marginTop: spacing.sm,
+      marginHorizontal: gutters.settings,
+      borderRadius: radii.card,
+      borderWidth: 1,
+      borderColor: colors.outline,
+      overflow: 'hidden',
+      backgroundColor: colors.surface,
+    },
     button: {
       flexDirection: 'row',
       gap: spacing.md,
       paddingHorizontal: gutters.settings,
       paddingVertical: spacing.md,
     },
+    cardButton: { paddingHorizontal: spacing.md },
     pressed: { backgroundColor: colors.surfaceVariant },
     thumbnail: {
       width: THUMBNAIL_SIZE,

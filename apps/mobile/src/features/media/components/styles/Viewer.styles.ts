@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing, type Theme } from '@/theme';
+import { sizes, spacing, typography, type Theme } from '@/theme';
+
+const MAX_CAPTION_HEIGHT = 6 * typography.body.lineHeight;
 
 export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
@@ -9,6 +11,10 @@ export const buildStyles = ({ colors }: Theme) =>
     inert: { pointerEvents: 'none' },
     topBar: { top: 0 },
     bottomBar: { bottom: 0, paddingTop: spacing.sm },
-    caption: { maxHeight: 120, marginVertical: spacing.md, paddingHorizontal: spacing.xl },
+    caption: {
+      maxHeight: MAX_CAPTION_HEIGHT,
+      marginVertical: spacing.md,
+      paddingHorizontal: spacing.xl,
+    },
     spinner: { height: sizes.touchTarget },
   });

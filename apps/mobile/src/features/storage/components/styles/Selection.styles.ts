@@ -10,6 +10,7 @@ export const buildStyles = ({ colors }: Theme) =>
       flexDirection: 'row',
       // At a large text size the button moves below the summary.
       flexWrap: 'wrap',
+      justifyContent: 'flex-end',
       gap: spacing.md,
       alignItems: 'center',
       paddingTop: spacing.md,

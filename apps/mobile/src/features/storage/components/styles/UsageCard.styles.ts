@@ -10,9 +10,9 @@ export const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  legendItem: { flexGrow: 1 },
   legendLabel: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 8, height: 8, borderRadius: radii.pill },
 });

@@ -6,7 +6,7 @@ export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     viewport: { flexGrow: 0, flexShrink: 0 },
     tabs: { flexDirection: 'row', paddingHorizontal: spacing.lg },
-    tab: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+    tab: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.xs },
     pressed: { opacity: PRESSED_OPACITY },
     pill: {
       paddingVertical: 6,

@@ -59,6 +59,7 @@ export function Sheet({ label = 'Options', isVisible, onDismiss, children }: She
         opacity={1}
         pressBehavior={isDismissible ? 'close' : 'none'}
         accessible={isDismissible}
+        accessibilityRole={isDismissible ? 'button' : null}
         accessibilityLabel={isDismissible ? 'Close' : null}
         accessibilityHint="Closes the sheet"
         style={[backdropProps.style, styles.scrim]}

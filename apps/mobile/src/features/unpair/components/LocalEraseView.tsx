@@ -10,7 +10,7 @@ import { NoUndoRow } from './NoUndoRow';
 import { UnpairLayout } from './UnpairLayout';
 
 const NO_PEER_ROW = {
-  title: 'There is no one to ask',
+  title: 'The choice is yours',
   description: 'You can erase now, or keep reading for as long as you like.',
 };
 

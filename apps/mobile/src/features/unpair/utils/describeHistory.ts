@@ -5,7 +5,7 @@ interface HistoryCounts {
 }
 
 export function describeHistory({ messageCount, mediaCount }: HistoryCounts): string {
-  if (messageCount === 0) return 'There are no messages yet.';
+  if (messageCount === 0) return 'The conversation is empty.';
   if (messageCount === 1) return 'The one message between you.';
 
   const messages = `${messageCount.toLocaleString()} messages`;

@@ -2,7 +2,7 @@ import { describeHistory } from '../describeHistory';
 
 describe('describeHistory', () => {
   it.each([
-    [0, 0, 'There are no messages yet.'],
+    [0, 0, 'The conversation is empty.'],
     [1, 1, 'The one message between you.'],
     [3, 0, 'The 3 messages between you.'],
     [3, 1, '3 messages, including one photo, video or voice note.'],

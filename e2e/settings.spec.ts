@@ -123,6 +123,15 @@ test('the typing switch reports a failed save and stays on', async ({
   await expect(getSwitch(initiator, 'Typing indicator')).toBeChecked();
 });
 
+test('a tap on the label of a switch toggles it', async ({ pairedPhones: { initiator } }) => {
+  await initiator.pressButton('Settings');
+
+  // The row's touch target covers the label, which Playwright would report as an obstruction.
+  await getVisibleText(initiator, 'Typing indicator').click({ force: true });
+
+  await expect(getSwitch(initiator, 'Typing indicator')).not.toBeChecked();
+});
+
 test('the storage row counts a photo that arrives', async ({
   pairedPhones: { initiator, joiner },
 }) => {

@@ -1,11 +1,16 @@
 import { expect, test as baseTest, type PairedPhones } from './support/fixtures';
 import { setPasscode, submitPasscode, submitWrongPasscodes } from './support/lockSteps';
-import { pairPhones } from './support/pairingSteps';
 import type { Phone } from './support/Phone';
+import {
+  completeHold,
+  HOLD_TO_END,
+  HOLD_TO_ERASE,
+  openUnpair,
+  requestUnpair,
+  startHold,
+} from './support/unpairSteps';
 
 const DAY_MS = 24 * 60 * 60_000;
-const HOLD_TO_END = 'Hold to end pairing';
-const HOLD_TO_ERASE = 'Hold to erase my copy';
 
 const test = baseTest.extend({
   pairedPhones: async ({ createPairedPhones }, provide) => {
@@ -21,27 +26,6 @@ const test = baseTest.extend({
 
 function getHeading(phone: Phone, name: string) {
   return phone.page.getByRole('heading', { name, exact: true });
-}
-
-async function openUnpair(phone: Phone) {
-  await phone.pressButton('Settings');
-  await phone.pressButton('End pairing');
-}
-
-async function startHold(phone: Phone, buttonName: string) {
-  await phone.getButton(buttonName).hover();
-  await phone.page.mouse.down();
-}
-
-async function completeHold(phone: Phone, buttonName: string) {
-  await startHold(phone, buttonName);
-  await phone.getButton(buttonName).waitFor({ state: 'hidden' });
-  await phone.page.mouse.up();
-}
-
-async function requestUnpair(phone: Phone) {
-  await openUnpair(phone);
-  await completeHold(phone, HOLD_TO_END);
 }
 
 /** The joiner's app is closed throughout, and is launched at the end. */
@@ -71,18 +55,6 @@ test('acceptance 11: a confirmed request erases both phones', async ({ pairedPho
 
   await expectErased(initiator);
   await expectErased(joiner);
-});
-
-test('pairing again after an unpairing starts an empty history', async ({ pairedPhones }) => {
-  const { initiator, joiner } = pairedPhones;
-  await requestUnpair(initiator);
-  await joiner.pressButton('Confirm ending');
-
-  await pairPhones(initiator, joiner);
-  await initiator.sendText('Hello again');
-
-  await expect(joiner.messageRows).toHaveText([/Hello again/]);
-  await expect(initiator.messageRows).toHaveText([/Hello again/]);
 });
 
 test('the explanation counts the messages', async ({ pairedPhones: { initiator } }) => {

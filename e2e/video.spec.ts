@@ -1,6 +1,5 @@
 import { expect, test } from './support/fixtures';
 import { getMediaScreen, pickMedia, readPositionSeconds, sendMedia } from './support/mediaSteps';
-import type { Phone } from './support/Phone';
 import { readOverLimitVideo } from './support/samples';
 
 const VIDEO_LABEL = 'Video, 0:06';

@@ -99,6 +99,15 @@ test('the incoming sheet ignores back, a backdrop tap and a swipe', async ({ pai
   await expect(joiner.getButton('Decline')).toBeInViewport({ ratio: 1 });
 });
 
+test('the incoming sheet does not focus its confirm button', async ({ pairedPhones }) => {
+  const { initiator, joiner } = pairedPhones;
+
+  await requestUnpair(initiator);
+
+  await joiner.getButton('Decline').click({ trial: true });
+  await expect(joiner.getButton('Confirm ending')).not.toBeFocused();
+});
+
 test('a declined request leaves both histories, with a notice', async ({ pairedPhones }) => {
   const { initiator, joiner } = pairedPhones;
   await requestUnpair(initiator);

@@ -59,8 +59,9 @@ div:has(+ input[role='switch']:checked) {
   inset-inline-start: 22px !important;
 }
 
-/* A Modal focuses its first button, which in a sheet is the backdrop. */
-[aria-modal] button:empty {
+/* A Modal focuses its first focusable element, which in a sheet is the backdrop or the summary. */
+[aria-modal] button:empty,
+[aria-modal] div[tabindex='0']:not([role]) {
   outline: none;
 }
 

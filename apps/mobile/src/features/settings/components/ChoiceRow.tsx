@@ -62,9 +62,6 @@ export function ChoiceRow<Value extends string>({
               {description}
             </AppText>
           </View>
-          {status === 'failed' && (
-            <Notice tone="danger" message="That setting couldn't be saved. Try again." />
-          )}
           <View role="radiogroup" aria-label={label}>
             {options.map((option) => (
               <RadioOption
@@ -75,7 +72,10 @@ export function ChoiceRow<Value extends string>({
               />
             ))}
           </View>
-          {footnote !== undefined && (
+          {status === 'failed' && (
+            <Notice tone="danger" message="That setting couldn't be saved. Try again." />
+          )}
+          {status !== 'failed' && footnote !== undefined && (
             <Notice tone="info" icon="information-circle-outline" message={footnote} />
           )}
         </View>

@@ -29,7 +29,8 @@ export function SheetPrompt({ title, description, hasActionFailed, children }: S
 
   return (
     <View style={styles.container}>
-      <View style={styles.summary}>
+      {/* Takes the initial focus, so that a hardware key cannot press the first button. */}
+      <View tabIndex={0} style={styles.summary}>
         {!hasActionFailed && <Flame size={72} />}
         <AppText role="heading" variant="subtitle" align="center" style={styles.title}>
           {title}

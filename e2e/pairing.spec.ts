@@ -4,7 +4,6 @@ import {
   COMPARISON_TIMEOUT_MS,
   createCode,
   enterCode,
-  joinPhones,
   readCode,
   SHARED_SECRET,
   submitSecret,
@@ -143,17 +142,9 @@ test.describe('entering a code', () => {
 });
 
 test.describe('with two joined phones', () => {
-  let initiator: Phone;
-  let joiner: Phone;
-  let words: string[];
-
-  test.beforeEach(async ({ createPhone }) => {
-    initiator = await createPhone('initiator');
-    joiner = await createPhone('joiner');
-    words = await joinPhones(initiator, joiner);
-  });
-
-  test('acceptance 2: matching secrets seal both phones with identical fingerprints', async () => {
+  test('acceptance 2: matching secrets seal both phones with identical fingerprints', async ({
+    joinedPhones: { initiator, joiner },
+  }) => {
     await submitSecret(initiator, SHARED_SECRET);
     await submitSecret(joiner, SHARED_SECRET);
 
@@ -164,7 +155,9 @@ test.describe('with two joined phones', () => {
     await expect(joiner.page.getByTestId('fingerprint')).toHaveText(fingerprint);
   });
 
-  test('acceptance 3: different secrets return both phones to Pair Choice with no pairing', async () => {
+  test('acceptance 3: different secrets return both phones to Pair Choice with no pairing', async ({
+    joinedPhones: { initiator, joiner },
+  }) => {
     await submitSecret(initiator, SHARED_SECRET);
     await submitSecret(joiner, 'river stone 43');
 
@@ -176,7 +169,10 @@ test.describe('with two joined phones', () => {
     }
   });
 
-  test('acceptance 4: a third phone is told that the code is in use', async ({ createPhone }) => {
+  test('acceptance 4: a third phone is told that the code is in use', async ({
+    joinedPhones: { words },
+    createPhone,
+  }) => {
     const thirdPhone = await createPhone('third');
     await thirdPhone.pressButton('Begin');
 
@@ -185,14 +181,18 @@ test.describe('with two joined phones', () => {
     await expect(thirdPhone.page.getByRole('alert')).toContainText('This code is already in use');
   });
 
-  test('reports a confirmed cancellation to the peer', async () => {
+  test('reports a confirmed cancellation to the peer', async ({
+    joinedPhones: { initiator, joiner },
+  }) => {
     await initiator.pressButton('Back');
     await initiator.pressButton('Stop pairing');
 
     await expect(getHeading(joiner, 'Pairing was cancelled')).toBeVisible();
   });
 
-  test('reports a timeout when the peer submits no secret', async () => {
+  test('reports a timeout when the peer submits no secret', async ({
+    joinedPhones: { initiator, joiner },
+  }) => {
     await submitSecret(initiator, SHARED_SECRET);
     await expect(getHeading(initiator, 'Comparing…')).toBeVisible();
 

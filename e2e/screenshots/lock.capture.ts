@@ -6,13 +6,10 @@ import {
   submitPasscode,
   submitWrongPasscodes,
 } from '../support/lockSteps';
-import { joinPhones, SHARED_SECRET, submitSecret } from '../support/pairingSteps';
+import { SHARED_SECRET, submitSecret } from '../support/pairingSteps';
 import { captureState, captureStateWithText } from './captureState';
 
-test('Passcode Offer and Set Passcode', async ({ createPhone }) => {
-  const phone = await createPhone('initiator');
-  const joiner = await createPhone('joiner');
-  await joinPhones(phone, joiner);
+test('Passcode Offer and Set Passcode', async ({ joinedPhones: { initiator: phone, joiner } }) => {
   await submitSecret(phone, SHARED_SECRET);
   await submitSecret(joiner, SHARED_SECRET);
   await phone.pressButton('Continue');

@@ -2,14 +2,12 @@ import { expect, test } from '../support/fixtures';
 import {
   createCode,
   enterCode,
-  joinPhones,
   SHARED_SECRET,
   submitSecret,
   CODE_LIFETIME_MS,
   COMPARISON_TIMEOUT_MS,
   UNREGISTERED_CODE,
 } from '../support/pairingSteps';
-import type { Phone } from '../support/Phone';
 import { RelaySocketInterceptor } from '../support/RelaySocketInterceptor';
 import { captureState, captureStateWithText } from './captureState';
 
@@ -96,10 +94,7 @@ test('pairing with a failing relay', async ({ createPhone }) => {
   await phone.page.close();
 });
 
-test('Shared Secret and Sealed', async ({ createPhone }) => {
-  const initiator = await createPhone('initiator');
-  const joiner = await createPhone('joiner');
-  await joinPhones(initiator, joiner);
+test('Shared Secret and Sealed', async ({ joinedPhones: { initiator, joiner } }) => {
   await captureState(initiator, 'shared-secret/empty');
 
   await submitSecret(initiator, 'river');
@@ -123,30 +118,20 @@ test('Shared Secret and Sealed', async ({ createPhone }) => {
 });
 
 test.describe('Burned', () => {
-  let initiator: Phone;
-  let joiner: Phone;
-  let words: string[];
-
-  test.beforeEach(async ({ createPhone }) => {
-    initiator = await createPhone('initiator');
-    joiner = await createPhone('joiner');
-    words = await joinPhones(initiator, joiner);
-  });
-
-  test('after a mismatch', async () => {
+  test('after a mismatch', async ({ joinedPhones: { initiator, joiner } }) => {
     await submitSecret(initiator, SHARED_SECRET);
     await submitSecret(joiner, 'river stone 43');
     await captureStateWithText(joiner, 'burned/mismatch', "Secrets didn't match");
   });
 
-  test('after a timeout', async () => {
+  test('after a timeout', async ({ joinedPhones: { initiator } }) => {
     await submitSecret(initiator, SHARED_SECRET);
     await expect(initiator.page.getByText('Comparing…')).toBeVisible();
     await initiator.advanceClock(COMPARISON_TIMEOUT_MS);
     await captureStateWithText(initiator, 'burned/timeout', 'Time ran out');
   });
 
-  test('after a cancellation', async () => {
+  test('after a cancellation', async ({ joinedPhones: { initiator, joiner } }) => {
     await initiator.pressButton('Back');
     await captureStateWithText(initiator, 'shared-secret/stop', 'Stop pairing?');
 
@@ -154,7 +139,10 @@ test.describe('Burned', () => {
     await captureStateWithText(joiner, 'burned/cancelled', 'Pairing was cancelled');
   });
 
-  test('after an interruption', async ({ createPhone }) => {
+  test('after an interruption', async ({
+    joinedPhones: { initiator, joiner, words },
+    createPhone,
+  }) => {
     const thirdPhone = await createPhone('third');
     await thirdPhone.pressButton('Begin');
     await enterCode(thirdPhone, words);

@@ -6,6 +6,7 @@ import { createDemoSnapshot, type DemoSnapshot } from './createDemoSnapshot';
 import { createPageCodec } from './createPageCodec';
 import { createPairedStorage, type HistoryMessage } from './createPairedStorage';
 import { DevicePagePool, type PhoneOptions } from './DevicePagePool';
+import { joinPhones } from './pairingSteps';
 import { Phone } from './Phone';
 
 export { expect };
@@ -28,6 +29,8 @@ interface TestFixtures {
     options?: PhoneOptions & { history?: HistoryMessage[] },
   ) => Promise<PairedPhones>;
   pairedPhones: PairedPhones;
+  /** Two phones at Shared Secret, and the code that joined them. */
+  joinedPhones: PairedPhones & { words: string[] };
   /** Returns two phones in Chat with the demo conversation. It resets the relay, so call it first. */
   createDemoPhones: (options?: PhoneOptions) => Promise<{ theo: Phone; mira: Phone }>;
 }
@@ -114,6 +117,12 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       ]);
       return { theo, mira };
     });
+  },
+
+  joinedPhones: async ({ createPhone }, provide) => {
+    const initiator = await createPhone('initiator');
+    const joiner = await createPhone('joiner');
+    await provide({ initiator, joiner, words: await joinPhones(initiator, joiner) });
   },
 
   pairedPhones: async ({ createPairedPhones }, provide) => provide(await createPairedPhones()),

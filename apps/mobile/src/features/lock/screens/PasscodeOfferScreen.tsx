@@ -50,7 +50,7 @@ export function PasscodeOfferScreen({ navigation }: RootScreenProps<'PasscodeOff
           icon="flame-outline"
           tone="danger"
           title="No room for guessing"
-          description={`${MAX_PASSCODE_ATTEMPTS} wrong tries erase the chat.`}
+          description={`${MAX_PASSCODE_ATTEMPTS} wrong tries erase your\u00A0copy.`}
         />
       </FeatureList>
     </Screen>

@@ -28,7 +28,7 @@ const CAPTION = 'the view from the top';
 
 let relay: RelayProcess;
 beforeAll(async () => {
-  relay = await startRelayProcess({ environment: { ATTACHMENT_QUOTA_BYTES: String(QUOTA_BYTES) } });
+  relay = await startRelayProcess({ environment: { MAX_PENDING_BYTES: String(QUOTA_BYTES) } });
 });
 afterAll(() => relay.stop());
 

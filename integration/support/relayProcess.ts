@@ -9,13 +9,23 @@ import { Client, type QueryResultRow } from 'pg';
 const SERVER_DIRECTORY = path.join(__dirname, '../../apps/server');
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/sotto';
 
+/** Every client of a test run has the same address, and sends faster than a person. */
+const RAISED_RATE_LIMITS = {
+  RATE_LIMIT_ENVELOPES_PER_MINUTE: '1000000000',
+  RATE_LIMIT_JOINS_PER_MINUTE: '1000000000',
+  RATE_LIMIT_REGISTRATIONS_PER_HOUR: '1000000000',
+};
+
 interface RelayProcessOptions {
   /** Overrides the server's environment variables, such as PORT or a limit. */
   environment?: Record<string, string>;
+  /** Options for Node itself, such as --cpu-prof. */
+  nodeArguments?: string[];
 }
 
 export interface RelayProcess {
   url: string;
+  pid: number;
   databaseUrl: string;
   /** Every line that the server has written to stdout or stderr. */
   logs: string[];
@@ -24,6 +34,8 @@ export interface RelayProcess {
     parameters?: unknown[],
   ) => Promise<Row[]>;
   advanceClock: (durationMs: number) => Promise<void>;
+  /** Sends SIGKILL, then starts a new process on the same port and database. */
+  restart: () => Promise<void>;
   /** Ends the process and drops its database. */
   stop: () => Promise<void>;
 }
@@ -32,7 +44,34 @@ export interface RelayProcess {
 export async function startRelayProcess(options: RelayProcessOptions = {}): Promise<RelayProcess> {
   const databaseName = `sotto_test_${randomBytes(8).toString('hex')}`;
   const databaseUrl = buildDatabaseUrl(databaseName);
-  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
+  const logs: string[] = [];
+  let server = await spawnServer(databaseUrl, options, logs);
+  const url = `http://127.0.0.1:${server.port}`;
+
+  return {
+    url,
+    get pid() {
+      return server.pid;
+    },
+    databaseUrl,
+    logs,
+    queryDatabase: (sql, parameters) => runQuery(databaseUrl, sql, parameters),
+    advanceClock: (durationMs) => advanceServerClock(url, durationMs),
+    restart: async () => {
+      await server.kill('SIGKILL');
+      const environment = { ...options.environment, PORT: String(server.port) };
+      server = await spawnServer(databaseUrl, { ...options, environment }, logs);
+    },
+    stop: async () => {
+      await server.kill('SIGTERM');
+      await runQuery(buildDatabaseUrl('postgres'), `DROP DATABASE ${databaseName} WITH (FORCE)`);
+    },
+  };
+}
+
+async function spawnServer(databaseUrl: string, options: RelayProcessOptions, logs: string[]) {
+  const { environment, nodeArguments = [] } = options;
+  const child = spawn(process.execPath, [...nodeArguments, '--import', 'tsx', 'dev/main.ts'], {
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,
@@ -40,23 +79,17 @@ export async function startRelayProcess(options: RelayProcessOptions = {}): Prom
       PORT: '0',
       LOG_LEVEL: 'info',
       DATABASE_URL: databaseUrl,
-      ...options.environment,
+      ...RAISED_RATE_LIMITS,
+      ...environment,
     },
   });
   const closeEvent = once(child, 'close');
-  const logs: string[] = [];
-  const url = `http://127.0.0.1:${await collectLogsUntilListening(child, logs)}`;
-
   return {
-    url,
-    databaseUrl,
-    logs,
-    queryDatabase: (sql, parameters) => runQuery(databaseUrl, sql, parameters),
-    advanceClock: (durationMs) => advanceServerClock(url, durationMs),
-    stop: async () => {
-      child.kill('SIGTERM');
+    pid: Number(child.pid),
+    port: await collectLogsUntilListening(child, logs),
+    kill: async (signal: NodeJS.Signals) => {
+      child.kill(signal);
       await closeEvent;
-      await runQuery(buildDatabaseUrl('postgres'), `DROP DATABASE ${databaseName} WITH (FORCE)`);
     },
   };
 }

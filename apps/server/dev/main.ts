@@ -1,5 +1,6 @@
 import { createRelay, type Relay } from '../src/relay.js';
 import { parseEnvironment } from '../src/shared/config/environment.js';
+import { parseLimits } from '../src/shared/config/limits.js';
 import { systemClock } from '../src/shared/utils/clock.js';
 import { createLogger } from '../src/shared/utils/logger.js';
 import { registerShutdownHandler, runEntryPoint } from '../src/shared/utils/process.js';
@@ -10,7 +11,7 @@ import { NotificationLog } from './NotificationLog.js';
 import { createDevRouter } from './routes.js';
 
 await runEntryPoint(async () => {
-  const { DATABASE_URL, HOST, PORT, LOG_LEVEL, ATTACHMENT_QUOTA_BYTES } = parseEnvironment({
+  const { DATABASE_URL, HOST, PORT, LOG_LEVEL, TRUSTED_PROXY_COUNT } = parseEnvironment({
     DATABASE_URL: DEFAULT_DATABASE_URL,
     ...process.env,
   });
@@ -22,7 +23,8 @@ await runEntryPoint(async () => {
   const devRouter = createDevRouter(clock, notificationLog, () => relay.runScheduledJobs());
   const relay: Relay = createRelay({
     databaseUrl: DATABASE_URL,
-    attachmentQuotaBytes: ATTACHMENT_QUOTA_BYTES,
+    limits: parseLimits(process.env),
+    trustedProxyCount: TRUSTED_PROXY_COUNT,
     clock,
     logger,
     createPushGateway: (tokens) => new FakePushGateway(tokens, notificationLog),

@@ -36,6 +36,15 @@ function registerDeviceRoutes(registry: OpenAPIRegistry): void {
     responses: {
       204: { description: 'The device is registered.' },
       413: describeErrorResponse('The body is too large.'),
+      429: {
+        ...describeErrorResponse('The client address has registered too many new devices.'),
+        headers: {
+          'Retry-After': {
+            description: 'Seconds until the limit resets.',
+            schema: { type: 'integer' },
+          },
+        },
+      },
       ...errorResponses,
     },
   });

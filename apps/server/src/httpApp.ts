@@ -15,6 +15,7 @@ interface HttpAppDependencies {
   database: Database;
   devices: DeviceService;
   attachments: AttachmentService;
+  trustedProxyCount: number;
   middleware: RequestHandler[];
   logger: Logger;
 }
@@ -23,12 +24,15 @@ export function buildHttpApp({
   database,
   devices,
   attachments,
+  trustedProxyCount,
   middleware,
   logger,
 }: HttpAppDependencies): Express {
   const app = express();
   // No response is cacheable, and an ETag would cost one hash per downloaded chunk.
   app.disable('etag');
+  // `request.ip` is this many entries from the end of X-Forwarded-For; 0 ignores the header.
+  app.set('trust proxy', trustedProxyCount);
   app.use(helmet(), ...middleware);
   app.use('/health', createHealthRouter(database));
   app.use('/v1/devices', createDeviceRouter(devices));

@@ -2,13 +2,14 @@ import { loadPushSenders } from './features/push/loadPushSenders.js';
 import { PlatformPushGateway } from './features/push/PlatformPushGateway.js';
 import { createRelay } from './relay.js';
 import { parseEnvironment } from './shared/config/environment.js';
+import { parseLimits } from './shared/config/limits.js';
 import { runWithClient } from './shared/database/client.js';
 import { systemClock } from './shared/utils/clock.js';
 import { createLogger } from './shared/utils/logger.js';
 import { registerShutdownHandler, runEntryPoint } from './shared/utils/process.js';
 
 await runEntryPoint(async () => {
-  const { DATABASE_URL, HOST, PORT, LOG_LEVEL, ATTACHMENT_QUOTA_BYTES } = parseEnvironment(
+  const { DATABASE_URL, HOST, PORT, LOG_LEVEL, TRUSTED_PROXY_COUNT } = parseEnvironment(
     process.env,
   );
   // Reports a wrong DATABASE_URL at start-up instead of at the first request.
@@ -18,7 +19,8 @@ await runEntryPoint(async () => {
   const pushSenders = await loadPushSenders(process.env, logger);
   const relay = createRelay({
     databaseUrl: DATABASE_URL,
-    attachmentQuotaBytes: ATTACHMENT_QUOTA_BYTES,
+    limits: parseLimits(process.env),
+    trustedProxyCount: TRUSTED_PROXY_COUNT,
     clock: systemClock,
     logger,
     createPushGateway: (tokens) => new PlatformPushGateway(tokens, pushSenders, logger),

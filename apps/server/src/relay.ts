@@ -22,6 +22,7 @@ import { ConnectionRegistry } from './realtime/ConnectionRegistry.js';
 import { EventDispatcher } from './realtime/EventDispatcher.js';
 import { prepareGracefulClose } from './realtime/gracefulClose.js';
 import { attachSocketServer } from './realtime/socketServer.js';
+import type { Limits } from './shared/config/limits.js';
 import { ACKNOWLEDGEMENT_CHECK_INTERVAL_MS, EXPIRY_INTERVAL_MS } from './shared/config/timeouts.js';
 import { createPool } from './shared/database/client.js';
 import type { Clock } from './shared/utils/clock.js';
@@ -30,8 +31,9 @@ import { JobScheduler } from './shared/utils/JobScheduler.js';
 
 interface RelayOptions {
   databaseUrl: string;
-  /** The limit on the total size of the chunks stored for one recipient. */
-  attachmentQuotaBytes: number;
+  limits: Limits;
+  /** The number of reverse proxies between a client and this process. */
+  trustedProxyCount: number;
   clock: Clock;
   logger: Logger;
   createPushGateway: PushGatewayFactory;
@@ -50,7 +52,8 @@ export interface Relay {
 /** The composition root, shared by the production entry point, the dev entry point and tests. */
 export function createRelay({
   databaseUrl,
-  attachmentQuotaBytes,
+  limits,
+  trustedProxyCount,
   clock,
   logger,
   createPushGateway,
@@ -62,11 +65,11 @@ export function createRelay({
   const pushGateway = createPushGateway(new PushTokenStore(database));
   const pushDispatcher = new PushDispatcher(pushGateway, database, connections, clock, logger);
 
-  const devices = new DeviceService(database, connections, pushGateway, clock);
+  const devices = new DeviceService(database, connections, pushGateway, clock, limits);
   const rooms = new RoomService(database, connections, clock);
   const pairing = new PairingService(database, connections, clock);
   const envelopes = new EnvelopeService(database, connections, pushDispatcher, clock);
-  const attachments = new AttachmentService(database, clock, attachmentQuotaBytes);
+  const attachments = new AttachmentService(database, clock, limits.maxPendingBytes);
 
   const expiryJobs = {
     rooms: () => rooms.expireRooms(),
@@ -81,12 +84,19 @@ export function createRelay({
   ];
 
   const handlers = {
-    ...createRoomHandlers(rooms, pairing),
+    ...createRoomHandlers(rooms, pairing, limits),
     ...createEnvelopeHandlers(envelopes),
     ...createTypingHandlers(database, connections),
   };
   const dispatcher = new EventDispatcher(handlers, logger);
-  const httpApp = buildHttpApp({ database, devices, attachments, middleware, logger });
+  const httpApp = buildHttpApp({
+    database,
+    devices,
+    attachments,
+    trustedProxyCount,
+    middleware,
+    logger,
+  });
   const httpServer = createServer(httpApp);
   const socketServer = attachSocketServer(httpServer, { devices, connections, dispatcher, logger });
   const closeServers = prepareGracefulClose(httpServer, socketServer);

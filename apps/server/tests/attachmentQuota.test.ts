@@ -1,6 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { parseEnvironment } from '../src/shared/config/environment.js';
 import { CHUNK, createSentAttachment, createUpload } from './support/attachments.js';
 import { setUpRelay } from './support/TestRelay.js';
 
@@ -9,7 +8,7 @@ const relay = setUpRelay();
 describe('the attachment quota', () => {
   const REMAINING_BYTES = 50;
 
-  beforeEach(() => relay.restart({ attachmentQuotaBytes: CHUNK.length + REMAINING_BYTES }));
+  beforeEach(() => relay.restart({ limits: { maxPendingBytes: CHUNK.length + REMAINING_BYTES } }));
 
   it('accepts a chunk that reaches it exactly', async () => {
     const { senderApi, attachmentId } = await createUpload(relay);
@@ -60,16 +59,5 @@ describe('the attachment quota', () => {
     const response = await recipientApi.putChunk(randomUUID(), 0);
 
     expect(response.status).toBe(204);
-  });
-});
-
-describe('ATTACHMENT_QUOTA_BYTES', () => {
-  it.each([
-    [undefined, 2_147_483_648],
-    ['1000', 1000],
-  ])('parses %s as %d', (value, expectedBytes) => {
-    const variables = { DATABASE_URL: relay.database.url, ATTACHMENT_QUOTA_BYTES: value };
-
-    expect(parseEnvironment(variables).ATTACHMENT_QUOTA_BYTES).toBe(expectedBytes);
   });
 });

@@ -33,6 +33,7 @@ export const httpErrorSchema = z
       'invalid_room_state',
       'attachment_in_use',
       'payload_too_large',
+      'rate_limited',
       'unavailable',
     ]),
     message: z.string(),

@@ -41,6 +41,15 @@ export class TestDatabase {
     return rowCounts;
   }
 
+  /** Serializes every row of every table. */
+  async dumpTables(): Promise<string> {
+    const rows = await this.queryRows<{ xml: string }>(
+      `select table_to_xml(quote_ident(tablename)::regclass, true, false, '') as xml
+       from pg_tables where schemaname = 'public' order by tablename`,
+    );
+    return rows.map(({ xml }) => xml).join('');
+  }
+
   /** Makes each insert into `tableName` fail during `task`, with an error that quotes the row. */
   async runWithFailingInserts<Result>(tableName: string, task: () => Promise<Result>) {
     await this.queryRows(`alter table ${tableName} add constraint fault check (false) not valid`);

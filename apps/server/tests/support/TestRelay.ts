@@ -6,12 +6,25 @@ import { FakePushGateway } from '../../dev/FakePushGateway.js';
 import { NotificationLog } from '../../dev/NotificationLog.js';
 import type { PushGatewayFactory } from '../../src/features/push/PushGateway.js';
 import { createRelay, type Relay } from '../../src/relay.js';
-import { DEFAULT_ATTACHMENT_QUOTA_BYTES } from '../../src/shared/config/environment.js';
+import { parseLimits, type Limits } from '../../src/shared/config/limits.js';
 import { createLogger } from '../../src/shared/utils/logger.js';
 import { TestClient, type Credentials } from './TestClient.js';
 import { TestDatabase } from './TestDatabase.js';
 
 const START_TIME = new Date('2030-01-01T00:00:00.000Z');
+
+/** The defaults, with rate limits that only a test that lowers them can reach. */
+const TEST_LIMITS: Limits = {
+  ...parseLimits({}),
+  envelopesPerMinute: Number.MAX_SAFE_INTEGER,
+  joinsPerMinute: Number.MAX_SAFE_INTEGER,
+  registrationsPerHour: Number.MAX_SAFE_INTEGER,
+};
+
+interface StartOptions {
+  limits?: Partial<Limits>;
+  trustedProxyCount?: number;
+}
 
 /** An in-process relay whose clock moves only when a test advances it. */
 export class TestRelay {
@@ -27,11 +40,12 @@ export class TestRelay {
     return supertest(this.url);
   }
 
-  async start({ attachmentQuotaBytes = DEFAULT_ATTACHMENT_QUOTA_BYTES } = {}): Promise<void> {
+  async start({ limits, trustedProxyCount = 0 }: StartOptions = {}): Promise<void> {
     const logger = createLogger('trace', { write: (line) => this.logLines.push(line) });
     this.relay = createRelay({
       databaseUrl: this.database.url,
-      attachmentQuotaBytes,
+      limits: { ...TEST_LIMITS, ...limits },
+      trustedProxyCount,
       clock: this.clock,
       logger,
       createPushGateway: this.createPushGateway,
@@ -44,7 +58,7 @@ export class TestRelay {
     this.relay = undefined;
   }
 
-  async restart(options?: { attachmentQuotaBytes: number }): Promise<void> {
+  async restart(options?: StartOptions): Promise<void> {
     await this.stop();
     await this.start(options);
   }

@@ -39,7 +39,7 @@ export class AttachmentService {
     await this.assertUnsent(deviceId, params.attachmentId);
     throw new HttpError(
       'quota_exceeded',
-      `The peer's pending chunks would exceed ATTACHMENT_QUOTA_BYTES ${this.quotaBytes}`,
+      `The peer's pending chunks would exceed MAX_PENDING_BYTES ${this.quotaBytes}`,
     );
   }
 

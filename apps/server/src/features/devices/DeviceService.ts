@@ -1,17 +1,21 @@
 import { createHash } from 'node:crypto';
 
+import { secondsInHour } from 'date-fns/constants';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 
 import type { PushToken } from '../../contract/http.js';
 import type { ConnectionRegistry } from '../../realtime/ConnectionRegistry.js';
+import type { Limits } from '../../shared/config/limits.js';
 import { INACTIVE_DEVICE_RETENTION_MS } from '../../shared/config/timeouts.js';
 import { runTransaction, type PooledDatabase } from '../../shared/database/client.js';
 import type { Clock } from '../../shared/utils/clock.js';
-import { HttpError } from '../../shared/utils/errors.js';
+import { HttpError, HttpRateLimitError } from '../../shared/utils/errors.js';
+import { RateLimiter } from '../../shared/utils/RateLimiter.js';
 import { deleteUnsentAttachmentsByDevice } from '../attachments/repository.js';
 import { failEnvelopesForRecipient } from '../envelopes/receiptRepository.js';
 import type { PushGateway } from '../push/PushGateway.js';
 import { lockMembership, removeDeletedMember } from '../rooms/membership.js';
+import { getAddressKey } from './addressKey.js';
 import * as repository from './repository.js';
 
 const EXPIRY_BATCH_SIZE = 100;
@@ -22,21 +26,29 @@ function hashToken(token: string): string {
 
 export class DeviceService {
   private readonly findDeviceByTokenHash: repository.DeviceLookup;
+  private readonly registrationLimiter: RateLimiter;
 
   constructor(
     private readonly database: PooledDatabase,
     private readonly connections: ConnectionRegistry,
     private readonly pushGateway: PushGateway,
     private readonly clock: Clock,
+    private readonly limits: Limits,
   ) {
     this.findDeviceByTokenHash = repository.prepareDeviceLookup(database);
+    this.registrationLimiter = new RateLimiter(limits.registrationsPerHour, secondsInHour);
   }
 
   async registerDevice(
     deviceId: string,
     token: string,
     pushToken: PushToken | null,
+    clientAddress: string | undefined,
   ): Promise<void> {
+    // Updates are not counted, so that other clients at the same address cannot block a device.
+    const existingDevice = await repository.findDevice(this.database, deviceId);
+    if (!existingDevice) await this.enforceRegistrationLimit(clientAddress);
+
     const isStored = await repository.upsertDevice(this.database, {
       id: deviceId,
       tokenHash: hashToken(token),
@@ -78,6 +90,15 @@ export class DeviceService {
         await this.deleteDevice(device.id);
       }
     }
+  }
+
+  private async enforceRegistrationLimit(clientAddress: string | undefined): Promise<void> {
+    const result = await this.registrationLimiter.consumePoint(getAddressKey(clientAddress));
+    if (result.isAllowed) return;
+    throw new HttpRateLimitError(
+      `This address exceeds RATE_LIMIT_REGISTRATIONS_PER_HOUR ${this.limits.registrationsPerHour}`,
+      result.retryAfterSeconds,
+    );
   }
 
   private async deleteDevice(deviceId: string): Promise<void> {

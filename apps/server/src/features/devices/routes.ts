@@ -11,7 +11,7 @@ export function createDeviceRouter(devices: DeviceService): Router {
     const token = readAccessToken(request);
     const { deviceId } = deviceParamsSchema.parse(request.params);
     const { pushToken } = deviceRegistrationSchema.parse(request.body);
-    await devices.registerDevice(deviceId, token, pushToken);
+    await devices.registerDevice(deviceId, token, pushToken, request.ip);
     response.status(204).end();
   });
 

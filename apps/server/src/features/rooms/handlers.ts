@@ -1,13 +1,28 @@
+import { secondsInMinute } from 'date-fns/constants';
+
 import type { EventHandlers } from '../../realtime/EventDispatcher.js';
+import type { Limits } from '../../shared/config/limits.js';
+import { EventError } from '../../shared/utils/errors.js';
+import { RateLimiter } from '../../shared/utils/RateLimiter.js';
 import type { PairingService } from './PairingService.js';
 import type { RoomService } from './RoomService.js';
 
-export function createRoomHandlers(rooms: RoomService, pairing: PairingService) {
+export function createRoomHandlers(rooms: RoomService, pairing: PairingService, limits: Limits) {
+  const joinLimiter = new RateLimiter(limits.joinsPerMinute, secondsInMinute);
+
+  async function enforceJoinLimit(deviceId: string): Promise<void> {
+    const { isAllowed } = await joinLimiter.consumePoint(deviceId);
+    if (!isAllowed) throw new EventError('rate_limited');
+  }
+
   return {
     'room:create': async ({ deviceId }, { codeHash }) => {
+      // Counts as a join, because `room_full` reveals that a guessed code is in use.
+      await enforceJoinLimit(deviceId);
       return { ok: true, ...(await rooms.createRoom(deviceId, codeHash)) };
     },
     'room:join': async ({ deviceId }, { codeHash }) => {
+      await enforceJoinLimit(deviceId);
       return { ok: true, ...(await rooms.joinRoom(deviceId, codeHash)) };
     },
     'room:leave': async ({ deviceId }, { roomId, reason }) => {

@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { z, ZodError } from 'zod';
 
 import type { HttpErrorCode } from '../../contract/http.js';
-import { formatIssues, HttpError } from '../utils/errors.js';
+import { formatIssues, HttpError, HttpRateLimitError } from '../utils/errors.js';
 
 const STATUS_BY_CODE: Record<HttpErrorCode, number> = {
   invalid_payload: 400,
@@ -13,6 +13,7 @@ const STATUS_BY_CODE: Record<HttpErrorCode, number> = {
   invalid_room_state: 409,
   attachment_in_use: 409,
   payload_too_large: 413,
+  rate_limited: 429,
   unavailable: 503,
 };
 
@@ -35,6 +36,9 @@ export function createErrorResponder(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     const { code, message } = toHttpError(error);
     if (code === 'unavailable') logger.error({ err: error }, 'request failed');
+    if (error instanceof HttpRateLimitError) {
+      response.set('Retry-After', String(error.retryAfterSeconds));
+    }
     response.status(STATUS_BY_CODE[code]).json({ error: code, message });
   };
 }

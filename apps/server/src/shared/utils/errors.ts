@@ -20,6 +20,16 @@ export class HttpError extends Error {
   }
 }
 
+/** `retryAfterSeconds` is sent in the Retry-After header. */
+export class HttpRateLimitError extends HttpError {
+  constructor(
+    message: string,
+    readonly retryAfterSeconds: number,
+  ) {
+    super('rate_limited', message);
+  }
+}
+
 /** A configuration fault that the operator can fix from `message` alone. */
 export class StartupError extends Error {}
 

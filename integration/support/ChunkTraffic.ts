@@ -50,6 +50,16 @@ export class ChunkTraffic {
     };
   }
 
+  /** Closes every connection, the socket included, at the next request for `chunkIndex`. */
+  disconnectAtChunk(chunkIndex: number, onDisconnect: () => void): void {
+    this.handler = (request, forward) => {
+      if (request.chunkIndex !== chunkIndex) return forward();
+      this.clearFault();
+      this.closeAllConnections();
+      onDisconnect();
+    };
+  }
+
   respondWithStatus(status: number): void {
     this.handler = (_request, _forward, response) => response.writeHead(status).end();
   }

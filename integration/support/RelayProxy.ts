@@ -49,6 +49,10 @@ export class RelayProxy {
     return this.packets.filter((packet) => isMatch(packet, filter));
   }
 
+  clearPackets(): void {
+    this.packets.length = 0;
+  }
+
   /** Passes matching packets to `handler` until the returned function is called. The oldest rule wins. */
   intercept(filter: PacketFilter, handler: PacketHandler): () => void {
     const rule = { filter, handler };

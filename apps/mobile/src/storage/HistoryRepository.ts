@@ -63,8 +63,12 @@ export class HistoryRepository {
     return this.listMessages(HAS_ATTACHMENT, OLDEST_FIRST);
   }
 
-  async listMediaIds(): Promise<string[]> {
-    const rows = await this.orm.select({ id: messages.id }).from(messages).where(HAS_ATTACHMENT);
+  /** Those of `ids` that belong to a message with a file. */
+  async filterMediaIds(ids: string[]): Promise<string[]> {
+    const rows = await this.orm
+      .select({ id: messages.id })
+      .from(messages)
+      .where(and(inArray(messages.id, ids), HAS_ATTACHMENT));
     return rows.map((row) => row.id);
   }
 

@@ -1,5 +1,6 @@
-import { and, eq, isNull, lte } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { sortBy } from 'es-toolkit';
 
 import {
   attachQuotes,
@@ -10,6 +11,10 @@ import {
 } from './message';
 import { deletedMessages, messages, searchTexts } from './schema';
 import { foldSearchText } from './searchText';
+
+function getIds(rows: { id: string }[]): string[] {
+  return rows.map(({ id }) => id);
+}
 
 /**
  * Writes messages and keeps their search text in step. Each write is appended to `changes`, which
@@ -28,14 +33,25 @@ export class MessageRepository {
 
   /** Returns null, and does nothing, when `message.id` is stored or has been deleted. */
   async insert(message: NewMessage): Promise<Message | null> {
-    if (await this.orm.$count(deletedMessages, eq(deletedMessages.id, message.id))) return null;
-    const [row] = await this.orm.insert(messages).values(message).onConflictDoNothing().returning();
-    if (!row) return null;
+    return (await this.insertMany([message]))[0] ?? null;
+  }
 
-    await this.writeSearchText(row);
-    const [insertedMessage = null] = await this.recordChanges('inserted', [row]);
-    await this.recordReplyChanges(row.id);
-    return insertedMessage;
+  /** Like `insert` for each message in order, with as many statements as for one. */
+  async insertMany(newMessages: NewMessage[]): Promise<Message[]> {
+    const deletedRows = await this.orm
+      .select()
+      .from(deletedMessages)
+      .where(inArray(deletedMessages.id, getIds(newMessages)));
+    const deletedIds = getIds(deletedRows);
+    const values = newMessages.filter(({ id }) => !deletedIds.includes(id));
+    if (values.length === 0) return [];
+
+    const rows = await this.orm.insert(messages).values(values).onConflictDoNothing().returning();
+    await this.insertSearchTexts(rows);
+    // SQLite does not guarantee the order of RETURNING.
+    const insertedMessages = await this.recordChanges('inserted', sortBy(rows, ['sequence']));
+    await this.recordReplyChanges(getIds(rows));
+    return insertedMessages;
   }
 
   async update(id: string, values: Partial<NewMessage>): Promise<Message | null> {
@@ -48,10 +64,24 @@ export class MessageRepository {
 
     const [message = null] = await this.recordChanges('updated', [row]);
     if (values.body !== undefined) {
-      await this.writeSearchText(row);
-      await this.recordReplyChanges(id);
+      await this.deleteSearchText(row);
+      await this.insertSearchTexts([row]);
+      await this.recordReplyChanges([id]);
     }
     return message;
+  }
+
+  async updateStatuses(
+    ids: string[],
+    values: Pick<NewMessage, 'status' | 'deliveredAt'>,
+  ): Promise<Message[]> {
+    if (ids.length === 0) return [];
+    const rows = await this.orm
+      .update(messages)
+      .set(values)
+      .where(inArray(messages.id, ids))
+      .returning();
+    return this.recordChanges('updated', rows);
   }
 
   /** Keeps only the id, so that a late or repeated envelope cannot bring the message back. */
@@ -60,9 +90,9 @@ export class MessageRepository {
     const [row] = await this.orm.delete(messages).where(eq(messages.id, id)).returning();
     if (!row) return;
 
-    await this.writeSearchText({ ...row, body: null });
+    await this.deleteSearchText(row);
     await this.recordChanges('deleted', [row]);
-    await this.recordReplyChanges(id);
+    await this.recordReplyChanges([id]);
   }
 
   async markRead(throughSequence: number, readAt: number): Promise<void> {
@@ -74,21 +104,25 @@ export class MessageRepository {
     await this.recordChanges('updated', rows);
   }
 
-  private async writeSearchText({ sequence, kind, body }: MessageRecord): Promise<void> {
-    if (!body || kind === 'notice' || kind === 'unsupported') {
-      await this.orm.delete(searchTexts).where(eq(searchTexts.sequence, sequence));
-      return;
-    }
-    const foldedText = foldSearchText(body);
-    await this.orm
-      .insert(searchTexts)
-      .values({ sequence, foldedText })
-      .onConflictDoUpdate({ target: searchTexts.sequence, set: { foldedText } });
+  private async insertSearchTexts(rows: MessageRecord[]): Promise<void> {
+    const values = rows.flatMap(({ sequence, kind, body }) =>
+      body && kind !== 'notice' && kind !== 'unsupported'
+        ? [{ sequence, foldedText: foldSearchText(body) }]
+        : [],
+    );
+    if (values.length > 0) await this.orm.insert(searchTexts).values(values);
+  }
+
+  private async deleteSearchText({ sequence }: MessageRecord): Promise<void> {
+    await this.orm.delete(searchTexts).where(eq(searchTexts.sequence, sequence));
   }
 
   /** A reply displays its original, so it changes whenever the original's content does. */
-  private async recordReplyChanges(originalId: string): Promise<void> {
-    const rows = await this.orm.select().from(messages).where(eq(messages.replyToId, originalId));
+  private async recordReplyChanges(originalIds: string[]): Promise<void> {
+    const rows = await this.orm
+      .select()
+      .from(messages)
+      .where(inArray(messages.replyToId, originalIds));
     await this.recordChanges('updated', rows);
   }
 

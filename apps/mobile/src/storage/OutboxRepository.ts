@@ -1,4 +1,4 @@
-import { and, asc, eq, isNull } from 'drizzle-orm';
+import { and, asc, eq, inArray, isNull, notInArray } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { outbox } from './schema';
@@ -15,11 +15,11 @@ export class OutboxRepository {
   }
 
   /** The oldest entries that the relay has not accepted. */
-  async listUnaccepted(limit: number): Promise<OutboxEntry[]> {
+  async listUnaccepted(limit: number, excludedEnvelopeIds: string[]): Promise<OutboxEntry[]> {
     return this.orm
       .select()
       .from(outbox)
-      .where(isNull(outbox.acceptedAt))
+      .where(and(isNull(outbox.acceptedAt), notInArray(outbox.envelopeId, excludedEnvelopeIds)))
       .orderBy(asc(outbox.sequence))
       .limit(limit);
   }
@@ -39,29 +39,37 @@ export class OutboxRepository {
     return row ?? null;
   }
 
-  /** Returns null when a receipt has already removed the entry. */
-  async update(envelopeId: string, values: Partial<NewOutboxEntry>): Promise<OutboxEntry | null> {
-    const [row] = await this.orm
+  async update(envelopeId: string, values: Partial<NewOutboxEntry>): Promise<void> {
+    await this.orm.update(outbox).set(values).where(eq(outbox.envelopeId, envelopeId));
+  }
+
+  /** Returns the entries that no receipt has removed yet. */
+  async markAccepted(envelopeIds: string[], acceptedAt: number): Promise<OutboxEntry[]> {
+    if (envelopeIds.length === 0) return [];
+    return this.orm
       .update(outbox)
-      .set(values)
-      .where(eq(outbox.envelopeId, envelopeId))
+      .set({ acceptedAt })
+      .where(inArray(outbox.envelopeId, envelopeIds))
       .returning();
-    return row ?? null;
   }
 
-  /** Removes a message's plaintext. An encrypted entry stays, because the relay may be waiting for it. */
-  async detachMessage(messageId: string): Promise<void> {
+  /**
+   * Removes a message's plaintext, and returns the entries that it deleted. An encrypted entry
+   * stays, because the relay may be waiting for it.
+   */
+  async detachMessage(messageId: string): Promise<OutboxEntry[]> {
     const matchesMessage = eq(outbox.messageId, messageId);
-    await this.orm.delete(outbox).where(and(matchesMessage, isNull(outbox.encryptedPayload)));
+    const deletedEntries = await this.orm
+      .delete(outbox)
+      .where(and(matchesMessage, isNull(outbox.encryptedPayload)))
+      .returning();
     await this.orm.update(outbox).set({ messageId: null, payload: null }).where(matchesMessage);
+    return deletedEntries;
   }
 
-  /** Returns the deleted entry, or null when there was none. */
-  async delete(envelopeId: string): Promise<OutboxEntry | null> {
-    const [row] = await this.orm
-      .delete(outbox)
-      .where(eq(outbox.envelopeId, envelopeId))
-      .returning();
-    return row ?? null;
+  /** Returns the entries that existed. */
+  async deleteMany(envelopeIds: string[]): Promise<OutboxEntry[]> {
+    if (envelopeIds.length === 0) return [];
+    return this.orm.delete(outbox).where(inArray(outbox.envelopeId, envelopeIds)).returning();
   }
 }

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { receivedEnvelopes } from './schema';
@@ -7,16 +7,13 @@ import { receivedEnvelopes } from './schema';
 export class ReceivedEnvelopeRepository {
   constructor(private readonly orm: SqliteRemoteDatabase) {}
 
-  async findById(id: string): Promise<typeof receivedEnvelopes.$inferSelect | null> {
-    const [row] = await this.orm
-      .select()
-      .from(receivedEnvelopes)
-      .where(eq(receivedEnvelopes.id, id));
-    return row ?? null;
+  async listByIds(ids: string[]): Promise<(typeof receivedEnvelopes.$inferSelect)[]> {
+    return this.orm.select().from(receivedEnvelopes).where(inArray(receivedEnvelopes.id, ids));
   }
 
-  async insert(id: string): Promise<void> {
-    await this.orm.insert(receivedEnvelopes).values({ id, isRejected: false });
+  async insertMany(ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    await this.orm.insert(receivedEnvelopes).values(ids.map((id) => ({ id, isRejected: false })));
   }
 
   async markRejected(id: string): Promise<void> {

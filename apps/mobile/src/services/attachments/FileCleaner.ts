@@ -1,8 +1,10 @@
-import { difference } from 'es-toolkit';
+import { chunk, difference } from 'es-toolkit';
 
 import type { ConversationContext } from '../messaging/context';
 import { BackgroundWorker } from '../shared/BackgroundWorker';
 import { ATTACHMENTS_DIRECTORY, getFileDirectory } from './EncryptedFile';
+
+const IDS_PER_TRANSACTION = 100;
 
 /** Deletes a message's file after the message, and at the start any file that a kill left behind. */
 export class FileCleaner {
@@ -36,11 +38,15 @@ export class FileCleaner {
   private async findOrphanIds(): Promise<string[]> {
     const { adapters, database } = this.context;
     const storedIds = await adapters.privateFiles.listDirectory(ATTACHMENTS_DIRECTORY);
-    return database.runTransaction(async ({ history, preferences }) => {
-      const voiceDraft = await preferences.get('voiceDraft');
-      const unusedIds = difference(storedIds, await history.listMediaIds());
-      return unusedIds.filter((id) => id !== voiceDraft?.id);
-    });
+    // Read first: a draft that is sent during the search becomes a message with the same id.
+    const { voiceDraft } = database.preferences.get();
+    const orphanIds: string[] = [];
+    // Short transactions let Chat load its first page in between.
+    for (const ids of chunk(storedIds, IDS_PER_TRANSACTION)) {
+      const mediaIds = await database.runTransaction(({ history }) => history.filterMediaIds(ids));
+      orphanIds.push(...difference(ids, mediaIds));
+    }
+    return orphanIds.filter((id) => id !== voiceDraft?.id);
   }
 
   private scheduleDeletion(ids: string[]): void {

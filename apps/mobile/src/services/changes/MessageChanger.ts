@@ -5,7 +5,7 @@ import type { Outbox } from '../messaging/Outbox';
 import type { ChangePayload } from '../messaging/payload';
 import { buildMessagePayload, createPayloadHeader } from '../messaging/payloadBuilders';
 import { normalizeText } from '../messaging/text';
-import { deleteLocalMessage, hasContent, removeContent } from './applyChanges';
+import { deleteLocalMessage, dropUnsentPayloads, hasContent, removeContent } from './applyChanges';
 
 /** Whether the peer could have the message. A change to one that it cannot have stays local. */
 async function couldReachPeer(
@@ -73,7 +73,7 @@ export class MessageChanger {
     return this.runWithMessage(messageId, async (repositories, message) => {
       if (!message.isOutgoing || !hasContent(message)) return;
       const mustTellPeer = await couldReachPeer(repositories, message);
-      await repositories.outbox.detachMessage(messageId);
+      await dropUnsentPayloads(repositories, messageId);
       if (!mustTellPeer) return repositories.messages.delete(messageId);
 
       const header = this.createHeader(messageId);

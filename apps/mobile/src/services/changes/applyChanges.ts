@@ -27,13 +27,25 @@ export async function removeContent(
   });
 }
 
+/** Drops a message's unsent payloads, and has the relay delete a file that was uploaded for one. */
+export async function dropUnsentPayloads(
+  { outbox, transfers }: Repositories,
+  messageId: string,
+): Promise<void> {
+  for (const { attachmentId } of await outbox.detachMessage(messageId)) {
+    if (!attachmentId) continue;
+    // An upload whose message has no file deletes its chunks from the relay.
+    await transfers.replace({ messageId, attachmentId, isOutgoing: true, isVideo: false });
+  }
+}
+
 /** Also drops the message's pending payloads, except a deletion that the peer has yet to receive. */
 export async function deleteLocalMessage(
-  { messages, outbox }: Repositories,
+  repositories: Repositories,
   { id, kind }: MessageRecord,
 ): Promise<void> {
-  if (kind !== 'deleted') await outbox.detachMessage(id);
-  await messages.delete(id);
+  if (kind !== 'deleted') await dropUnsentPayloads(repositories, id);
+  await repositories.messages.delete(id);
 }
 
 export async function applyPeerText(

@@ -3,11 +3,13 @@ import type { IncomingEnvelope, RequestPayload } from '@/relay';
 import type { Repositories } from '@/storage';
 
 import { BackgroundWorker } from '../shared/BackgroundWorker';
-import { applyPayload } from './applyPayload';
+import { applyPayloads } from './applyPayload';
 import type { ConversationContext } from './context';
 import type { EnvelopeQueue } from './EnvelopeQueue';
-import { decryptPayload } from './payloadCipher';
+import type { ReceivedPayload } from './payload';
+import { runWithCipher } from './payloadCipher';
 
+/** A batch is decrypted without yielding, so its size bounds how long the interface waits. */
 const BATCH_SIZE = 25;
 
 type Acknowledgement = RequestPayload<'envelope:ack'>;
@@ -45,38 +47,55 @@ export class Inbox {
     if (batch.length === 0) return false;
 
     const { database, relay } = this.context;
-    const acknowledgements: Acknowledgement[] = [];
-    await database.runTransaction(async (repositories) => {
-      for (const envelope of batch) {
-        const acknowledgement = await this.receiveEnvelope(repositories, envelope);
-        // The download acknowledges its envelope, when the whole file is stored.
-        const isDownloading =
-          envelope.attachmentId && (await repositories.transfers.hasEnvelope(envelope.id));
-        if (!isDownloading) acknowledgements.push(acknowledgement);
-      }
-    });
+    const acknowledgements = await database.runTransaction((repositories) =>
+      this.receiveEnvelopes(repositories, batch),
+    );
     this.queue.removeOldest(batch.length);
     for (const payload of acknowledgements) void relay.acknowledge('envelope:ack', payload);
     return true;
   }
 
-  private async receiveEnvelope(
+  private async receiveEnvelopes(
     repositories: Repositories,
-    envelope: IncomingEnvelope,
-  ): Promise<Acknowledgement> {
-    const { id } = envelope;
-    const earlierResult = await repositories.receivedEnvelopes.findById(id);
-    if (earlierResult) return earlierResult;
+    envelopes: IncomingEnvelope[],
+  ): Promise<Acknowledgement[]> {
+    const { receivedEnvelopes, transfers } = repositories;
+    const earlierResults = await receivedEnvelopes.listByIds(envelopes.map(({ id }) => id));
+    const resultsById = new Map<string, Acknowledgement>(
+      earlierResults.map((result) => [result.id, result]),
+    );
+    const newEnvelopes = envelopes.filter(({ id }) => !resultsById.has(id));
+    const appliedIds = await this.applyEnvelopes(repositories, newEnvelopes);
+    await receivedEnvelopes.insertMany(appliedIds);
+    for (const id of appliedIds) resultsById.set(id, { id });
 
-    const payload = await decryptPayload(repositories, this.context.pairing, envelope);
-    if (!payload) return { id, isRejected: true };
+    const acknowledgements: Acknowledgement[] = [];
+    for (const { id, attachmentId } of envelopes) {
+      // The download acknowledges its envelope, when the whole file is stored.
+      if (attachmentId && (await transfers.hasEnvelope(id))) continue;
+      acknowledgements.push(resultsById.get(id) ?? { id, isRejected: true });
+    }
+    return acknowledgements;
+  }
 
-    await applyPayload(repositories, payload, {
-      envelopeId: id,
-      peerRole: getPeerRole(this.context.pairing.role),
-      receivedAt: this.context.clock.now(),
+  /** Returns the ids of the envelopes that were authentic. */
+  private async applyEnvelopes(
+    repositories: Repositories,
+    envelopes: IncomingEnvelope[],
+  ): Promise<string[]> {
+    const { pairing, clock } = this.context;
+    const payloadsByEnvelopeId = new Map<string, ReceivedPayload>();
+    await runWithCipher(repositories, pairing, (cipher) => {
+      for (const envelope of envelopes) {
+        if (payloadsByEnvelopeId.has(envelope.id)) continue;
+        const payload = cipher.decryptPayload(envelope);
+        if (payload) payloadsByEnvelopeId.set(envelope.id, payload);
+      }
     });
-    await repositories.receivedEnvelopes.insert(id);
-    return { id };
+    await applyPayloads(repositories, payloadsByEnvelopeId, {
+      peerRole: getPeerRole(pairing.role),
+      receivedAt: clock.now(),
+    });
+    return [...payloadsByEnvelopeId.keys()];
   }
 }

@@ -2,25 +2,21 @@ import { invariant } from 'es-toolkit';
 import { v4 as generateUuid } from 'uuid';
 
 import { isRetryableError, type RequestResult } from '@/relay';
-import type {
-  EncryptedPayload,
-  FinalEnvelope,
-  NewOutboxEntry,
-  OutboxEntry,
-  Repositories,
-} from '@/storage';
+import type { EncryptedPayload, FinalEnvelope, NewOutboxEntry, Repositories } from '@/storage';
 
 import { BackgroundWorker } from '../shared/BackgroundWorker';
 import type { ConversationContext } from './context';
-import { recordAcceptance, recordReceipt } from './deliveryStatus';
+import { DeferredEnvelopes } from './DeferredEnvelopes';
+import { recordAcceptances, recordFailures } from './deliveryStatus';
 import { getEnvelopeRouting } from './envelopeRouting';
 import type { Payload } from './payload';
-import { encryptPayload } from './payloadCipher';
+import { runWithCipher } from './payloadCipher';
 
 const BATCH_SIZE = 25;
 
 interface Transmission {
   envelopeId: string;
+  isSilent?: boolean;
   result: RequestResult<'envelope:send'>;
 }
 
@@ -35,9 +31,11 @@ function buildEntry(payload: Payload) {
 /** Sends stored payloads to the relay in order, and repeats each until the relay answers it. */
 export class Outbox {
   private readonly worker: BackgroundWorker;
+  private readonly deferredEnvelopes: DeferredEnvelopes;
 
   constructor(private readonly context: ConversationContext) {
     this.worker = new BackgroundWorker(context.clock, () => this.sendBatch());
+    this.deferredEnvelopes = new DeferredEnvelopes(context.clock, () => this.worker.schedule());
   }
 
   /** Returns the function that stops sending. */
@@ -47,6 +45,7 @@ export class Outbox {
     return () => {
       unsubscribe();
       this.worker.stop();
+      this.deferredEnvelopes.clear();
     };
   }
 
@@ -59,8 +58,10 @@ export class Outbox {
   /** Encrypts a payload that is sent after the erase, when the outbox and the keys are gone. */
   encryptFinalEnvelope(payload: Payload): Promise<FinalEnvelope> {
     const entry = buildEntry(payload);
-    return this.context.database.runTransaction(async (repositories) =>
-      this.buildRequest(entry, await encryptPayload(repositories, this.context.pairing, entry)),
+    return this.context.database.runTransaction((repositories) =>
+      runWithCipher(repositories, this.context.pairing, (cipher) =>
+        this.buildRequest(entry, cipher.encryptPayload(entry.envelopeId, entry.payload)),
+      ),
     );
   }
 
@@ -80,11 +81,13 @@ export class Outbox {
     const requests = await database.runTransaction((repositories) =>
       this.prepareBatch(repositories),
     );
-    if (requests.length === 0) return false;
+    // Deferred entries go last, because the relay may be waiting for the resend of a later one.
+    if (requests.length === 0) return this.deferredEnvelopes.clearIfDue();
 
     const transmissions = await Promise.all(
       requests.map(async ({ eventName, envelope }) => ({
         envelopeId: envelope.id,
+        isSilent: envelope.isSilent,
         result: await relay.request(eventName, envelope),
       })),
     );
@@ -101,28 +104,24 @@ export class Outbox {
   }
 
   private async prepareBatch(repositories: Repositories) {
-    const requests = [];
-    for (const entry of await repositories.outbox.listUnaccepted(BATCH_SIZE)) {
-      const encrypted = entry.encryptedPayload ?? (await this.encryptEntry(repositories, entry));
-      requests.push(this.buildRequest(entry, encrypted));
-    }
-    return requests;
-  }
+    const { outbox } = repositories;
+    const entries = await outbox.listUnaccepted(BATCH_SIZE, this.deferredEnvelopes.listIds());
+    if (entries.length === 0) return [];
 
-  private async encryptEntry(
-    repositories: Repositories,
-    { envelopeId, payload, isSilent }: OutboxEntry,
-  ) {
-    invariant(payload !== null, `outbox entry ${envelopeId} has neither payload nor ciphertext`);
-    const encryptedPayload = await encryptPayload(repositories, this.context.pairing, {
-      envelopeId,
-      payload,
+    return runWithCipher(repositories, this.context.pairing, async (cipher) => {
+      const requests = [];
+      for (const entry of entries) {
+        const { envelopeId, payload, isSilent } = entry;
+        let { encryptedPayload } = entry;
+        if (!encryptedPayload) {
+          invariant(payload, `outbox entry ${envelopeId} has neither payload nor ciphertext`);
+          encryptedPayload = cipher.encryptPayload(envelopeId, payload);
+          await outbox.update(envelopeId, { encryptedPayload, payload: isSilent ? payload : null });
+        }
+        requests.push(this.buildRequest(entry, encryptedPayload));
+      }
+      return requests;
     });
-    await repositories.outbox.update(envelopeId, {
-      encryptedPayload,
-      payload: isSilent ? payload : null,
-    });
-    return encryptedPayload;
   }
 
   private buildRequest(
@@ -142,13 +141,19 @@ export class Outbox {
   }
 
   private async recordResults(repositories: Repositories, transmissions: Transmission[]) {
-    const now = this.context.clock.now();
-    for (const { envelopeId, result } of transmissions) {
+    const acceptedIds = [];
+    const failedIds = [];
+    for (const { envelopeId, isSilent, result } of transmissions) {
       if (result.ok) {
-        await recordAcceptance(repositories, envelopeId, now);
+        acceptedIds.push(envelopeId);
+      } else if (isSilent && result.error === 'quota_exceeded') {
+        // A silent payload has no retry button, and an immediate resend would be refused too.
+        this.deferredEnvelopes.addId(envelopeId);
       } else if (!isRetryableError(result.error)) {
-        await recordReceipt(repositories, { envelopeId, status: 'failed' }, now);
+        failedIds.push(envelopeId);
       }
     }
+    await recordAcceptances(repositories, acceptedIds, this.context.clock.now());
+    await recordFailures(repositories, failedIds);
   }
 }

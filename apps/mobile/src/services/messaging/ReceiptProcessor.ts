@@ -1,6 +1,6 @@
 import { BackgroundWorker } from '../shared/BackgroundWorker';
 import type { ConversationContext } from './context';
-import { recordReceipt, type Receipt } from './deliveryStatus';
+import { recordReceipts, type Receipt } from './deliveryStatus';
 import type { Outbox } from './Outbox';
 
 const BATCH_SIZE = 100;
@@ -36,9 +36,9 @@ export class ReceiptProcessor {
     const batch = this.receipts.slice(0, BATCH_SIZE);
     if (batch.length === 0) return false;
 
-    await database.runTransaction(async (repositories) => {
-      for (const receipt of batch) await recordReceipt(repositories, receipt, clock.now());
-    });
+    await database.runTransaction((repositories) =>
+      recordReceipts(repositories, batch, clock.now()),
+    );
     this.receipts.splice(0, batch.length);
     for (const { envelopeId } of batch) void relay.acknowledge('receipt:ack', { envelopeId });
     // A failed silent payload has been queued again.

@@ -8,6 +8,8 @@ import type { ConversationContext } from './context';
 export const PAGE_SIZE = 50;
 /** A message this close to the window's edge has too few neighbours to be centred on screen. */
 const EDGE_SIZE = 10;
+/** Beyond this, a backlog stays in the store until the reader scrolls towards it. */
+export const MAX_UNREAD_IN_WINDOW = 4 * PAGE_SIZE;
 const END_OF_HISTORY = Number.MAX_SAFE_INTEGER;
 
 export interface TimelineState {
@@ -35,6 +37,13 @@ async function readWindowAround(repositories: Repositories, sequence: number) {
   const { olderMessages, hasOlder } = await readOlderPage(repositories, sequence);
   const { newerMessages, hasNewer } = await readNewerPage(repositories, sequence - 1);
   return { messages: [...olderMessages, ...newerMessages], hasOlder, hasNewer, isLoaded: true };
+}
+
+/** An outgoing message is always appended, so that its author sees it. */
+function exceedsUnreadLimit(messages: Message[], changes: MessageChange[]): boolean {
+  const insertions = changes.filter(({ type }) => type === 'inserted');
+  if (insertions.length === 0 || insertions.some(({ message }) => message.isOutgoing)) return false;
+  return messages.filter(({ readAt }) => readAt === null).length >= MAX_UNREAD_IN_WINDOW;
 }
 
 /** A contiguous window onto the history that follows every committed change. */
@@ -150,17 +159,18 @@ export class Timeline {
     const state = this.state.get();
     if (!state.isLoaded) return;
 
+    const hasNewer = state.hasNewer || exceedsUnreadLimit(state.messages, changes);
     const messagesById = new Map(state.messages.map((message) => [message.id, message]));
     for (const { type, message } of changes) {
-      const isInWindow = type === 'inserted' ? !state.hasNewer : messagesById.has(message.id);
+      const isInWindow = type === 'inserted' ? !hasNewer : messagesById.has(message.id);
       if (type === 'deleted') messagesById.delete(message.id);
       else if (isInWindow) messagesById.set(message.id, message);
       if (!message.isOutgoing) this.unreadCounter.schedule();
     }
     const firstUnreadId = this.moveUnreadMarker(state.firstUnreadId, changes);
-    this.state.set({ ...state, messages: [...messagesById.values()], firstUnreadId });
+    this.state.set({ ...state, messages: [...messagesById.values()], hasNewer, firstUnreadId });
     // Deletions emptied the window. If this load fails, the next `open` repeats it.
-    if (messagesById.size === 0 && (state.hasOlder || state.hasNewer)) this.open().catch(() => {});
+    if (messagesById.size === 0 && (state.hasOlder || hasNewer)) this.open().catch(() => {});
   }
 
   /** Messages written during the reader's absence arrive only after the window has loaded. */

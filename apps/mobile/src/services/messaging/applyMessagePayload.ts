@@ -3,6 +3,11 @@ import type { Message, NewMessage, Repositories } from '@/storage';
 import { applyPeerReaction, applyPeerText } from '../changes/applyChanges';
 import type { MessagePayload } from './payload';
 
+export interface ReceivedMessage {
+  envelopeId: string;
+  payload: MessagePayload;
+}
+
 function buildIncomingMessage(payload: MessagePayload, receivedAt: number): NewMessage {
   const fields = {
     id: payload.id,
@@ -38,17 +43,12 @@ async function mergeRetry(
   return message;
 }
 
-/** Stores a text or media message, and starts the download of a file that is not complete. */
-export async function applyMessagePayload(
-  repositories: Repositories,
-  payload: MessagePayload,
-  { envelopeId, receivedAt }: { envelopeId: string; receivedAt: number },
+async function queueDownload(
+  { messages, transfers }: Repositories,
+  message: Message,
+  { envelopeId, payload }: ReceivedMessage,
 ): Promise<void> {
-  const { messages, transfers } = repositories;
-  const message =
-    (await messages.insert(buildIncomingMessage(payload, receivedAt))) ??
-    (await mergeRetry(repositories, payload));
-  if (payload.type === 'text' || !message || message.status === 'delivered') return;
+  if (payload.type === 'text' || message.status === 'delivered') return;
 
   if (message.status === 'failed') await messages.update(message.id, { status: 'queued' });
   await transfers.replace({
@@ -58,4 +58,25 @@ export async function applyMessagePayload(
     isOutgoing: false,
     isVideo: payload.type === 'video',
   });
+}
+
+/** Stores text and media messages in order, and starts the download of each incomplete file. */
+export async function applyMessagePayloads(
+  repositories: Repositories,
+  receivedMessages: ReceivedMessage[],
+  receivedAt: number,
+): Promise<void> {
+  if (receivedMessages.length === 0) return;
+  const insertedMessages = await repositories.messages.insertMany(
+    receivedMessages.map(({ payload }) => buildIncomingMessage(payload, receivedAt)),
+  );
+  const insertedById = new Map(insertedMessages.map((message) => [message.id, message]));
+
+  for (const received of receivedMessages) {
+    const { payload } = received;
+    const message = insertedById.get(payload.id) ?? (await mergeRetry(repositories, payload));
+    // A later payload with the same id is a retry.
+    insertedById.delete(payload.id);
+    if (message) await queueDownload(repositories, message, received);
+  }
 }

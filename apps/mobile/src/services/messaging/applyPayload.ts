@@ -4,21 +4,46 @@ import type { Repositories } from '@/storage';
 import { applyChangePayload } from '../changes/applyChanges';
 import { applyDisappearingPayload } from '../disappearing/disappearingSetting';
 import { applyUnpairPayload } from '../unpair/applyUnpairPayload';
-import { applyMessagePayload } from './applyMessagePayload';
-import type { ReceivedPayload } from './payload';
+import { applyMessagePayloads, type ReceivedMessage } from './applyMessagePayload';
+import type { MessagePayload, ReceivedPayload } from './payload';
 
-/** Applies an authenticated payload from the peer. The relay's event name plays no part. */
-export async function applyPayload(
+interface Arrival {
+  receivedAt: number;
+  peerRole: PairingRole;
+}
+
+function isMessagePayload(payload: ReceivedPayload): payload is MessagePayload {
+  return ['text', 'photo', 'video', 'voice'].includes(payload.type);
+}
+
+/**
+ * Applies authenticated payloads from the peer in order. The relay's event name plays no part.
+ * Consecutive messages are stored together, because each statement is a call to native code.
+ */
+export async function applyPayloads(
   repositories: Repositories,
-  payload: ReceivedPayload,
-  arrival: { envelopeId: string; receivedAt: number; peerRole: PairingRole },
+  payloadsByEnvelopeId: Map<string, ReceivedPayload>,
+  arrival: Arrival,
+): Promise<void> {
+  let pendingMessages: ReceivedMessage[] = [];
+  for (const [envelopeId, payload] of payloadsByEnvelopeId) {
+    if (isMessagePayload(payload)) {
+      pendingMessages.push({ envelopeId, payload });
+    } else {
+      await applyMessagePayloads(repositories, pendingMessages, arrival.receivedAt);
+      pendingMessages = [];
+      await applyOtherPayload(repositories, payload, arrival);
+    }
+  }
+  await applyMessagePayloads(repositories, pendingMessages, arrival.receivedAt);
+}
+
+async function applyOtherPayload(
+  repositories: Repositories,
+  payload: Exclude<ReceivedPayload, MessagePayload>,
+  arrival: Arrival,
 ): Promise<void> {
   switch (payload.type) {
-    case 'text':
-    case 'photo':
-    case 'video':
-    case 'voice':
-      return applyMessagePayload(repositories, payload, arrival);
     case 'edit':
     case 'reaction':
     case 'deletion':

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit';
 import { v4 as generateUuid } from 'uuid';
 
 import type { OutboxEntry, Repositories } from '@/storage';
@@ -13,30 +14,57 @@ export interface Receipt {
   status: 'delivered' | 'failed';
 }
 
-export async function recordAcceptance(
-  { outbox, messages }: Repositories,
-  envelopeId: string,
-  now: number,
-): Promise<void> {
-  const entry = await outbox.update(envelopeId, { acceptedAt: now });
-  if (entry?.messageId && !entry.isSilent)
-    await messages.update(entry.messageId, { status: 'sent' });
+/** A silent entry only changes its message, so it has no effect on the status. */
+function getCarriedMessageIds(entries: OutboxEntry[]): string[] {
+  return entries.flatMap(({ messageId, isSilent }) => (messageId && !isSilent ? [messageId] : []));
 }
 
-export async function recordReceipt(
-  repositories: Repositories,
-  { envelopeId, status }: Receipt,
+export async function recordAcceptances(
+  { outbox, messages }: Repositories,
+  envelopeIds: string[],
   now: number,
 ): Promise<void> {
-  const { outbox, messages } = repositories;
-  const entry = await outbox.delete(envelopeId);
-  if (entry?.isSilent && status === 'failed') await resendSilentEntry(repositories, entry);
-  if (!entry?.messageId || entry.isSilent) return;
+  const entries = await outbox.markAccepted(envelopeIds, now);
+  await messages.updateStatuses(getCarriedMessageIds(entries), { status: 'sent' });
+}
 
-  const deliveredAt = status === 'delivered' ? now : null;
-  const message = await messages.update(entry.messageId, { status, deliveredAt });
-  if (deliveredAt !== null && message?.lifetimeMs) {
-    await messages.update(message.id, { expiresAt: deliveredAt + message.lifetimeMs });
+export async function recordReceipts(
+  repositories: Repositories,
+  receipts: Receipt[],
+  now: number,
+): Promise<void> {
+  const firstReceipts = uniqBy(receipts, ({ envelopeId }) => envelopeId);
+  const getEnvelopeIds = (status: Receipt['status']) =>
+    firstReceipts
+      .filter((receipt) => receipt.status === status)
+      .map(({ envelopeId }) => envelopeId);
+  await recordFailures(repositories, getEnvelopeIds('failed'));
+  await recordDeliveries(repositories, getEnvelopeIds('delivered'), now);
+}
+
+export async function recordFailures(
+  repositories: Repositories,
+  envelopeIds: string[],
+): Promise<void> {
+  const entries = await repositories.outbox.deleteMany(envelopeIds);
+  await repositories.messages.updateStatuses(getCarriedMessageIds(entries), { status: 'failed' });
+  for (const entry of entries) {
+    if (entry.isSilent) await resendSilentEntry(repositories, entry);
+  }
+}
+
+async function recordDeliveries(
+  { outbox, messages }: Repositories,
+  envelopeIds: string[],
+  deliveredAt: number,
+): Promise<void> {
+  const messageIds = getCarriedMessageIds(await outbox.deleteMany(envelopeIds));
+  const deliveredMessages = await messages.updateStatuses(messageIds, {
+    status: 'delivered',
+    deliveredAt,
+  });
+  for (const { id, lifetimeMs } of deliveredMessages) {
+    if (lifetimeMs) await messages.update(id, { expiresAt: deliveredAt + lifetimeMs });
   }
 }
 

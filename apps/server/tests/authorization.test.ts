@@ -1,4 +1,5 @@
 import { CONTROL_EVENT_NAMES } from '../src/contract/envelopes.js';
+import { createPairWithPendingData } from './support/attachments.js';
 import {
   buildEnvelope,
   buildPairingMessage,
@@ -7,9 +8,16 @@ import {
   createPairedRoom,
   sendEnvelope,
 } from './support/fixtures.js';
+import type { TestClient } from './support/TestClient.js';
 import { setUpRelay } from './support/TestRelay.js';
 
 const relay = setUpRelay();
+
+/** Waits for the first envelope, and returns every event so far but `room:state`. */
+async function waitForDeliveries(client: TestClient) {
+  await client.waitForPayloads('envelope:new');
+  return client.events.filter((event) => event.name !== 'room:state');
+}
 
 describe('a device of another pair', () => {
   it.each(['room:leave', 'pair:msg', 'pair:commit'] as const)(
@@ -55,6 +63,69 @@ describe('a device of another pair', () => {
     const result = await otherRoom.initiator.emitWithAck('envelope:send', envelope);
 
     expect(result).toEqual({ ok: false, error: 'not_room_member' });
+  });
+
+  it('receives no envelope or receipt of the pair while connected', async () => {
+    const otherRoom = await createPairedRoom(relay);
+    await createPairWithPendingData(relay);
+
+    const ownEnvelope = await sendEnvelope(otherRoom);
+
+    expect(await waitForDeliveries(otherRoom.joiner)).toMatchObject([{ payload: ownEnvelope }]);
+  });
+
+  it('receives no envelope or receipt of the pair in its replay', async () => {
+    const otherRoom = await createPairedRoom(relay);
+    await createPairWithPendingData(relay);
+
+    const client = await relay.connectDevice(otherRoom.joiner);
+    const ownEnvelope = await sendEnvelope(otherRoom);
+
+    expect(await waitForDeliveries(client)).toMatchObject([{ payload: ownEnvelope }]);
+  });
+
+  it('receives no pairing step of the room in its replay', async () => {
+    const room = await createJoinedRoom(relay);
+    const otherRoom = await createJoinedRoom(relay);
+    const ownMessage = buildPairingMessage(otherRoom.roomId, 1);
+    await room.initiator.emitWithAck('pair:msg', buildPairingMessage(room.roomId, 0));
+    await otherRoom.initiator.emitWithAck('pair:msg', ownMessage);
+
+    const client = await relay.connectDevice(otherRoom.joiner);
+
+    expect(await client.waitForPayloads('pair:msg')).toEqual([ownMessage]);
+  });
+
+  it.each(['putDevice', 'deleteDevice'] as const)(
+    'cannot call %s for a member',
+    async (methodName) => {
+      const { room } = await createPairWithPendingData(relay);
+      const otherRoom = await createPairedRoom(relay);
+      const expectedTables = await relay.database.dumpTables();
+
+      const response = await relay[methodName]({
+        deviceId: room.joiner.deviceId,
+        token: otherRoom.joiner.token,
+      });
+
+      expect(response.status).toBe(401);
+      expect(await relay.database.dumpTables()).toBe(expectedTables);
+    },
+  );
+
+  it('cannot delete an envelope by acknowledging its own with the same id', async () => {
+    const room = await createPairedRoom(relay);
+    const otherRoom = await createPairedRoom(relay);
+    const envelope = await sendEnvelope(room);
+    await otherRoom.initiator.emitWithAck('envelope:send', {
+      ...buildEnvelope(otherRoom),
+      id: envelope.id,
+    });
+
+    await otherRoom.joiner.emitWithAck('envelope:ack', { id: envelope.id });
+
+    const recipient = await relay.connectDevice(room.joiner);
+    expect(await recipient.waitForPayloads('envelope:new')).toMatchObject([envelope]);
   });
 
   it('cannot acknowledge an envelope', async () => {

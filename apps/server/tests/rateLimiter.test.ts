@@ -2,8 +2,12 @@ import { jest } from '@jest/globals';
 
 import { RateLimiter } from '../src/shared/utils/RateLimiter.js';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+afterEach(() => {
+  jest.useRealTimers();
+});
 
 describe('a key that has reached its limit', () => {
   let limiter: RateLimiter;

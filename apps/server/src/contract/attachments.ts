@@ -16,9 +16,11 @@ export const attachmentParamsSchema = z.object({ attachmentId: idSchema });
 
 export const chunkParamsSchema = z.object({
   attachmentId: idSchema,
-  // Without `type`, the OpenAPI generator marks a coerced number as nullable.
-  chunkIndex: z.coerce
-    .number()
+  // `z.coerce` would also accept blank, hexadecimal and exponent forms.
+  chunkIndex: z
+    .string()
+    .regex(/^\d+$/)
+    .transform(Number)
     .pipe(chunkIndexSchema)
     .meta({ type: 'integer', minimum: 0, maximum: MAX_CHUNK_INDEX, param: { required: true } }),
 });

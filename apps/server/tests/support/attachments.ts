@@ -2,7 +2,7 @@ import assert from 'node:assert';
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { CHUNK_MEDIA_TYPE } from '../../src/contract/attachments.js';
-import { buildEnvelope, createPairedRoom } from './fixtures.js';
+import { buildEnvelope, createPairedRoom, sendEnvelope } from './fixtures.js';
 import type { Credentials } from './TestClient.js';
 import type { TestRelay } from './TestRelay.js';
 
@@ -18,7 +18,7 @@ export function createAttachmentApi(relay: TestRelay, { token }: Credentials) {
         .set(headers)
         .type(CHUNK_MEDIA_TYPE)
         .send(body),
-    getChunk: (attachmentId: string, chunkIndex: number) =>
+    getChunk: (attachmentId: string, chunkIndex: number | string) =>
       relay.http.get(`/v1/attachments/${attachmentId}/chunks/${chunkIndex}`).set(headers),
     listChunks: (attachmentId: string) =>
       relay.http.get(`/v1/attachments/${attachmentId}`).set(headers),
@@ -53,4 +53,12 @@ export async function createSentAttachment(relay: TestRelay) {
   const result = await upload.room.initiator.emitWithAck('envelope:send', upload.envelope);
   assert(result.ok);
   return upload;
+}
+
+/** As createUpload, and the pair also has a pending envelope and a receipt. */
+export async function createPairWithPendingData(relay: TestRelay) {
+  const upload = await createUpload(relay);
+  const deliveredEnvelope = await sendEnvelope(upload.room);
+  await upload.room.joiner.emitWithAck('envelope:ack', { id: deliveredEnvelope.id });
+  return { ...upload, deliveredEnvelope, pendingEnvelope: await sendEnvelope(upload.room) };
 }

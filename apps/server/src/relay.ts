@@ -8,6 +8,7 @@ import type { Logger } from 'pino';
 
 import { AttachmentService } from './features/attachments/AttachmentService.js';
 import { DeviceService } from './features/devices/DeviceService.js';
+import { createEnvelopeBatchers } from './features/envelopes/batchers.js';
 import { EnvelopeService } from './features/envelopes/EnvelopeService.js';
 import { createEnvelopeHandlers } from './features/envelopes/handlers.js';
 import { PushDispatcher } from './features/push/PushDispatcher.js';
@@ -18,13 +19,18 @@ import { PairingService } from './features/rooms/PairingService.js';
 import { RoomService } from './features/rooms/RoomService.js';
 import { createTypingHandlers } from './features/typing/handlers.js';
 import { buildHttpApp } from './httpApp.js';
+import { ClusterChannel } from './realtime/ClusterChannel.js';
 import { ConnectionRegistry } from './realtime/ConnectionRegistry.js';
 import { EventDispatcher } from './realtime/EventDispatcher.js';
 import { prepareGracefulClose } from './realtime/gracefulClose.js';
-import { attachSocketServer } from './realtime/socketServer.js';
+import { attachSocketServer, createSocketServer } from './realtime/socketServer.js';
 import type { Limits } from './shared/config/limits.js';
-import { ACKNOWLEDGEMENT_CHECK_INTERVAL_MS, EXPIRY_INTERVAL_MS } from './shared/config/timeouts.js';
-import { createPool } from './shared/database/client.js';
+import {
+  ACKNOWLEDGEMENT_CHECK_INTERVAL_MS,
+  EXPIRY_INTERVAL_MS,
+  RECONCILIATION_INTERVAL_MS,
+} from './shared/config/timeouts.js';
+import { createBatchPool, createPool } from './shared/database/client.js';
 import type { Clock } from './shared/utils/clock.js';
 import { StartupError } from './shared/utils/errors.js';
 import { JobScheduler } from './shared/utils/JobScheduler.js';
@@ -61,14 +67,25 @@ export function createRelay({
 }: RelayOptions): Relay {
   const pool = createPool(databaseUrl, logger);
   const database = drizzle(pool);
-  const connections = new ConnectionRegistry(database, logger);
+  const batchPool = createBatchPool(databaseUrl, logger);
+  const socketServer = createSocketServer();
+  const cluster = new ClusterChannel(socketServer, databaseUrl, logger);
+  const connections = new ConnectionRegistry(database, batchPool, cluster, clock, logger);
   const pushGateway = createPushGateway(new PushTokenStore(database));
-  const pushDispatcher = new PushDispatcher(pushGateway, database, connections, clock, logger);
+  const pushDispatcher = new PushDispatcher(pushGateway, database, clock, logger);
 
   const devices = new DeviceService(database, connections, pushGateway, clock, limits);
   const rooms = new RoomService(database, connections, clock);
   const pairing = new PairingService(database, connections, clock);
-  const envelopes = new EnvelopeService(database, connections, pushDispatcher, clock);
+  const batchers = createEnvelopeBatchers(batchPool, limits);
+  const envelopes = new EnvelopeService(
+    database,
+    batchers,
+    connections,
+    pushDispatcher,
+    clock,
+    limits,
+  );
   const attachments = new AttachmentService(database, clock, limits.maxPendingBytes);
 
   const expiryJobs = {
@@ -78,15 +95,17 @@ export function createRelay({
     devices: () => devices.expireDevices(),
   };
   const pushJobs = { notifications: () => pushDispatcher.notifyOverdueRecipients() };
+  const deliveryJobs = { reconciliation: () => connections.reconcileConnections() };
   const schedulers = [
+    new JobScheduler(deliveryJobs, RECONCILIATION_INTERVAL_MS, logger),
     new JobScheduler(expiryJobs, EXPIRY_INTERVAL_MS, logger),
     new JobScheduler(pushJobs, ACKNOWLEDGEMENT_CHECK_INTERVAL_MS, logger),
   ];
 
   const handlers = {
     ...createRoomHandlers(rooms, pairing, limits),
-    ...createEnvelopeHandlers(envelopes),
-    ...createTypingHandlers(database, connections),
+    ...createEnvelopeHandlers(envelopes, limits),
+    ...createTypingHandlers(database, connections, limits),
   };
   const dispatcher = new EventDispatcher(handlers, logger);
   const httpApp = buildHttpApp({
@@ -98,7 +117,7 @@ export function createRelay({
     logger,
   });
   const httpServer = createServer(httpApp);
-  const socketServer = attachSocketServer(httpServer, { devices, connections, dispatcher, logger });
+  attachSocketServer(socketServer, httpServer, { devices, connections, dispatcher, logger });
   const closeServers = prepareGracefulClose(httpServer, socketServer);
 
   return {
@@ -120,7 +139,8 @@ export function createRelay({
     async close() {
       await Promise.all([dispatcher.stop(), ...schedulers.map((scheduler) => scheduler.stop())]);
       await closeServers();
-      await pool.end();
+      await connections.waitForRemovals();
+      await Promise.all([cluster.close(), batchPool.end(), pool.end()]);
       logger.info('closed');
     },
   };

@@ -1,18 +1,18 @@
-import { isDeepStrictEqual } from 'node:util';
+import { randomUUID } from 'node:crypto';
 
-import { Mutex } from 'async-mutex';
 import type { Logger } from 'pino';
 import type { Socket } from 'socket.io';
 
 import type { ServerEventName, ServerPayload } from '../contract/events.js';
-import type { RoomState } from '../contract/rooms.js';
+import type { PairingMessage } from '../contract/rooms.js';
 import { listReceipts, type Receipt } from '../features/envelopes/receiptRepository.js';
 import { listEnvelopes, type StoredEnvelope } from '../features/envelopes/repository.js';
 import { listPairingMessages } from '../features/rooms/pairingMessageRepository.js';
-import { findMembership, type Membership } from '../features/rooms/repository.js';
-import { toRoomState } from '../features/rooms/roomState.js';
+import { findMembership } from '../features/rooms/repository.js';
 import type { Database } from '../shared/database/client.js';
 import { waitUntilWritable } from './backpressure.js';
+import { DeliveryTracker } from './DeliveryTracker.js';
+import { storeConnectionId, type ConnectionKey, type DeviceSummary } from './presenceRepository.js';
 
 export const REPLAY_PAGE_SIZE = 100;
 
@@ -20,34 +20,55 @@ export const REPLAY_PAGE_SIZE = 100;
  * The outgoing side of one socket. Deliveries run one at a time in call order, so nothing
  * overtakes the replay that starts the connection.
  */
-export class DeviceConnection {
-  private readonly deliveryMutex = new Mutex();
-  private lastRoomState?: RoomState;
-  /**
-   * Sequence of the last envelope emitted. It skips none, because a recipient has one sender, whose
-   * inserts are serialized and so commit in sequence order.
-   */
-  private envelopeCursor = 0;
+export class DeviceConnection implements ConnectionKey {
+  readonly connectionId = randomUUID();
+  /** Whether `connectionId` has been committed to the device's row. */
+  isStored = false;
+  private readonly tracker: DeliveryTracker;
+  private lastDelivery = Promise.resolve();
 
   constructor(
     private readonly socket: Socket,
-    private readonly deviceId: string,
+    readonly deviceId: string,
     private readonly database: Database,
     private readonly logger: Logger,
-  ) {}
+  ) {
+    this.tracker = new DeliveryTracker(socket);
+  }
 
-  replayPendingEvents(): void {
+  /** Stores this as the device's current connection, then replays what is pending for it. */
+  startDelivery(onStored: () => void): void {
     this.enqueueDelivery(async () => {
-      await this.replayRoom();
-      await this.replayEnvelopes();
-      await this.replayPages(listReceipts, 0, (receipt) => this.emitReceipt(receipt));
+      await storeConnectionId(this.database, this);
+      this.isStored = true;
+      onStored();
     });
+    this.syncRoom();
+    this.syncEnvelopes();
+    this.syncReceipts();
+  }
+
+  /** Delivers whatever `summary` shows to be missing. It is undefined for a deleted device. */
+  reconcileState(summary: DeviceSummary | undefined): void {
+    if (!summary) return this.disconnect();
+    // Not `disconnect`, because the other connection may be an older one that was stored late.
+    if (summary.connectionId !== this.connectionId) return this.closeTransport();
+
+    if (this.tracker.isRoomOutdated(summary)) this.syncRoom();
+    if (summary.envelopeSequence > this.tracker.envelopeCursor) this.syncEnvelopes();
+    if (this.tracker.isMissingReceipts(summary)) this.syncReceipts();
   }
 
   /** Reads the state when it is emitted, so that concurrent changes cannot arrive out of order. */
-  syncRoomState(): void {
+  syncRoom(): void {
     this.enqueueDelivery(async () => {
-      this.emitRoomChange(await findMembership(this.database, this.deviceId));
+      const membership = await findMembership(this.database, this.deviceId);
+      this.tracker.emitRoomState(membership);
+      if (membership?.room.state !== 'comparing') return;
+
+      for (const message of await listPairingMessages(this.database, membership.member)) {
+        if (!this.tracker.hasPairingMessage(message)) this.tracker.emitPairingMessage(message);
+      }
     });
   }
 
@@ -56,18 +77,29 @@ export class DeviceConnection {
     this.enqueueDelivery(() => this.replayEnvelopes());
   }
 
+  deliverPairingMessage(message: PairingMessage): void {
+    this.enqueueDelivery(() => this.tracker.emitPairingMessage(message));
+  }
+
   deliverEnvelope(envelope: StoredEnvelope): void {
     this.enqueueDelivery(() => {
-      if (envelope.sequence > this.envelopeCursor) this.emitEnvelope(envelope);
+      // A gap may be an envelope that another process stored, or whose database reply was lost.
+      const isNext = envelope.sequence === this.tracker.envelopeCursor + 1;
+      return isNext ? this.tracker.emitEnvelope(envelope) : this.replayEnvelopes();
     });
   }
 
   deliverReceipt(receipt: Receipt): void {
-    this.enqueueDelivery(() => this.emitReceipt(receipt));
+    this.enqueueDelivery(() => this.tracker.emitReceipt(receipt));
+  }
+
+  /** Queued, so that a running replay that has already read the receipt does not repeat it. */
+  untrackReceipt(envelopeId: string): void {
+    this.enqueueDelivery(() => this.tracker.untrackReceipt(envelopeId));
   }
 
   deliverEvent<Name extends ServerEventName>(eventName: Name, payload: ServerPayload<Name>): void {
-    this.enqueueDelivery(() => this.emitEvent(eventName, payload));
+    this.enqueueDelivery(() => this.tracker.emitEvent(eventName, payload));
   }
 
   /** A Socket.IO client does not reconnect by itself after this. */
@@ -75,30 +107,30 @@ export class DeviceConnection {
     this.socket.disconnect(true);
   }
 
-  private enqueueDelivery(deliver: () => Promise<void> | void): void {
-    void this.deliveryMutex.runExclusive(async () => {
-      if (this.socket.conn.readyState !== 'open') return;
-      try {
-        await deliver();
-      } catch (error) {
-        this.logger.error({ err: error }, 'delivery failed');
-        // After a closed transport, the client reconnects and receives a complete replay.
-        this.socket.conn.close();
-      }
-    });
+  /** After this, the client reconnects and receives a complete replay. */
+  private closeTransport(): void {
+    this.socket.conn.close();
   }
 
-  private async replayRoom(): Promise<void> {
-    const membership = await findMembership(this.database, this.deviceId);
-    this.emitRoomState(membership);
-    if (membership?.room.state !== 'comparing') return;
+  private enqueueDelivery(deliver: () => Promise<void> | void): void {
+    this.lastDelivery = this.lastDelivery
+      .then(() => (this.socket.conn.readyState === 'open' ? deliver() : undefined))
+      .catch((error: unknown) => {
+        this.logger.error({ err: error }, 'delivery failed');
+        this.closeTransport();
+      });
+  }
 
-    const messages = await listPairingMessages(this.database, membership.member);
-    for (const message of messages) this.emitEvent('pair:msg', message);
+  private syncReceipts(): void {
+    this.enqueueDelivery(() =>
+      this.replayPages(listReceipts, 0, (receipt) => this.tracker.emitReceipt(receipt)),
+    );
   }
 
   private replayEnvelopes(): Promise<void> {
-    return this.replayPages(listEnvelopes, this.envelopeCursor, (row) => this.emitEnvelope(row));
+    return this.replayPages(listEnvelopes, this.tracker.envelopeCursor, (envelope) =>
+      this.tracker.emitEnvelope(envelope),
+    );
   }
 
   private async replayPages<Row extends { sequence: number }>(
@@ -121,47 +153,5 @@ export class DeviceConnection {
       if (rows.length < REPLAY_PAGE_SIZE) return;
       await waitUntilWritable(this.socket);
     }
-  }
-
-  private emitRoomState(membership: Membership | undefined): void {
-    const roomState = toRoomState(membership);
-    this.lastRoomState = roomState;
-    this.emitEvent('room:state', roomState);
-  }
-
-  private emitRoomChange(membership: Membership | undefined): void {
-    if (isDeepStrictEqual(toRoomState(membership), this.lastRoomState)) return;
-    this.emitRoomState(membership);
-    if (!membership?.peer) return;
-
-    const { room, member, peer } = membership;
-    if (room.state === 'comparing' && member.role === 'initiator') {
-      this.emitEvent('peer:joined', { roomId: room.id, peerDeviceId: peer.deviceId });
-    }
-  }
-
-  private emitEnvelope(envelope: StoredEnvelope): void {
-    this.envelopeCursor = envelope.sequence;
-    this.emitEvent(envelope.eventName, {
-      id: envelope.id,
-      roomId: envelope.roomId,
-      recipientDeviceId: envelope.recipientDeviceId,
-      ciphertext: envelope.ciphertext,
-      nonce: envelope.nonce,
-      attachmentId: envelope.attachmentId ?? undefined,
-      isSilent: envelope.isSilent ?? undefined,
-      createdAt: envelope.createdAt.toISOString(),
-    });
-  }
-
-  private emitReceipt({ envelopeId, status }: Receipt): void {
-    this.emitEvent(`envelope:${status}`, { envelopeId });
-  }
-
-  private emitEvent<Name extends ServerEventName>(
-    eventName: Name,
-    payload: ServerPayload<Name>,
-  ): void {
-    this.socket.emit<string>(eventName, payload);
   }
 }

@@ -19,15 +19,15 @@ interface SocketServerDependencies {
   logger: Logger;
 }
 
+export function createSocketServer(): SocketServer {
+  return new Server({ transports: ['websocket'], serveClient: false });
+}
+
 export function attachSocketServer(
+  socketServer: SocketServer,
   httpServer: HttpServer,
   { devices, connections, dispatcher, logger }: SocketServerDependencies,
-): SocketServer {
-  const socketServer: SocketServer = new Server(httpServer, {
-    transports: ['websocket'],
-    serveClient: false,
-  });
-
+): void {
   socketServer.use((socket, next) => {
     const token = accessTokenSchema.safeParse(socket.handshake.auth.token);
     if (!token.success) return next(new Error('unauthorized'));
@@ -52,5 +52,5 @@ export function attachSocketServer(
     connections.addConnection(socket.data.deviceId, socket);
   });
 
-  return socketServer;
+  socketServer.attach(httpServer);
 }

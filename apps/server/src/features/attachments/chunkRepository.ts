@@ -10,7 +10,7 @@ type ChunkUpload = typeof attachmentChunks.$inferSelect & { senderDeviceId: stri
 
 /**
  * Stores a chunk, and its attachment's row if that is missing, in one statement. Returns false if
- * the recipient's chunks would exceed `quotaBytes`, or an envelope names the attachment.
+ * the recipient's pending bytes would exceed `quotaBytes`, or an envelope names the attachment.
  *
  * Concurrent uploads do not wait for each other, so they can exceed `quotaBytes` by one chunk per
  * pool connection.
@@ -35,10 +35,12 @@ export async function upsertChunk(
           where recipient_device_id = upload.recipient_id and id = upload.attachment_id
             and envelope_id is not null
         ) and upload.quota_bytes >= octet_length(upload.ciphertext) + (
-          select coalesce(sum(octet_length(other.ciphertext)), 0) from attachment_chunks other
-          where other.recipient_device_id = upload.recipient_id
-            and (other.attachment_id, other.chunk_index) <> (upload.attachment_id, upload.chunk_index)
-        )
+          select pending_bytes from devices where id = upload.recipient_id
+        ) - coalesce((
+          select octet_length(replaced.ciphertext) from attachment_chunks replaced
+          where (replaced.recipient_device_id, replaced.attachment_id, replaced.chunk_index)
+            = (upload.recipient_id, upload.attachment_id, upload.chunk_index)
+        ), 0)
       ), attachment as (
         insert into attachments (id, sender_device_id, recipient_device_id)
         select attachment_id, sender_id, recipient_id from allowed

@@ -105,7 +105,7 @@ export class DeviceService {
     const { peer, receipts } = await runTransaction(this.database, async (transaction) => {
       // Locking the room first prevents a deadlock when both members are deleted at once.
       const membership = await lockMembership(transaction, deviceId, this.clock.now());
-      // Attachments are locked before the device, in the same order as by insertEnvelope.
+      // Attachments are locked before the device, in the same order as by insertEnvelopes.
       await deleteUnsentAttachmentsByDevice(transaction, deviceId);
       await repository.lockDevice(transaction, deviceId);
 

@@ -17,7 +17,7 @@ export type DeviceLookup = (tokenHash: string) => Promise<AuthenticatedDevice | 
 /** Returns false if `id` or `tokenHash` already belongs to another device. */
 export async function upsertDevice(
   database: Database,
-  device: Omit<Device, 'pushToken'>,
+  device: Pick<Device, 'id' | 'tokenHash' | 'lastSeenAt'>,
 ): Promise<boolean> {
   await database.insert(devices).values(device).onConflictDoNothing();
   const { rowCount } = await database

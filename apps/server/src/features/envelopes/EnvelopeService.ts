@@ -2,21 +2,19 @@ import { subMilliseconds } from 'date-fns/subMilliseconds';
 
 import type { EnvelopeAck, OutgoingEnvelope } from '../../contract/envelopes.js';
 import type { ConnectionRegistry } from '../../realtime/ConnectionRegistry.js';
+import type { Limits } from '../../shared/config/limits.js';
 import { ENVELOPE_RETENTION_MS } from '../../shared/config/timeouts.js';
 import type { Database } from '../../shared/database/client.js';
 import type { Clock } from '../../shared/utils/clock.js';
 import { EventError } from '../../shared/utils/errors.js';
 import { findAttachmentStatus } from '../attachments/repository.js';
+import { findDevice } from '../devices/repository.js';
 import type { PushDispatcher } from '../push/PushDispatcher.js';
 import { assertRoomMember } from '../rooms/membership.js';
 import { findMembership } from '../rooms/repository.js';
+import type { EnvelopeBatchers } from './batchers.js';
 import * as receiptRepository from './receiptRepository.js';
-import {
-  hasEnvelope,
-  insertEnvelope,
-  type EnvelopeEventName,
-  type StoredEnvelope,
-} from './repository.js';
+import { hasEnvelope, type EnvelopeEventName, type NewEnvelope } from './repository.js';
 
 /** Small, because each envelope can cascade to 100 MiB of chunks and a statement has a timeout. */
 const EXPIRY_BATCH_SIZE = 20;
@@ -24,9 +22,11 @@ const EXPIRY_BATCH_SIZE = 20;
 export class EnvelopeService {
   constructor(
     private readonly database: Database,
+    private readonly batchers: EnvelopeBatchers,
     private readonly connections: ConnectionRegistry,
     private readonly pushDispatcher: PushDispatcher,
     private readonly clock: Clock,
+    private readonly limits: Limits,
   ) {}
 
   /** Stores `outgoing` and delivers it as `eventName`. Resolves after the database commit. */
@@ -35,41 +35,57 @@ export class EnvelopeService {
     eventName: EnvelopeEventName,
     outgoing: OutgoingEnvelope,
   ): Promise<void> {
+    if (outgoing.ciphertext.length > this.limits.maxCiphertextLength) {
+      throw new EventError('invalid_payload');
+    }
     const envelope = {
-      ...outgoing,
+      id: outgoing.id,
+      eventName,
+      roomId: outgoing.roomId,
+      senderDeviceId,
+      recipientDeviceId: outgoing.recipientDeviceId,
+      ciphertext: outgoing.ciphertext,
+      nonce: outgoing.nonce,
       attachmentId: outgoing.attachmentId ?? null,
       isSilent: outgoing.isSilent ?? null,
-      eventName,
-      senderDeviceId,
       createdAt: this.clock.now(),
     };
 
-    const sequence = await insertEnvelope(this.database, envelope);
-    if (sequence === undefined) {
+    const results = await this.batchers.insertions.submitWrite(envelope).catch((error: unknown) => {
+      // If only the database's reply was lost, the resend is a duplicate and causes no notification.
+      this.pushDispatcher.scheduleNotification(envelope);
+      throw error;
+    });
+    const result = results.get(senderDeviceId);
+    if (result) {
+      this.connections.deliverEnvelope({ sequence: result.sequence, ...envelope });
+      if (result.isRecipientConnected) this.pushDispatcher.scheduleNotification(envelope);
+      else this.pushDispatcher.notifyRecipient(envelope);
+    } else {
       await this.assertDuplicate(envelope);
       // The first insert may have committed without delivery, if the database's reply was lost.
       this.connections.syncEnvelopes(envelope.recipientDeviceId);
-    } else {
-      const storedEnvelope = { ...envelope, sequence };
-      this.connections.deliverEnvelope(storedEnvelope);
-      this.pushDispatcher.scheduleNotification(storedEnvelope);
     }
-    this.connections.deliverEvent(senderDeviceId, 'envelope:accepted', { envelopeId: envelope.id });
+    this.connections.deliverAcceptance(senderDeviceId, envelope.id);
   }
 
   async acknowledgeEnvelope(deviceId: string, { id, isRejected }: EnvelopeAck): Promise<void> {
-    const status = isRejected ? 'failed' : 'delivered';
-    const receipts = await receiptRepository.acknowledgeEnvelope(
-      this.database,
-      deviceId,
-      id,
-      status,
-    );
-    this.connections.deliverReceipts(receipts);
+    const acknowledgement = { recipientDeviceId: deviceId, id, isRejected };
+    const receipts = await this.batchers.acknowledgements.submitWrite(acknowledgement);
+    const receipt = receipts.get(deviceId);
+    if (!receipt) return;
+
+    this.pushDispatcher.cancelNotification(acknowledgement);
+    this.connections.deliverReceipts([receipt]);
   }
 
-  acknowledgeReceipt(deviceId: string, envelopeId: string): Promise<void> {
-    return receiptRepository.deleteReceipt(this.database, deviceId, envelopeId);
+  async acknowledgeReceipt(deviceId: string, envelopeId: string): Promise<void> {
+    try {
+      await this.batchers.receiptDeletions.submitWrite({ senderDeviceId: deviceId, envelopeId });
+    } finally {
+      // Also after an error, so that reconciliation emits the receipt again if it is still stored.
+      this.connections.untrackReceipt(deviceId, envelopeId);
+    }
   }
 
   async expireEnvelopes(): Promise<void> {
@@ -86,7 +102,7 @@ export class EnvelopeService {
   }
 
   /** Returns if `envelope` was accepted earlier; otherwise throws why it was not inserted. */
-  private async assertDuplicate(envelope: Omit<StoredEnvelope, 'sequence'>): Promise<void> {
+  private async assertDuplicate(envelope: NewEnvelope): Promise<void> {
     const { id, roomId, senderDeviceId, recipientDeviceId, attachmentId } = envelope;
     if (await hasEnvelope(this.database, envelope)) return;
     if (await receiptRepository.hasReceipt(this.database, senderDeviceId, id)) return;
@@ -99,7 +115,17 @@ export class EnvelopeService {
       const status = await findAttachmentStatus(this.database, senderDeviceId, attachmentId);
       if (status !== 'unsent') throw new EventError('invalid_payload');
     }
-    // The pairing or the upload was committed after the insert, so a retry succeeds.
+    if (await this.isQuotaExceeded(envelope)) throw new EventError('quota_exceeded');
+    // The pairing, the upload or an acknowledgement committed after the insert, so a retry succeeds.
     throw new EventError('unavailable');
+  }
+
+  private async isQuotaExceeded(envelope: NewEnvelope): Promise<boolean> {
+    const recipient = await findDevice(this.database, envelope.recipientDeviceId);
+    if (!recipient || envelope.eventName !== 'envelope:new') return false;
+    return (
+      recipient.pendingEnvelopeCount >= this.limits.maxPendingEnvelopes ||
+      recipient.pendingBytes + envelope.ciphertext.length > this.limits.maxPendingBytes
+    );
   }
 }

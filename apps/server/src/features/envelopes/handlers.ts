@@ -1,13 +1,18 @@
 import type { EventHandlers } from '../../realtime/EventDispatcher.js';
+import { createEventRateLimit } from '../../realtime/eventRateLimit.js';
+import type { Limits } from '../../shared/config/limits.js';
 import type { EnvelopeService } from './EnvelopeService.js';
 import type { EnvelopeEventName } from './repository.js';
 
-export function createEnvelopeHandlers(envelopes: EnvelopeService) {
+export function createEnvelopeHandlers(envelopes: EnvelopeService, limits: Limits) {
+  const enforceRateLimit = createEventRateLimit(limits.envelopesPerMinute);
+
   function createSendHandler(eventName: EnvelopeEventName): EventHandlers['envelope:send'] {
     return async ({ deviceId, sendOrderGuard }, envelope) => {
-      await sendOrderGuard.sendInOrder(envelope.id, () =>
-        envelopes.sendEnvelope(deviceId, eventName, envelope),
-      );
+      await sendOrderGuard.sendInOrder(envelope.id, async () => {
+        await enforceRateLimit(deviceId);
+        await envelopes.sendEnvelope(deviceId, eventName, envelope);
+      });
       return { ok: true };
     };
   }

@@ -38,7 +38,7 @@ export class PairingService {
     );
 
     if (previous.room.state === 'comparing' && previous.peer) {
-      this.connections.deliverEvent(previous.peer.deviceId, 'pair:msg', message);
+      this.connections.deliverPairingMessage(previous.peer.deviceId, message);
     }
   }
 

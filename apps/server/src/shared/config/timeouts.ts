@@ -15,6 +15,8 @@ export const PUSH_REQUEST_TIMEOUT_MS = 10_000;
 
 export const ACKNOWLEDGEMENT_CHECK_INTERVAL_MS = 500;
 export const EXPIRY_INTERVAL_MS = 5_000;
+/** The longest delay of a delivery whose signal or database reply was lost. */
+export const RECONCILIATION_INTERVAL_MS = 5_000;
 
 export const CODE_HASH_RETENTION_MS = HOUR_MS;
 export const FAILED_ROOM_RETENTION_MS = HOUR_MS;

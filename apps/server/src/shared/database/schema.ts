@@ -1,10 +1,12 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import {
   bigint,
+  bigserial,
   boolean,
   customType,
   foreignKey,
   index,
+  integer,
   jsonb,
   pgEnum,
   pgTable,
@@ -41,6 +43,15 @@ export const devices = pgTable(
     tokenHash: text('token_hash').notNull().unique(),
     pushToken: jsonb('push_token').$type<PushToken>(),
     lastSeenAt: timestamp('last_seen_at', { withTimezone: true }).notNull(),
+    /** The device's current connection, on any process. A killed process leaves it set. */
+    connectionId: uuid('connection_id'),
+    lastEnvelopeSequence: bigint('last_envelope_sequence', { mode: 'number' }).notNull().default(0),
+    /**
+     * The quota usage of the device as a recipient. `insertEnvelopes` adds envelopes; triggers,
+     * which Drizzle cannot declare, add chunks and subtract every deleted row.
+     */
+    pendingEnvelopeCount: integer('pending_envelope_count').notNull().default(0),
+    pendingBytes: bigint('pending_bytes', { mode: 'number' }).notNull().default(0),
   },
   (table) => [index().on(table.lastSeenAt)],
 );
@@ -96,7 +107,8 @@ export const envelopes = pgTable(
   'envelopes',
   {
     id: uuid('id').notNull(),
-    sequence: bigint('sequence', { mode: 'number' }).generatedAlwaysAsIdentity(),
+    /** Consecutive per recipient from 1, and in commit order: assigned under its row lock. */
+    sequence: bigint('sequence', { mode: 'number' }).notNull(),
     eventName: envelopeEvent('event_name').notNull(),
     // roomId and senderDeviceId are not foreign keys, because an envelope outlives its sender.
     roomId: uuid('room_id').notNull(),
@@ -112,7 +124,10 @@ export const envelopes = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.recipientDeviceId, table.id] }),
-    index().on(table.recipientDeviceId, table.sequence),
+    // The condition always holds. It keeps lookups by primary key from choosing this index.
+    index()
+      .on(table.recipientDeviceId, table.sequence)
+      .where(sql`${table.sequence} > 0`),
     index().on(table.eventName, table.createdAt),
   ],
 );
@@ -177,6 +192,16 @@ export const receipts = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.senderDeviceId, table.envelopeId] }),
-    index().on(table.senderDeviceId, table.sequence),
+    // Partial for the same reason as the index on `envelopes`.
+    index()
+      .on(table.senderDeviceId, table.sequence)
+      .where(sql`${table.sequence} > 0`),
   ],
 );
+
+/** Required by @socket.io/postgres-adapter for messages above 8,000 bytes. The relay sends none. */
+export const socketIoAttachments = pgTable('socket_io_attachments', {
+  id: bigserial('id', { mode: 'number' }).primaryKey(),
+  createdAt: timestamp('created_at', { withTimezone: true }).defaultNow(),
+  payload: bytea('payload'),
+});

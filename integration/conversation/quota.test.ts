@@ -1,0 +1,58 @@
+import { QUOTA_RETRY_DELAY_MS } from '@/services/messaging/DeferredEnvelopes';
+
+import {
+  createPairedClients,
+  startRelayProcess,
+  waitForOutgoingStatus,
+  type RelayProcess,
+} from '../support';
+import { getUnpairStatus, waitForUnpairStatus } from '../unpair/helpers';
+import { findMessage, queueText, waitForEmptyQueues } from './helpers';
+
+let relay: RelayProcess;
+beforeAll(async () => {
+  relay = await startRelayProcess({ environment: { MAX_PENDING_ENVELOPES: '1' } });
+});
+afterAll(() => relay.stop());
+
+/** One text fills the offline recipient's quota, so the relay has refused its edit. */
+async function createRefusedEdit() {
+  const { initiator: sender, joiner: recipient } = await createPairedClients(relay);
+  await recipient.goOffline();
+  const messageId = await queueText(sender, 'original');
+  await waitForOutgoingStatus(sender, 'sent');
+  await sender.conversation.actions.editText(messageId, 'edited');
+  await sender.conversation.waitUntilSent();
+  return { sender, recipient, messageId };
+}
+
+describe('an edit refused with quota_exceeded', () => {
+  it('is not resent at once', async () => {
+    const { sender } = await createRefusedEdit();
+
+    expect(sender.proxy.findPackets({ payload: { error: 'quota_exceeded' } })).toHaveLength(1);
+  });
+
+  it('is delivered after the quota is free again', async () => {
+    const { sender, recipient, messageId } = await createRefusedEdit();
+    await recipient.goOnline();
+    await waitForOutgoingStatus(sender, 'delivered');
+
+    sender.device.clock.advance(QUOTA_RETRY_DELAY_MS);
+    await waitForEmptyQueues(sender);
+
+    expect(await findMessage(recipient, messageId)).toMatchObject({ body: 'edited' });
+  });
+
+  it('does not block an unpair request', async () => {
+    const { sender, recipient } = await createRefusedEdit();
+
+    await sender.conversation.unpair.requestUnpair();
+    await sender.conversation.waitUntilSent();
+    await sender.goOffline();
+    await recipient.goOnline();
+    await waitForUnpairStatus(recipient, 'incoming');
+
+    expect(getUnpairStatus(recipient)).toBe('incoming');
+  });
+});

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { atom } from 'nanostores';
 
-import { splitSearchTerms, type LocalDatabase, type Message } from '@/storage';
+import { splitSearchTerms, type LocalDatabase, type Message, type MessageChange } from '@/storage';
 
 import { isMediaMessage, type MediaMessage } from '../attachments/mediaMessage';
 
@@ -14,11 +14,17 @@ export class HistoryService {
   /** Rises with every commit that changes messages, so a list knows when to reload. */
   readonly changeCount = atom(0);
 
+  /** Loaded on first use and then updated, because an open viewer lists it after every commit. */
+  private mediaById: Map<string, MediaMessage> | null = null;
+
   constructor(private readonly database: LocalDatabase) {}
 
   /** Returns the function that stops counting. */
   start(): () => void {
-    return this.database.onMessagesChanged(() => this.changeCount.set(this.changeCount.get() + 1));
+    return this.database.onMessagesChanged((changes) => {
+      for (const change of changes) this.updateMediaCache(change);
+      this.changeCount.set(this.changeCount.get() + 1);
+    });
   }
 
   /** One page, newest first, of the texts and captions that contain every word of `query`. */
@@ -45,12 +51,22 @@ export class HistoryService {
   }
 
   /** Every photo, video and voice note, oldest first. */
-  async listMedia(): Promise<MediaMessage[]> {
-    const messages = await this.database.runTransaction(({ history }) => history.listMedia());
-    return messages.filter(isMediaMessage);
+  listMedia(): Promise<MediaMessage[]> {
+    return this.database.runTransaction(async ({ history }) => {
+      if (!this.mediaById) {
+        const messages = (await history.listMedia()).filter(isMediaMessage);
+        this.mediaById = new Map(messages.map((message) => [message.id, message]));
+      }
+      return [...this.mediaById.values()];
+    });
   }
 
   getMediaBytes(): Promise<number> {
     return this.database.runTransaction(({ history }) => history.sumMediaBytes());
+  }
+
+  private updateMediaCache({ type, message }: MessageChange): void {
+    if (type !== 'deleted' && isMediaMessage(message)) this.mediaById?.set(message.id, message);
+    else this.mediaById?.delete(message.id);
   }
 }

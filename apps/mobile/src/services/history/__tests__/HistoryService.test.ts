@@ -1,5 +1,5 @@
 import { generateSymmetricKey } from '@/crypto';
-import { LocalDatabase, type NewMessage } from '@/storage';
+import { LocalDatabase, type NewMessage, type Repositories } from '@/storage';
 
 import { createNodeDevice } from '../../../../../../dev/adapters/createNodeDevice';
 import { HistoryService } from '../HistoryService';
@@ -71,4 +71,49 @@ it('returns every match once across pages, newest first', async () => {
   const results = [...firstPage.messages, ...secondPage.messages];
   expect(results.map(({ body }) => body)).toEqual([...bodies].reverse());
   expect([firstPage.hasMore, secondPage.hasMore]).toEqual([true, false]);
+});
+
+describe('the media list, once loaded', () => {
+  const photo = {
+    kind: 'photo',
+    isOutgoing: false,
+    status: 'queued',
+    createdAt: 0,
+    attachment: { fileSecret: '', mediaType: 'image/jpeg', sizeBytes: 1 },
+  } as const;
+
+  async function listMediaAfter(change: (repositories: Repositories) => Promise<unknown>) {
+    const { database, history } = await createHistory([]);
+    history.start();
+    await database.runTransaction(({ messages }) => messages.insert({ ...photo, id: 'first' }));
+    await history.listMedia();
+    await database.runTransaction(change);
+    return history.listMedia();
+  }
+
+  it('appends a new photo', async () => {
+    const media = await listMediaAfter(({ messages }) => messages.insert({ ...photo, id: 'new' }));
+
+    expect(media).toMatchObject([{ id: 'first' }, { id: 'new' }]);
+  });
+
+  it('follows a change of status', async () => {
+    const media = await listMediaAfter(({ messages }) =>
+      messages.update('first', { status: 'delivered' }),
+    );
+
+    expect(media).toMatchObject([{ status: 'delivered' }]);
+  });
+
+  it('drops a photo that is deleted for me', async () => {
+    expect(await listMediaAfter(({ messages }) => messages.delete('first'))).toEqual([]);
+  });
+
+  it('drops a photo that is deleted for both', async () => {
+    const media = await listMediaAfter(({ messages }) =>
+      messages.update('first', { kind: 'deleted', attachment: null }),
+    );
+
+    expect(media).toEqual([]);
+  });
 });

@@ -1,19 +1,11 @@
-import { secondsInMinute } from 'date-fns/constants';
-
 import type { EventHandlers } from '../../realtime/EventDispatcher.js';
+import { createEventRateLimit } from '../../realtime/eventRateLimit.js';
 import type { Limits } from '../../shared/config/limits.js';
-import { EventError } from '../../shared/utils/errors.js';
-import { RateLimiter } from '../../shared/utils/RateLimiter.js';
 import type { PairingService } from './PairingService.js';
 import type { RoomService } from './RoomService.js';
 
 export function createRoomHandlers(rooms: RoomService, pairing: PairingService, limits: Limits) {
-  const joinLimiter = new RateLimiter(limits.joinsPerMinute, secondsInMinute);
-
-  async function enforceJoinLimit(deviceId: string): Promise<void> {
-    const { isAllowed } = await joinLimiter.consumePoint(deviceId);
-    if (!isAllowed) throw new EventError('rate_limited');
-  }
+  const enforceJoinLimit = createEventRateLimit(limits.joinsPerMinute);
 
   return {
     'room:create': async ({ deviceId }, { codeHash }) => {

@@ -139,8 +139,8 @@ describe('an interrupted import', () => {
   it('has its chunks deleted at the next launch after a kill', async () => {
     const { sender } = await createMediaClients(relay);
     await pickFiles(sender, [createPhoto()]);
-    // Three encoded images, then two chunks.
-    sender.device.killAfterWrites(5);
+    // Three encoded images, the orphan candidate, then two chunks.
+    sender.device.killAfterWrites(6);
     void sendSelection(sender);
     await waitUntil(() => !sender.device.isRunning.get());
     expect(await listPrivateFiles(sender)).toHaveLength(2);

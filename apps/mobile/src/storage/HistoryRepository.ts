@@ -63,15 +63,6 @@ export class HistoryRepository {
     return this.listMessages(HAS_ATTACHMENT, OLDEST_FIRST);
   }
 
-  /** Those of `ids` that belong to a message with a file. */
-  async filterMediaIds(ids: string[]): Promise<string[]> {
-    const rows = await this.orm
-      .select({ id: messages.id })
-      .from(messages)
-      .where(and(inArray(messages.id, ids), HAS_ATTACHMENT));
-    return rows.map((row) => row.id);
-  }
-
   async sumMediaBytes(): Promise<number> {
     const totalBytes = sql<number>`total(json_extract(${messages.attachment}, '$.sizeBytes'))`;
     const isComplete = or(eq(messages.isOutgoing, true), eq(messages.status, 'delivered'));

@@ -9,6 +9,7 @@ import { HistoryRepository } from './HistoryRepository';
 import type { MessageChange } from './message';
 import { MessageRepository } from './MessageRepository';
 import { applyMigrations } from './migrations';
+import { OrphanCandidateRepository } from './OrphanCandidateRepository';
 import { OutboxRepository } from './OutboxRepository';
 import { PairingRepository } from './PairingRepository';
 import { PreferenceRepository, type Preferences } from './PreferenceRepository';
@@ -33,12 +34,14 @@ function createOrm(connection: SqlConnection): SqliteRemoteDatabase {
 }
 
 function createRepositories(orm: SqliteRemoteDatabase, changes: TransactionChanges) {
+  const orphanCandidates = new OrphanCandidateRepository(orm);
   return {
     pairing: new PairingRepository(orm),
-    messages: new MessageRepository(orm, changes.messages),
+    messages: new MessageRepository(orm, orphanCandidates, changes.messages),
     history: new HistoryRepository(orm),
     outbox: new OutboxRepository(orm),
     transfers: new TransferRepository(orm),
+    orphanCandidates,
     receivedEnvelopes: new ReceivedEnvelopeRepository(orm),
     preferences: new PreferenceRepository(orm, changes.preferences),
   };

@@ -9,6 +9,7 @@ import {
   type MessageRecord,
   type NewMessage,
 } from './message';
+import type { OrphanCandidateRepository } from './OrphanCandidateRepository';
 import { deletedMessages, messages, searchTexts } from './schema';
 import { foldSearchText } from './searchText';
 
@@ -23,6 +24,7 @@ function getIds(rows: { id: string }[]): string[] {
 export class MessageRepository {
   constructor(
     private readonly orm: SqliteRemoteDatabase,
+    private readonly orphanCandidates: OrphanCandidateRepository,
     private readonly changes: MessageChange[],
   ) {}
 
@@ -63,6 +65,7 @@ export class MessageRepository {
     if (!row) return null;
 
     const [message = null] = await this.recordChanges('updated', [row]);
+    if (values.attachment === null) await this.orphanCandidates.insert(id);
     if (values.body !== undefined) {
       await this.deleteSearchText(row);
       await this.insertSearchTexts([row]);
@@ -91,6 +94,7 @@ export class MessageRepository {
     if (!row) return;
 
     await this.deleteSearchText(row);
+    if (row.attachment) await this.orphanCandidates.insert(id);
     await this.recordChanges('deleted', [row]);
     await this.recordReplyChanges([id]);
   }

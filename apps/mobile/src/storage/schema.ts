@@ -116,6 +116,11 @@ export const transfers = sqliteTable('transfers', {
   isVideo: integer({ mode: 'boolean' }).notNull(),
 });
 
+/** Files that were imported or lost their message, so that a kill may have left them behind. */
+export const orphanCandidates = sqliteTable('orphan_candidates', {
+  fileId: text().primaryKey(),
+});
+
 export const receivedEnvelopes = sqliteTable('received_envelopes', {
   id: text().primaryKey(),
   isRejected: integer({ mode: 'boolean' }).notNull(),

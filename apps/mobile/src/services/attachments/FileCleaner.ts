@@ -1,10 +1,6 @@
-import { chunk, difference } from 'es-toolkit';
-
 import type { ConversationContext } from '../messaging/context';
 import { BackgroundWorker } from '../shared/BackgroundWorker';
-import { ATTACHMENTS_DIRECTORY, getFileDirectory } from './EncryptedFile';
-
-const IDS_PER_TRANSACTION = 100;
+import { getFileDirectory } from './EncryptedFile';
 
 /** Deletes a message's file after the message, and at the start any file that a kill left behind. */
 export class FileCleaner {
@@ -18,10 +14,7 @@ export class FileCleaner {
   /** Returns the function that stops cleaning. */
   start(): () => void {
     // Not retried: a later search could include a file that is being imported.
-    this.findOrphanIds().then(
-      (ids) => this.scheduleDeletion(ids),
-      () => {},
-    );
+    this.deleteOrphans().catch(() => {});
     const unsubscribe = this.context.database.onMessagesChanged((changes) => {
       const deletions = changes.filter(
         ({ type, message }) =>
@@ -35,18 +28,23 @@ export class FileCleaner {
     };
   }
 
-  private async findOrphanIds(): Promise<string[]> {
+  private async deleteOrphans(): Promise<void> {
+    const fileIds = await this.context.database.runTransaction(({ orphanCandidates }) =>
+      orphanCandidates.listFileIds(),
+    );
+    for (const fileId of fileIds) await this.deleteIfOrphaned(fileId);
+  }
+
+  private deleteIfOrphaned(fileId: string): Promise<void> {
     const { adapters, database } = this.context;
-    const storedIds = await adapters.privateFiles.listDirectory(ATTACHMENTS_DIRECTORY);
-    // Read first: a draft that is sent during the search becomes a message with the same id.
-    const { voiceDraft } = database.preferences.get();
-    const orphanIds: string[] = [];
-    // Short transactions let Chat load its first page in between.
-    for (const ids of chunk(storedIds, IDS_PER_TRANSACTION)) {
-      const mediaIds = await database.runTransaction(({ history }) => history.filterMediaIds(ids));
-      orphanIds.push(...difference(ids, mediaIds));
-    }
-    return orphanIds.filter((id) => id !== voiceDraft?.id);
+    return database.runTransaction(async ({ messages, orphanCandidates }) => {
+      // The voice draft stays a candidate, because it can still be discarded.
+      if (fileId === database.preferences.get().voiceDraft?.id) return;
+      const message = await messages.findById(fileId);
+      if (!message?.attachment)
+        await adapters.privateFiles.deleteDirectory(getFileDirectory(fileId));
+      await orphanCandidates.delete(fileId);
+    });
   }
 
   private scheduleDeletion(ids: string[]): void {

@@ -21,6 +21,10 @@ interface NewFile {
   signal?: AbortSignal;
 }
 
+function throwStorageFull(): never {
+  throw new MediaImportError({ cause: 'storageFull' });
+}
+
 /** Encrypts a file into private storage under a new secret. A failure leaves nothing behind. */
 export async function storeFile(
   context: ConversationContext,
@@ -33,14 +37,15 @@ export async function storeFile(
     sizeBytes: content.size,
   });
   const file = { id: generateUuid(), attachment };
+  await context.database
+    .runTransaction(({ orphanCandidates }) => orphanCandidates.insert(file.id))
+    .catch(throwStorageFull);
 
   try {
     const encryptedFile = new EncryptedFile(context, file);
     if (thumbnail) await encryptedFile.writeThumbnail(thumbnail);
     await encryptedFile.writeContent(content, signal);
-    await saveReference(file).catch(() => {
-      throw new MediaImportError({ cause: 'storageFull' });
-    });
+    await saveReference(file).catch(throwStorageFull);
   } catch (error) {
     await context.adapters.privateFiles.deleteDirectory(getFileDirectory(file.id));
     throw error;

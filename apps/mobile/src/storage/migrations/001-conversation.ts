@@ -66,6 +66,8 @@ export const createConversationTables = `
     is_video INTEGER NOT NULL
   );
 
+  CREATE TABLE orphan_candidates (file_id TEXT PRIMARY KEY) WITHOUT ROWID;
+
   CREATE TABLE received_envelopes (id TEXT PRIMARY KEY, is_rejected INTEGER NOT NULL) WITHOUT ROWID;
 
   CREATE TABLE preferences (name TEXT PRIMARY KEY, value TEXT NOT NULL);

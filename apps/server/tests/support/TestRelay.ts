@@ -28,13 +28,15 @@ interface StartOptions {
 
 /** An in-process relay whose clock moves only when a test advances it. */
 export class TestRelay {
-  readonly database = new TestDatabase();
   clock = new AdjustableClock({ now: () => START_TIME });
   logLines: string[] = [];
   url = '';
   private relay?: Relay;
 
-  constructor(private readonly createPushGateway: PushGatewayFactory) {}
+  constructor(
+    private readonly createPushGateway: PushGatewayFactory,
+    readonly database = new TestDatabase(),
+  ) {}
 
   get http() {
     return supertest(this.url);
@@ -96,11 +98,11 @@ export class TestRelay {
   }
 }
 
+export const createFakePushGateway: PushGatewayFactory = (tokens) =>
+  new FakePushGateway(tokens, new NotificationLog());
+
 /** Registers Jest hooks that give each test of a file a running relay with empty tables. */
-export function setUpRelay(
-  createPushGateway: PushGatewayFactory = (tokens) =>
-    new FakePushGateway(tokens, new NotificationLog()),
-): TestRelay {
+export function setUpRelay(createPushGateway = createFakePushGateway): TestRelay {
   const relay = new TestRelay(createPushGateway);
   beforeAll(() => prepareDatabase(relay.database.url));
   beforeEach(async () => {

@@ -55,7 +55,11 @@ export async function createJoinedRoom(relay: TestRelay): Promise<TestRoom> {
 }
 
 export async function createPairedRoom(relay: TestRelay): Promise<TestRoom> {
-  const room = await createJoinedRoom(relay);
+  return commitRoom(await createJoinedRoom(relay));
+}
+
+/** Sends both members' `pair:commit`, and waits until both see the room as paired. */
+export async function commitRoom(room: TestRoom): Promise<TestRoom> {
   const members = [room.initiator, room.joiner];
   await Promise.all(
     members.map((client) => client.emitWithAck('pair:commit', { roomId: room.roomId })),

@@ -6,7 +6,8 @@ import { setUpRelay } from './support/TestRelay.js';
 const relay = setUpRelay();
 
 describe('the attachment quota', () => {
-  const REMAINING_BYTES = 50;
+  // Enough for one envelope, but not for another CHUNK.
+  const REMAINING_BYTES = 80;
 
   beforeEach(() => relay.restart({ limits: { maxPendingBytes: CHUNK.length + REMAINING_BYTES } }));
 

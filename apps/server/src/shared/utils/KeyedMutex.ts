@@ -1,20 +1,19 @@
-import { Mutex } from 'async-mutex';
-
 /** Runs tasks with the same key in call order, and tasks with different keys concurrently. */
 export class KeyedMutex {
-  private readonly mutexes = new Map<string, Mutex>();
+  /** For each busy key, a promise that resolves when its last task has settled. */
+  private readonly completions = new Map<string, Promise<void>>();
 
-  async runExclusive<Result>(key: string, task: () => Promise<Result>): Promise<Result> {
-    const mutex = this.mutexes.get(key) ?? new Mutex();
-    this.mutexes.set(key, mutex);
-    try {
-      return await mutex.runExclusive(task);
-    } finally {
-      if (!mutex.isLocked()) this.mutexes.delete(key);
-    }
+  runExclusive<Result>(key: string, task: () => Promise<Result>): Promise<Result> {
+    const result = (this.completions.get(key) ?? Promise.resolve()).then(task);
+    const releaseKey = () => {
+      if (this.completions.get(key) === completion) this.completions.delete(key);
+    };
+    const completion: Promise<void> = result.then(releaseKey, releaseKey);
+    this.completions.set(key, completion);
+    return result;
   }
 
   async waitForIdle(): Promise<void> {
-    await Promise.all([...this.mutexes.values()].map((mutex) => mutex.waitForUnlock()));
+    await Promise.all(this.completions.values());
   }
 }

@@ -1,4 +1,4 @@
-import { QUOTA_RETRY_DELAY_MS } from '@/services/messaging/DeferredEnvelopes';
+import { QUOTA_RETRY_DELAY_MS } from '@/services/outbox/DeferredEnvelopes';
 
 import {
   createPairedClients,

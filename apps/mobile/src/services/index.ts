@@ -12,9 +12,8 @@ export type {
 
 export { AppService } from './app/AppService';
 export type { AppState, EraseReason, LaunchFailureReason } from './app/appState';
+export type { Conversation } from './app/Conversation';
 export type { Session } from './app/Session';
-export { MEDIA_LIMITS } from './attachments/limits';
-export { isMediaMessage, type MediaMessage } from './attachments/mediaMessage';
 export type { TransferProgress } from './attachments/TransferWorker';
 export { hasContent } from './changes/applyChanges';
 export { findMatchRanges, type TextRange } from './history/findMatchRanges';
@@ -24,11 +23,12 @@ export type { MediaError } from './media/mediaError';
 export type { MediaPermission, SelectedItem } from './media/MediaSelection';
 export { isSendableItem } from './media/MediaSender';
 export type { RecordingStartResult, VoiceRecorderState } from './media/VoiceRecorder';
-export type { NoticeCode } from './messaging/notices';
-export type { Conversation } from './messaging/Conversation';
-export { countCharacters, MAX_TEXT_LENGTH, TextTooLongError } from './messaging/text';
 export type { Timeline, TimelineState } from './messaging/Timeline';
 export * from './pairing';
+export { MEDIA_LIMITS } from './payloads/mediaLimits';
+export { isMediaMessage, type MediaMessage } from './payloads/mediaMessage';
+export type { NoticeCode } from './payloads/notices';
+export { countCharacters, MAX_TEXT_LENGTH, TextTooLongError } from './payloads/text';
 export { MAX_NICKNAME_LENGTH } from './settings/ConversationSettings';
 export type { UnpairService } from './unpair/UnpairService';
 export { canEraseAlone, type UnpairState } from './unpair/unpairState';

@@ -1,5 +1,4 @@
 import { Mutex } from 'async-mutex';
-import { invariant } from 'es-toolkit';
 import { atom, type ReadableAtom } from 'nanostores';
 
 import type { AppVisibility, Clock, PlatformAdapters } from '@/platform';
@@ -17,7 +16,7 @@ import { MediaSelection } from '../media/MediaSelection';
 import { AppearanceService } from '../settings/AppearanceService';
 import { classifyLaunchError, type AppState, type EraseReason } from './appState';
 import { generateIdentity } from './identity';
-import { Session } from './Session';
+import { SessionManager } from './SessionManager';
 
 const LOCK_SEND_TIMEOUT_MS = 3_000;
 
@@ -40,7 +39,7 @@ export class AppService {
   private readonly secureItems: SecureItems;
   private readonly protector: StoreKeyProtector;
   private readonly eraser: DeviceEraser;
-  private openStore: { session: Session; storeKey: Uint8Array } | null = null;
+  private readonly sessionManager: SessionManager;
   private unsubscribeFromVisibility: (() => void) | null = null;
 
   constructor(private readonly options: AppServiceOptions) {
@@ -52,11 +51,19 @@ export class AppService {
     this.appearance = new AppearanceService(this.secureItems);
     this.protector = new StoreKeyProtector(adapters, this.secureItems);
     this.eraser = new DeviceEraser({ ...options, secureItems: this.secureItems });
+    this.sessionManager = new SessionManager({
+      ...options,
+      secureItems: this.secureItems,
+      mediaSelection: this.mediaSelection,
+      resetDevice: () => this.runTransition(['ready'], () => this.resetDevice()),
+      eraseDevice: (finalEnvelope) =>
+        this.runTransition(['ready', 'locked'], () => this.eraseDevice('unpaired', finalEnvelope)),
+    });
     this.lock = new LockService({
       protector: this.protector,
       biometrics: adapters.biometrics,
       mutex: this.mutex,
-      getStoreKey: () => this.getStoreKey(),
+      getStoreKey: () => this.sessionManager.getStoreKey(),
       openSession: (storeKey) => this.openSession(storeKey),
       eraseDevice: () => this.eraseDevice('attemptsExhausted'),
     });
@@ -79,8 +86,9 @@ export class AppService {
   createIdentity(): Promise<void> {
     return this.runTransition(['noIdentity'], async () => {
       await this.openNewSession();
+      const state = this.state.get();
       // Pairing does not wait for the answer, and Settings offers the prompt again.
-      this.openStore?.session.notifications.requestPermission().catch(() => {});
+      if (state.status === 'ready') state.session.notifications.requestPermission().catch(() => {});
     });
   }
 
@@ -104,7 +112,7 @@ export class AppService {
       this.unsubscribeFromVisibility = null;
       this.eraser.stopRelayCleanup();
       this.state.set({ status: 'launching' });
-      await this.closeSession();
+      await this.sessionManager.closeSession();
     });
   }
 
@@ -155,7 +163,7 @@ export class AppService {
     void this.runTransition(['locked'], () =>
       this.reportFailure(async () => {
         await state.session.finishPendingWork(LOCK_SEND_TIMEOUT_MS);
-        await this.closeSession();
+        await this.sessionManager.closeSession();
         await this.deleteUnusedPlaintext();
       }),
     );
@@ -169,7 +177,7 @@ export class AppService {
   }
 
   private async eraseLocalData(finalEnvelope?: FinalEnvelope): Promise<void> {
-    await this.closeSession();
+    await this.sessionManager.closeSession();
     this.mediaSelection.clear();
     await this.eraser.eraseLocalData(finalEnvelope);
     await Promise.all([this.protector.loadRecord(), this.appearance.loadSetting()]);
@@ -188,39 +196,15 @@ export class AppService {
   }
 
   private async openSession(storeKey: Uint8Array): Promise<void> {
-    if (this.openStore) return;
-    const credentials = await this.secureItems.credentials.read();
-    if (!credentials) throw new KeyMissingError('credentials');
-
-    const session = await Session.open({
-      ...this.options,
-      secureItems: this.secureItems,
-      mediaSelection: this.mediaSelection,
-      identity: { credentials, storeKey },
-      resetDevice: () => this.runTransition(['ready'], () => this.resetDevice()),
-      eraseDevice: (finalEnvelope) =>
-        this.runTransition(['ready', 'locked'], () => this.eraseDevice('unpaired', finalEnvelope)),
-    });
-    this.openStore = { session, storeKey };
+    if (this.sessionManager.hasOpenSession) return;
+    const session = await this.sessionManager.openSession(storeKey);
     this.state.set({ status: 'ready', session });
     this.lockIfInBackground();
-  }
-
-  /** Leave the `ready` state first, so that no screen uses the session while it closes. */
-  private async closeSession(): Promise<void> {
-    const session = this.openStore?.session;
-    this.openStore = null;
-    await session?.close();
   }
 
   /** A failure must not keep the user from their history. The next launch or lock tries again. */
   private async deleteUnusedPlaintext(): Promise<void> {
     if (this.mediaSelection.holdsFiles) return;
     await this.options.adapters.temporaryFiles.deleteAllFiles().catch(() => {});
-  }
-
-  private getStoreKey(): Uint8Array {
-    invariant(this.openStore, `store key is unavailable in status ${this.state.get().status}`);
-    return this.openStore.storeKey;
   }
 }

@@ -4,16 +4,17 @@ import type { PlatformAdapters } from '@/platform';
 import { AttachmentApi, DeviceApi, RelayConnection, type ConnectionStatus } from '@/relay';
 import { KeyStore, LocalDatabase, type FinalEnvelope, type SecureItems } from '@/storage';
 
+import { EnvelopeQueue } from '../inbox/EnvelopeQueue';
 import type { MediaSelection } from '../media/MediaSelection';
-import { Conversation } from '../messaging/Conversation';
-import { EnvelopeQueue } from '../messaging/EnvelopeQueue';
 import { NotificationService } from '../notifications/NotificationService';
 import { PairingService, type SealedPairing } from '../pairing';
+import { runOnAbort } from '../shared/runOnAbort';
+import { Conversation } from './Conversation';
 import type { Identity } from './identity';
 
 const BACKGROUND_SEND_TIMEOUT_MS = 30_000;
 
-interface SessionOptions {
+export interface SessionOptions {
   adapters: PlatformAdapters;
   relayUrl: string;
   secureItems: SecureItems;
@@ -33,8 +34,7 @@ export class Session {
 
   private readonly relay: RelayConnection;
   private readonly envelopeQueue: EnvelopeQueue;
-  private readonly lifetime = new AbortController();
-  private unsubscribeFunctions: (() => void)[] = [];
+  private readonly stopController = new AbortController();
 
   private constructor(
     private readonly options: SessionOptions,
@@ -48,6 +48,7 @@ export class Session {
       adapters,
       new DeviceApi(relayUrl, credentials),
       database,
+      this.stopController.signal,
     );
     this.relay = new RelayConnection({
       relayUrl,
@@ -94,9 +95,8 @@ export class Session {
   }
 
   async close(): Promise<void> {
-    for (const unsubscribe of this.unsubscribeFunctions) unsubscribe();
+    this.stopController.abort();
     this.pairing.stop();
-    this.lifetime.abort();
     this.relay.stop();
     await this.conversation.get()?.voiceRecorder.interruptRecording();
     await this.database.close();
@@ -104,8 +104,8 @@ export class Session {
 
   private async start(): Promise<void> {
     await this.pairing.start();
-    this.unsubscribeFunctions = [
-      this.notifications.start(),
+    this.notifications.start();
+    runOnAbort(this.stopController.signal, [
       this.pairing.state.subscribe((state) => {
         if ('pairing' in state) this.openConversation(state.pairing);
       }),
@@ -113,7 +113,7 @@ export class Session {
         if (visibility === 'background') void this.disconnectAfterFlush();
         else this.relay.start();
       }),
-    ];
+    ]);
   }
 
   private openConversation(pairing: SealedPairing): void {
@@ -127,7 +127,7 @@ export class Session {
       attachmentApi: new AttachmentApi(relayUrl, identity.credentials.accessToken),
       adapters,
       clock: adapters.clock,
-      stopSignal: this.lifetime.signal,
+      stopSignal: this.stopController.signal,
     };
     this.conversation.set(
       new Conversation(context, { envelopeQueue, mediaSelection, eraseDevice }),

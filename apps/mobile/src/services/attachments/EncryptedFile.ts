@@ -5,7 +5,7 @@ import { buildChunkNonce, deriveFileKey } from '@/crypto';
 import type { ByteReader } from '@/platform';
 import type { StoredFile } from '@/storage';
 
-import type { ConversationContext } from '../messaging/context';
+import type { ConversationContext } from '../shared/conversationContext';
 import { throwIfAborted } from '../shared/throwIfAborted';
 
 export const CHUNK_SIZE = 256 * 1024;

@@ -1,5 +1,6 @@
-import type { ConversationContext } from '../messaging/context';
 import { BackgroundWorker } from '../shared/BackgroundWorker';
+import type { ConversationContext } from '../shared/conversationContext';
+import { runOnAbort } from '../shared/runOnAbort';
 import { getFileDirectory } from './EncryptedFile';
 
 /** Deletes a message's file after the message, and at the start any file that a kill left behind. */
@@ -8,11 +9,10 @@ export class FileCleaner {
   private readonly worker: BackgroundWorker;
 
   constructor(private readonly context: ConversationContext) {
-    this.worker = new BackgroundWorker(context.clock, () => this.deleteNextFile());
+    this.worker = new BackgroundWorker(context, () => this.deleteNextFile());
   }
 
-  /** Returns the function that stops cleaning. */
-  start(): () => void {
+  start(): void {
     // Not retried: a later search could include a file that is being imported.
     this.deleteOrphans().catch(() => {});
     const unsubscribe = this.context.database.onMessagesChanged((changes) => {
@@ -22,10 +22,7 @@ export class FileCleaner {
       );
       this.scheduleDeletion(deletions.map(({ message }) => message.id));
     });
-    return () => {
-      unsubscribe();
-      this.worker.stop();
-    };
+    runOnAbort(this.context.stopSignal, [unsubscribe]);
   }
 
   private async deleteOrphans(): Promise<void> {
@@ -41,8 +38,9 @@ export class FileCleaner {
       // The voice draft stays a candidate, because it can still be discarded.
       if (fileId === database.preferences.get().voiceDraft?.id) return;
       const message = await messages.findById(fileId);
-      if (!message?.attachment)
+      if (!message?.attachment) {
         await adapters.privateFiles.deleteDirectory(getFileDirectory(fileId));
+      }
       await orphanCandidates.delete(fileId);
     });
   }

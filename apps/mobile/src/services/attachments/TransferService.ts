@@ -2,8 +2,9 @@ import { map } from 'nanostores';
 
 import type { MessageChange, TransferQueue } from '@/storage';
 
-import type { ConversationContext } from '../messaging/context';
-import type { Outbox } from '../messaging/Outbox';
+import type { Outbox } from '../outbox/Outbox';
+import type { ConversationContext } from '../shared/conversationContext';
+import { runOnAbort } from '../shared/runOnAbort';
 import { TransferWorker, type ProgressStore } from './TransferWorker';
 
 /** Videos have their own queues, so that a long one does not hold up a photo or a voice note. */
@@ -28,10 +29,9 @@ export class TransferService {
     this.workers = QUEUES.map((queue) => new TransferWorker(context, outbox, this.progress, queue));
   }
 
-  /** Returns the function that stops transferring. */
-  start(): () => void {
-    const { database, relay } = this.context;
-    const unsubscribeFunctions = [
+  start(): void {
+    const { database, relay, stopSignal } = this.context;
+    runOnAbort(stopSignal, [
       database.onMessagesChanged((changes) =>
         changes.forEach((change) => this.handleChange(change)),
       ),
@@ -42,11 +42,8 @@ export class TransferService {
           worker.schedule();
         }
       }),
-    ];
-    return () => {
-      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
-      for (const worker of this.workers) worker.stop();
-    };
+      () => this.workers.forEach((worker) => worker.abortAttempt()),
+    ]);
   }
 
   async waitForUploads(): Promise<void> {

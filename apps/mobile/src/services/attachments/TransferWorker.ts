@@ -3,13 +3,13 @@ import type { MapStore } from 'nanostores';
 import { isFinalRefusal } from '@/relay';
 import type { Repositories, StoredFile, Transfer, TransferQueue } from '@/storage';
 
-import type { ConversationContext } from '../messaging/context';
-import type { Outbox } from '../messaging/Outbox';
-import { buildMessagePayload } from '../messaging/payloadBuilders';
+import type { Outbox } from '../outbox/Outbox';
+import { isMediaMessage } from '../payloads/mediaMessage';
+import { buildMessagePayload } from '../payloads/payloadBuilders';
 import { BackgroundWorker } from '../shared/BackgroundWorker';
+import type { ConversationContext } from '../shared/conversationContext';
 import { copyMissingChunks } from './copyChunks';
 import { ChunkWriteError, EncryptedFile, InvalidChunkError } from './EncryptedFile';
-import { isMediaMessage } from './mediaMessage';
 
 export interface TransferProgress {
   transferredBytes: number;
@@ -29,7 +29,7 @@ export class TransferWorker {
     private readonly progress: ProgressStore,
     readonly queue: TransferQueue,
   ) {
-    this.worker = new BackgroundWorker(context.clock, () => this.runNextTransfer());
+    this.worker = new BackgroundWorker(context, () => this.runNextTransfer());
   }
 
   schedule(): void {
@@ -43,11 +43,6 @@ export class TransferWorker {
   /** Aborts the running attempt, or only one that belongs to `messageId`. */
   abortAttempt(messageId = this.activeAttempt?.messageId): void {
     if (this.activeAttempt?.messageId === messageId) this.activeAttempt?.abortController.abort();
-  }
-
-  stop(): void {
-    this.worker.stop();
-    this.abortAttempt();
   }
 
   private async runNextTransfer(): Promise<boolean> {
@@ -116,14 +111,16 @@ export class TransferWorker {
     const { database, relay } = this.context;
     const { messageId, envelopeId } = transfer;
     await database.runTransaction(async (repositories) => {
-      if (envelopeId && !isSuccessful)
+      if (envelopeId && !isSuccessful) {
         await repositories.receivedEnvelopes.markRejected(envelopeId);
+      }
       const isCurrent = await repositories.transfers.delete(transfer);
       if (isCurrent) await this.advanceMessage(repositories, transfer, isSuccessful);
     });
     this.progress.setKey(messageId, undefined);
-    if (envelopeId)
+    if (envelopeId) {
       void relay.acknowledge('envelope:ack', { id: envelopeId, isRejected: !isSuccessful });
+    }
   }
 
   private async advanceMessage(

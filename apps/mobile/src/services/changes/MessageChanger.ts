@@ -1,10 +1,10 @@
 import type { Message, NewMessage, Repositories } from '@/storage';
 
-import type { ConversationContext } from '../messaging/context';
-import type { Outbox } from '../messaging/Outbox';
-import type { ChangePayload } from '../messaging/payload';
-import { buildMessagePayload, createPayloadHeader } from '../messaging/payloadBuilders';
-import { normalizeText } from '../messaging/text';
+import type { Outbox } from '../outbox/Outbox';
+import type { ChangePayload } from '../payloads/payload';
+import { buildMessagePayload, createPayloadHeader } from '../payloads/payloadBuilders';
+import { normalizeText } from '../payloads/text';
+import type { ConversationContext } from '../shared/conversationContext';
 import { deleteLocalMessage, dropUnsentPayloads, hasContent, removeContent } from './applyChanges';
 
 /** Whether the peer could have the message. A change to one that it cannot have stays local. */
@@ -27,8 +27,9 @@ export class MessageChanger {
   async editText(messageId: string, input: string): Promise<void> {
     const text = normalizeText(input);
     await this.runWithMessage(messageId, async (repositories, message) => {
-      if (!message.isOutgoing || message.kind !== 'text' || text === '' || text === message.body)
+      if (!message.isOutgoing || message.kind !== 'text' || text === '' || text === message.body) {
         return;
+      }
       const revision = message.textRevision + 1;
       const payload = { ...this.createHeader(messageId), type: 'edit', text, revision } as const;
       await this.updateAndShare(repositories, { body: text, textRevision: revision }, payload);
@@ -109,7 +110,8 @@ export class MessageChanger {
       const currentPayload = JSON.stringify(buildMessagePayload(message, entry.attachmentId));
       await repositories.outbox.update(entry.envelopeId, { payload: currentPayload });
     }
-    if (await couldReachPeer(repositories, message))
+    if (await couldReachPeer(repositories, message)) {
       await this.outbox.enqueuePayload(repositories, payload);
+    }
   }
 }

@@ -1,6 +1,6 @@
 import type { MessageRecord, Repositories } from '@/storage';
 
-import type { ChangePayload, Reaction } from '../messaging/payload';
+import type { ChangePayload, Reaction } from '../payloads/payload';
 
 /** Whether a message can be quoted, starred or reacted to. */
 export function hasContent({ kind }: MessageRecord): boolean {

@@ -4,10 +4,11 @@ import type { CancelTimer } from '@/platform';
 import type { DisappearingSetting, MessageRecord } from '@/storage';
 
 import { deleteLocalMessage } from '../changes/applyChanges';
-import type { ConversationContext } from '../messaging/context';
-import type { Outbox } from '../messaging/Outbox';
-import { createPayloadHeader } from '../messaging/payloadBuilders';
+import type { Outbox } from '../outbox/Outbox';
+import { createPayloadHeader } from '../payloads/payloadBuilders';
 import { BackgroundWorker } from '../shared/BackgroundWorker';
+import type { ConversationContext } from '../shared/conversationContext';
+import { runOnAbort } from '../shared/runOnAbort';
 import { applyDisappearingPayload } from './disappearingSetting';
 
 const EXPIRY_PAGE_SIZE = 100;
@@ -33,13 +34,12 @@ export class DisappearingService {
       context.database.preferences,
       ({ disappearing }) => disappearing.setting,
     );
-    this.worker = new BackgroundWorker(context.clock, () => this.deleteExpiredMessages());
+    this.worker = new BackgroundWorker(context, () => this.deleteExpiredMessages());
   }
 
-  /** Returns the function that stops deleting. */
-  start(): () => void {
-    const { database, adapters } = this.context;
-    const unsubscribeFunctions = [
+  start(): void {
+    const { database, adapters, stopSignal } = this.context;
+    runOnAbort(stopSignal, [
       database.onMessagesChanged((changes) => {
         const hasTimer = changes.some(
           ({ type, message }) => type === 'updated' && message.expiresAt !== null,
@@ -48,12 +48,8 @@ export class DisappearingService {
       }),
       // Timers do not run while the app is suspended.
       adapters.appStateMonitor.visibility.subscribe(() => this.worker.schedule()),
-    ];
-    return () => {
-      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
-      this.worker.stop();
-      this.cancelTimer?.();
-    };
+      () => this.cancelTimer?.(),
+    ]);
   }
 
   changeSetting(setting: DisappearingSetting): Promise<void> {

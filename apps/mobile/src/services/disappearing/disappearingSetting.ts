@@ -1,8 +1,8 @@
 import type { PairingRole } from '@/crypto';
 import type { DisappearingSetting, Repositories } from '@/storage';
 
-import { insertNotice, type NoticeCode } from '../messaging/notices';
-import type { DisappearingPayload } from '../messaging/payload';
+import { insertNotice, type NoticeCode } from '../payloads/notices';
+import type { DisappearingPayload } from '../payloads/payload';
 
 const HOUR_MS = 60 * 60_000;
 

@@ -5,6 +5,7 @@ import type { ErasedDevice, FinalEnvelope, SecureItems } from '@/storage';
 
 import { ATTACHMENTS_DIRECTORY } from '../attachments/EncryptedFile';
 import { BackgroundWorker } from '../shared/BackgroundWorker';
+import { runOnAbort } from '../shared/runOnAbort';
 import { deleteRelayDevice } from './deleteRelayDevice';
 
 interface DeviceEraserOptions {
@@ -19,7 +20,7 @@ interface DeviceEraserOptions {
  */
 export class DeviceEraser {
   private readonly mutex = new Mutex();
-  private stopWorker: (() => void) | null = null;
+  private cleanupController: AbortController | null = null;
 
   constructor(private readonly options: DeviceEraserOptions) {}
 
@@ -27,19 +28,16 @@ export class DeviceEraser {
   startRelayCleanup(): void {
     const { clock, networkMonitor } = this.options.adapters;
     this.stopRelayCleanup();
-    const abortController = new AbortController();
-    const worker = new BackgroundWorker(clock, () => this.deleteNextDevice(abortController.signal));
-    const unsubscribe = networkMonitor.isConnected.subscribe(() => worker.schedule());
-    this.stopWorker = () => {
-      unsubscribe();
-      worker.stop();
-      abortController.abort();
-    };
+    this.cleanupController = new AbortController();
+    const stopSignal = this.cleanupController.signal;
+    const worker = new BackgroundWorker({ clock, stopSignal }, () =>
+      this.deleteNextDevice(stopSignal),
+    );
+    runOnAbort(stopSignal, [networkMonitor.isConnected.subscribe(() => worker.schedule())]);
   }
 
   stopRelayCleanup(): void {
-    this.stopWorker?.();
-    this.stopWorker = null;
+    this.cleanupController?.abort();
   }
 
   async wasEraseInterrupted(): Promise<boolean> {

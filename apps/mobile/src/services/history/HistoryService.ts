@@ -1,9 +1,11 @@
 import { uniq } from 'es-toolkit';
 import { atom } from 'nanostores';
 
-import { splitSearchTerms, type LocalDatabase, type Message, type MessageChange } from '@/storage';
+import { splitSearchTerms, type Message, type MessageChange } from '@/storage';
 
-import { isMediaMessage, type MediaMessage } from '../attachments/mediaMessage';
+import { isMediaMessage, type MediaMessage } from '../payloads/mediaMessage';
+import type { ConversationContext } from '../shared/conversationContext';
+import { runOnAbort } from '../shared/runOnAbort';
 
 const SEARCH_PAGE_SIZE = 50;
 /** Further words hardly narrow a search, and SQLite limits the depth of a condition. */
@@ -17,14 +19,14 @@ export class HistoryService {
   /** Loaded on first use and then updated, because an open viewer lists it after every commit. */
   private mediaById: Map<string, MediaMessage> | null = null;
 
-  constructor(private readonly database: LocalDatabase) {}
+  constructor(private readonly context: Pick<ConversationContext, 'database' | 'stopSignal'>) {}
 
-  /** Returns the function that stops counting. */
-  start(): () => void {
-    return this.database.onMessagesChanged((changes) => {
+  start(): void {
+    const unsubscribe = this.context.database.onMessagesChanged((changes) => {
       for (const change of changes) this.updateMediaCache(change);
       this.changeCount.set(this.changeCount.get() + 1);
     });
+    runOnAbort(this.context.stopSignal, [unsubscribe]);
   }
 
   /** One page, newest first, of the texts and captions that contain every word of `query`. */
@@ -35,24 +37,24 @@ export class HistoryService {
     const terms = uniq(splitSearchTerms(query)).slice(0, MAX_SEARCH_TERMS);
     if (terms.length === 0) return { messages: [], hasMore: false };
 
-    const rows = await this.database.runTransaction(({ history }) =>
+    const rows = await this.context.database.runTransaction(({ history }) =>
       history.listMatching(terms, beforeSequence, SEARCH_PAGE_SIZE + 1),
     );
     return { messages: rows.slice(0, SEARCH_PAGE_SIZE), hasMore: rows.length > SEARCH_PAGE_SIZE };
   }
 
   findMessage(messageId: string): Promise<Message | null> {
-    return this.database.runTransaction(({ messages }) => messages.findById(messageId));
+    return this.context.database.runTransaction(({ messages }) => messages.findById(messageId));
   }
 
   /** Newest first. */
   listStarred(): Promise<Message[]> {
-    return this.database.runTransaction(({ history }) => history.listStarred());
+    return this.context.database.runTransaction(({ history }) => history.listStarred());
   }
 
   /** Every photo, video and voice note, oldest first. */
   listMedia(): Promise<MediaMessage[]> {
-    return this.database.runTransaction(async ({ history }) => {
+    return this.context.database.runTransaction(async ({ history }) => {
       if (!this.mediaById) {
         const messages = (await history.listMedia()).filter(isMediaMessage);
         this.mediaById = new Map(messages.map((message) => [message.id, message]));
@@ -62,7 +64,7 @@ export class HistoryService {
   }
 
   getMediaBytes(): Promise<number> {
-    return this.database.runTransaction(({ history }) => history.sumMediaBytes());
+    return this.context.database.runTransaction(({ history }) => history.sumMediaBytes());
   }
 
   private updateMediaCache({ type, message }: MessageChange): void {

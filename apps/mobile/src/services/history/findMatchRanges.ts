@@ -1,6 +1,8 @@
-import { memoize, sortBy } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
 import { foldSearchText, splitSearchTerms } from '@/storage';
+
+import { mergeRanges } from '../shared/mergeRanges';
 
 export interface TextRange {
   start: number;
@@ -23,16 +25,6 @@ function foldWithOffsets(text: string): { foldedText: string; offsets: number[] 
     offset += character.length;
   }
   return { foldedText, offsets };
-}
-
-function mergeRanges(ranges: TextRange[]): TextRange[] {
-  const merged: TextRange[] = [];
-  for (const range of sortBy(ranges, ['start'])) {
-    const previous = merged.at(-1);
-    if (previous && range.start <= previous.end) previous.end = Math.max(previous.end, range.end);
-    else merged.push(range);
-  }
-  return merged;
 }
 
 /** The sorted, disjoint UTF-16 ranges of `text` that match a word of `query`. */

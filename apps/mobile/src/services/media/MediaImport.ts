@@ -3,8 +3,8 @@ import { base64 } from '@scure/base';
 import type { EncodedImage } from '@/platform';
 import type { StoredFile } from '@/storage';
 
-import { MEDIA_LIMITS } from '../attachments/limits';
-import type { ConversationContext } from '../messaging/context';
+import { MEDIA_LIMITS } from '../payloads/mediaLimits';
+import type { ConversationContext } from '../shared/conversationContext';
 import type { SelectedItem } from './MediaSelection';
 import { storeFile } from './storeFile';
 import { deleteTemporaryFiles, readTemporaryFile } from './temporaryFiles';

@@ -4,7 +4,8 @@ import QuickLRU from 'quick-lru';
 import type { StoredFile } from '@/storage';
 
 import { EncryptedFile } from '../attachments/EncryptedFile';
-import type { ConversationContext } from '../messaging/context';
+import type { ConversationContext } from '../shared/conversationContext';
+import { runOnAbort } from '../shared/runOnAbort';
 import { throwIfAborted } from '../shared/throwIfAborted';
 import { deleteTemporaryFiles } from './temporaryFiles';
 
@@ -39,10 +40,8 @@ export class MediaReader {
     const content = new EncryptedFile(this.context, file).readContent(signal);
     const uri = await temporaryFiles.createFile(file.attachment.mediaType, content);
 
-    const deleteFile = () => void deleteTemporaryFiles(temporaryFiles, [uri]);
-    if (signal.aborted) deleteFile();
+    runOnAbort(signal, [() => void deleteTemporaryFiles(temporaryFiles, [uri])]);
     throwIfAborted(signal);
-    signal.addEventListener('abort', deleteFile);
     return uri;
   }
 }

@@ -3,7 +3,7 @@ import { atom } from 'nanostores';
 
 import type { MediaSource, PermissionName, PickedFile, PlatformAdapters } from '@/platform';
 
-import { MEDIA_LIMITS } from '../attachments/limits';
+import { MEDIA_LIMITS } from '../payloads/mediaLimits';
 import {
   assertSizeWithinLimit,
   assertVideoDurationWithinLimit,

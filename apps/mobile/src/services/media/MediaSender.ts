@@ -1,9 +1,9 @@
 import { atom } from 'nanostores';
 
 import { getFileDirectory } from '../attachments/EncryptedFile';
-import type { ConversationContext } from '../messaging/context';
 import type { MessageSender } from '../messaging/MessageSender';
-import { normalizeText } from '../messaging/text';
+import { normalizeText } from '../payloads/text';
+import type { ConversationContext } from '../shared/conversationContext';
 import { getMediaError, type MediaError } from './mediaError';
 import { MediaImport } from './MediaImport';
 import type { MediaSelection, SelectedItem } from './MediaSelection';

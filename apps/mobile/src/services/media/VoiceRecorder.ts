@@ -5,9 +5,9 @@ import type { ActiveRecording, EncodedFile } from '@/platform';
 import type { StoredFile } from '@/storage';
 
 import { getFileDirectory } from '../attachments/EncryptedFile';
-import { MEDIA_LIMITS } from '../attachments/limits';
-import type { ConversationContext } from '../messaging/context';
 import type { MessageSender } from '../messaging/MessageSender';
+import { MEDIA_LIMITS } from '../payloads/mediaLimits';
+import type { ConversationContext } from '../shared/conversationContext';
 import { storeFile } from './storeFile';
 import { deleteTemporaryFiles, readTemporaryFile } from './temporaryFiles';
 import { computeWaveform } from './waveform';
@@ -137,8 +137,9 @@ export class VoiceRecorder {
 
   private async deleteRecording(recording: Recording | undefined): Promise<void> {
     this.state.set({ status: 'idle' });
-    if (recording)
+    if (recording) {
       await deleteTemporaryFiles(this.context.adapters.temporaryFiles, [recording.uri]);
+    }
   }
 
   private async saveDraft(recording: Recording): Promise<void> {

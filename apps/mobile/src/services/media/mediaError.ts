@@ -1,5 +1,5 @@
 import { ChunkWriteError } from '../attachments/EncryptedFile';
-import { MEDIA_LIMITS, type MediaKind } from '../attachments/limits';
+import { MEDIA_LIMITS, type MediaKind } from '../payloads/mediaLimits';
 
 /** A camera that stops at the limit records a few frames beyond it. */
 const DURATION_TOLERANCE_MS = 999;

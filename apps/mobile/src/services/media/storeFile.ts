@@ -5,10 +5,10 @@ import { generateSymmetricKey } from '@/crypto';
 import type { ByteReader } from '@/platform';
 import type { Attachment, StoredFile } from '@/storage';
 
-import { attachmentSchemas } from '../attachments/attachmentSchemas';
 import { EncryptedFile, getFileDirectory } from '../attachments/EncryptedFile';
-import type { MediaKind } from '../attachments/limits';
-import type { ConversationContext } from '../messaging/context';
+import { attachmentSchemas } from '../payloads/attachmentSchemas';
+import type { MediaKind } from '../payloads/mediaLimits';
+import type { ConversationContext } from '../shared/conversationContext';
 import { assertSizeWithinLimit, MediaImportError } from './mediaError';
 
 interface NewFile {

@@ -1,6 +1,6 @@
 import { mean, range } from 'es-toolkit';
 
-import { MAX_WAVEFORM_LENGTH } from '../attachments/limits';
+import { MAX_WAVEFORM_LENGTH } from '../payloads/mediaLimits';
 
 /** Levels are linear in decibels, where speech varies little. The exponent restores its shape. */
 const CONTRAST_EXPONENT = 3;

@@ -4,7 +4,8 @@ import type { Message } from '@/storage';
 
 import { hasContent } from '../changes/applyChanges';
 import { BackgroundWorker } from '../shared/BackgroundWorker';
-import type { ConversationContext } from './context';
+import type { ConversationContext } from '../shared/conversationContext';
+import { runOnAbort } from '../shared/runOnAbort';
 
 /** The composer's durable state: its text, and the message that it replies to. */
 export class DraftStore {
@@ -13,21 +14,16 @@ export class DraftStore {
 
   constructor(private readonly context: ConversationContext) {}
 
-  /** Returns the function that stops following the reply target. */
-  start(): () => void {
-    const { database, clock } = this.context;
+  start(): void {
+    const { database, stopSignal } = this.context;
     const replyToId = computed(database.preferences, (preferences) => preferences.draftReplyToId);
-    const worker = new BackgroundWorker(clock, () => this.loadReplyTarget(replyToId.get()));
-    const unsubscribeFunctions = [
+    const worker = new BackgroundWorker(this.context, () => this.loadReplyTarget(replyToId.get()));
+    runOnAbort(stopSignal, [
       replyToId.subscribe(() => worker.schedule()),
       database.onMessagesChanged((changes) => {
         if (changes.some(({ message }) => message.id === replyToId.get())) worker.schedule();
       }),
-    ];
-    return () => {
-      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
-      worker.stop();
-    };
+    ]);
   }
 
   loadDraft(): Promise<string> {

@@ -4,10 +4,10 @@ import type { Message, NewMessage, Repositories } from '@/storage';
 
 import { hasContent } from '../changes/applyChanges';
 import { DISAPPEARING_OPTIONS } from '../disappearing/disappearingSetting';
-import type { ConversationContext } from './context';
-import type { Outbox } from './Outbox';
-import { buildMessagePayload } from './payloadBuilders';
-import { normalizeText } from './text';
+import type { Outbox } from '../outbox/Outbox';
+import { buildMessagePayload } from '../payloads/payloadBuilders';
+import { normalizeText } from '../payloads/text';
+import type { ConversationContext } from '../shared/conversationContext';
 
 export class MessageSender {
   constructor(
@@ -60,8 +60,9 @@ export class MessageSender {
 
   /** A media message reaches the outbox only when its upload is complete. */
   private queueMessage(repositories: Repositories, message: Message): Promise<void> {
-    if (!message.attachment)
+    if (!message.attachment) {
       return this.outbox.enqueuePayload(repositories, buildMessagePayload(message, null));
+    }
     return repositories.transfers.replace({
       messageId: message.id,
       attachmentId: generateUuid(),

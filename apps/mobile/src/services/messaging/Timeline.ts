@@ -3,7 +3,8 @@ import { atom } from 'nanostores';
 import type { Message, MessageChange, Repositories } from '@/storage';
 
 import { BackgroundWorker } from '../shared/BackgroundWorker';
-import type { ConversationContext } from './context';
+import type { ConversationContext } from '../shared/conversationContext';
+import { runOnAbort } from '../shared/runOnAbort';
 
 export const PAGE_SIZE = 50;
 /** A message this close to the window's edge has too few neighbours to be centred on screen. */
@@ -62,25 +63,20 @@ export class Timeline {
   private returnedAt: number | null = null;
 
   constructor(private readonly context: ConversationContext) {
-    this.unreadCounter = new BackgroundWorker(context.clock, async () => {
+    this.unreadCounter = new BackgroundWorker(context, async () => {
       await this.loadState(async ({ history }) => ({ unreadCount: await history.countUnread() }));
       return false;
     });
   }
 
-  /** Returns the function that stops following changes. */
-  start(): () => void {
-    const { database, adapters, clock } = this.context;
-    const unsubscribeFunctions = [
+  start(): void {
+    const { database, adapters, clock, stopSignal } = this.context;
+    runOnAbort(stopSignal, [
       database.onMessagesChanged((changes) => this.applyChanges(changes)),
       adapters.appStateMonitor.visibility.subscribe((visibility) => {
         if (visibility !== 'background') this.returnedAt = clock.now();
       }),
-    ];
-    return () => {
-      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
-      this.unreadCounter.stop();
-    };
+    ]);
   }
 
   /** Loads the window around the first unread message, or the newest page when all are read. */

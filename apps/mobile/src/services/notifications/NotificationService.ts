@@ -6,6 +6,7 @@ import type { DeviceApi } from '@/relay';
 import type { LocalDatabase } from '@/storage';
 
 import { BackgroundWorker } from '../shared/BackgroundWorker';
+import { runOnAbort } from '../shared/runOnAbort';
 
 /** Keeps the relay's copy of the push token current, and the tray empty while the app is open. */
 export class NotificationService {
@@ -18,25 +19,25 @@ export class NotificationService {
   private platformToken: PushToken | null = null;
   /** Undefined while the relay's copy is unknown. */
   private uploadedToken: PushToken | null | undefined;
-  /** A registration that outlived an erase would create the deleted device again. */
-  private readonly lifetime = new AbortController();
 
   constructor(
     private readonly adapters: PlatformAdapters,
     private readonly deviceApi: DeviceApi,
     private readonly database: LocalDatabase,
+    private readonly stopSignal: AbortSignal,
   ) {
     this.isReminderDismissed = computed(
       database.preferences,
       (preferences) => preferences.isNotificationReminderDismissed,
     );
-    this.worker = new BackgroundWorker(adapters.clock, () => this.uploadChangedToken());
+    this.worker = new BackgroundWorker({ clock: adapters.clock, stopSignal }, () =>
+      this.uploadChangedToken(),
+    );
   }
 
-  /** Returns the function that stops the service. */
-  start(): () => void {
+  start(): void {
     const { notifications, networkMonitor, appStateMonitor } = this.adapters;
-    const unsubscribeFunctions = [
+    runOnAbort(this.stopSignal, [
       notifications.onPushToken((token) => {
         this.platformToken = token;
         this.worker.schedule();
@@ -47,12 +48,7 @@ export class NotificationService {
         // Messaging works without either step, and the next foreground repeats both.
         if (visibility === 'active') this.handleForeground().catch(() => {});
       }),
-    ];
-    return () => {
-      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
-      this.worker.stop();
-      this.lifetime.abort();
-    };
+    ]);
   }
 
   async requestPermission(): Promise<void> {
@@ -75,7 +71,8 @@ export class NotificationService {
   /** Registers the device at the relay, or updates it, with the current push token. */
   async registerDevice(): Promise<void> {
     const token = this.getCurrentToken();
-    await this.deviceApi.registerDevice(token, this.lifetime.signal);
+    // A registration that outlived an erase would create the deleted device again.
+    await this.deviceApi.registerDevice(token, this.stopSignal);
     this.uploadedToken = token;
     this.worker.schedule();
   }

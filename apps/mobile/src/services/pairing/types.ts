@@ -27,6 +27,7 @@ export type PairingState =
   | { status: 'enteringSecret' }
   | { status: 'waitingForPeerSecret'; expiresAt: number }
   | { status: 'comparing' }
+  | { status: 'waitingForStorage' }
   | { status: 'failed'; reason: PairingFailureReason }
   | { status: 'succeeded'; pairing: SealedPairing }
   | { status: 'sealed'; pairing: SealedPairing };

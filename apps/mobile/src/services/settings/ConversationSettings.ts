@@ -2,7 +2,7 @@ import { computed, type ReadableAtom } from 'nanostores';
 
 import type { LocalDatabase } from '@/storage';
 
-import { countCharacters } from '../messaging/text';
+import { countCharacters } from '../payloads/text';
 
 export const MAX_NICKNAME_LENGTH = 30;
 

@@ -1,25 +1,29 @@
 import type { CancelTimer, Clock } from '@/platform';
 import { computeRetryDelayMs } from '@/relay';
 
+import { runOnAbort } from './runOnAbort';
+
 /**
  * Calls `processBatch` until it resolves to false (nothing was left), never twice at once.
  * After a rejection it tries again with backoff, so `processBatch` must be safe to repeat.
+ * No batch starts after `stopSignal` aborts.
  */
 export class BackgroundWorker {
   private currentRun: Promise<void> | null = null;
   private hasPendingWork = false;
-  private isStopped = false;
   private failureCount = 0;
   private cancelRetry: CancelTimer | null = null;
 
   constructor(
-    private readonly clock: Clock,
+    private readonly context: { clock: Clock; stopSignal: AbortSignal },
     private readonly processBatch: () => Promise<boolean>,
-  ) {}
+  ) {
+    runOnAbort(context.stopSignal, [() => this.cancelRetry?.()]);
+  }
 
   /** Signals that there may be new work. */
   schedule(): void {
-    if (this.isStopped) return;
+    if (this.context.stopSignal.aborted) return;
     this.cancelRetry?.();
     this.hasPendingWork = true;
     this.currentRun ??= Promise.resolve().then(() => this.runUntilIdle());
@@ -35,23 +39,19 @@ export class BackgroundWorker {
     this.failureCount = 0;
   }
 
-  stop(): void {
-    this.isStopped = true;
-    this.cancelRetry?.();
-  }
-
   private async runUntilIdle(): Promise<void> {
+    const { clock, stopSignal } = this.context;
     try {
-      while (this.hasPendingWork && !this.isStopped) {
+      while (this.hasPendingWork && !stopSignal.aborted) {
         this.hasPendingWork = false;
         if (await this.processBatch()) this.hasPendingWork = true;
         this.resetBackoff();
       }
     } catch {
-      if (this.isStopped) return;
+      if (stopSignal.aborted) return;
       this.failureCount++;
       const retryDelayMs = computeRetryDelayMs(this.failureCount);
-      this.cancelRetry = this.clock.startTimer(() => this.schedule(), retryDelayMs);
+      this.cancelRetry = clock.startTimer(() => this.schedule(), retryDelayMs);
     } finally {
       this.currentRun = null;
     }

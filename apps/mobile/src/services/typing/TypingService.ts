@@ -7,7 +7,8 @@ import { decryptTypingUpdate, encryptTypingUpdate } from '@/crypto';
 import type { CancelTimer } from '@/platform';
 import type { ServerEvents } from '@/relay';
 
-import type { ConversationContext } from '../messaging/context';
+import type { ConversationContext } from '../shared/conversationContext';
+import { runOnAbort } from '../shared/runOnAbort';
 
 const REPEAT_INTERVAL_MS = 3_000;
 const DISPLAY_TIMEOUT_MS = 6_000;
@@ -26,10 +27,9 @@ export class TypingService {
 
   constructor(private readonly context: ConversationContext) {}
 
-  /** Returns the function that stops listening. */
-  start(): () => void {
-    const { relay, database } = this.context;
-    const unsubscribeFunctions = [
+  start(): void {
+    const { relay, database, stopSignal } = this.context;
+    runOnAbort(stopSignal, [
       relay.on('typing:update', (event) => this.handlePeerUpdate(event)),
       database.onMessagesChanged((changes) => {
         for (const { message } of changes.filter(({ type }) => type === 'inserted')) {
@@ -40,11 +40,8 @@ export class TypingService {
       database.preferences.listen(({ isTypingIndicatorEnabled }) => {
         if (!isTypingIndicatorEnabled) this.setPeerTyping(false);
       }),
-    ];
-    return () => {
-      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
-      this.setPeerTyping(false);
-    };
+      () => this.setPeerTyping(false),
+    ]);
   }
 
   /** Call on each keystroke. */

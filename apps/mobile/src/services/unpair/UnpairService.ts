@@ -3,11 +3,12 @@ import { computed, type ReadableAtom } from 'nanostores';
 
 import type { FinalEnvelope, Repositories, UnpairRecord } from '@/storage';
 
-import type { ConversationContext } from '../messaging/context';
-import { insertNotice } from '../messaging/notices';
-import type { Outbox } from '../messaging/Outbox';
-import type { Payload } from '../messaging/payload';
-import { createPayloadHeader } from '../messaging/payloadBuilders';
+import type { Outbox } from '../outbox/Outbox';
+import { insertNotice } from '../payloads/notices';
+import type { Payload } from '../payloads/payload';
+import { createPayloadHeader } from '../payloads/payloadBuilders';
+import type { ConversationContext } from '../shared/conversationContext';
+import { runOnAbort } from '../shared/runOnAbort';
 import { canEraseAlone, getUnpairState, type UnpairState } from './unpairState';
 
 /** Ends a pairing. Only this phone's user, or the peer's confirmation of their request, erases. */
@@ -25,11 +26,11 @@ export class UnpairService {
     this.state = computed([this.record, context.relay.roomState], getUnpairState);
   }
 
-  /** Returns the function that stops the service. */
-  start(): () => void {
-    return this.record.subscribe(({ outcome }) => {
+  start(): void {
+    const unsubscribe = this.record.subscribe(({ outcome }) => {
       if (outcome === 'confirmed') void this.eraseDevice();
     });
+    runOnAbort(this.context.stopSignal, [unsubscribe]);
   }
 
   /** `messageCount` includes the media messages. */

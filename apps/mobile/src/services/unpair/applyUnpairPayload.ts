@@ -1,7 +1,7 @@
 import type { Repositories, UnpairRecord } from '@/storage';
 
-import { insertNotice, type NoticeCode } from '../messaging/notices';
-import type { UnpairPayload } from '../messaging/payload';
+import { insertNotice, type NoticeCode } from '../payloads/notices';
+import type { UnpairPayload } from '../payloads/payload';
 
 interface Transition {
   changes: Partial<UnpairRecord>;

@@ -14,7 +14,8 @@ async function createHistory(bodies: string[], kind: NewMessage['kind'] = 'text'
       await messages.insert({ ...fields, id: String(index), body });
     }
   });
-  return { database, history: new HistoryService(database) };
+  const stopSignal = new AbortController().signal;
+  return { database, history: new HistoryService({ database, stopSignal }) };
 }
 
 async function searchBodies(history: HistoryService, query: string) {

@@ -1,5 +1,6 @@
 import { MalformedDataError } from '@/crypto';
 
+import { mergeRanges } from '../../shared/mergeRanges';
 import { getChildBox, readUint, type Box } from './boxes';
 
 /** File offsets. `end` is exclusive. */
@@ -17,15 +18,7 @@ const SIZES_OFFSET = 12;
 
 /** Returns the ranges of the file that hold the samples of `tracks`, sorted and merged. */
 export function readSampleRanges(tracks: Box[]): ByteRange[] {
-  const chunkRanges = tracks.flatMap(readChunkRanges).sort((a, b) => a.start - b.start);
-
-  const mergedRanges: ByteRange[] = [];
-  for (const range of chunkRanges) {
-    const previous = mergedRanges[mergedRanges.length - 1];
-    if (previous && range.start <= previous.end) previous.end = Math.max(previous.end, range.end);
-    else mergedRanges.push(range);
-  }
-  return mergedRanges;
+  return mergeRanges(tracks.flatMap(readChunkRanges));
 }
 
 /** An MP4 chunk is a sequence of one track's samples that are contiguous in the file. */

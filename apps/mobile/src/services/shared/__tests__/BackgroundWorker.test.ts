@@ -6,7 +6,9 @@ const LONGEST_RETRY_DELAY_MS = 15_000;
 function createWorker() {
   const clock = new FakeClock();
   const processBatch = jest.fn<Promise<boolean>, []>().mockResolvedValue(false);
-  return { clock, processBatch, worker: new BackgroundWorker(clock, processBatch) };
+  const stopController = new AbortController();
+  const worker = new BackgroundWorker({ clock, stopSignal: stopController.signal }, processBatch);
+  return { clock, processBatch, stopController, worker };
 }
 
 it('processes batches until one finds nothing', async () => {
@@ -45,12 +47,12 @@ it('retries a failed batch after a delay', async () => {
 });
 
 it('does not retry after it is stopped', async () => {
-  const { worker, processBatch, clock } = createWorker();
+  const { worker, processBatch, clock, stopController } = createWorker();
   processBatch.mockRejectedValueOnce(new Error('disk is full'));
   worker.schedule();
   await worker.waitUntilIdle();
 
-  worker.stop();
+  stopController.abort();
   clock.advance(LONGEST_RETRY_DELAY_MS);
   await worker.waitUntilIdle();
 

@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { MalformedDataError } from '@/crypto';
 import { DISAPPEARING_SETTINGS } from '@/storage';
 
-import { attachmentSchemas } from '../attachments/attachmentSchemas';
-import type { MediaKind } from '../attachments/limits';
+import { attachmentSchemas } from './attachmentSchemas';
+import type { MediaKind } from './mediaLimits';
 import { countCharacters, MAX_TEXT_LENGTH } from './text';
 
 export const PAYLOAD_VERSION = 1;

@@ -4,13 +4,14 @@ import { v4 as generateUuid } from 'uuid';
 import { isRetryableError, type RequestResult } from '@/relay';
 import type { EncryptedPayload, FinalEnvelope, NewOutboxEntry, Repositories } from '@/storage';
 
+import type { Payload } from '../payloads/payload';
+import { runWithCipher } from '../payloads/payloadCipher';
 import { BackgroundWorker } from '../shared/BackgroundWorker';
-import type { ConversationContext } from './context';
+import type { ConversationContext } from '../shared/conversationContext';
+import { runOnAbort } from '../shared/runOnAbort';
 import { DeferredEnvelopes } from './DeferredEnvelopes';
 import { recordAcceptances, recordFailures } from './deliveryStatus';
 import { getEnvelopeRouting } from './envelopeRouting';
-import type { Payload } from './payload';
-import { runWithCipher } from './payloadCipher';
 
 const BATCH_SIZE = 25;
 
@@ -34,19 +35,14 @@ export class Outbox {
   private readonly deferredEnvelopes: DeferredEnvelopes;
 
   constructor(private readonly context: ConversationContext) {
-    this.worker = new BackgroundWorker(context.clock, () => this.sendBatch());
+    this.worker = new BackgroundWorker(context, () => this.sendBatch());
     this.deferredEnvelopes = new DeferredEnvelopes(context.clock, () => this.worker.schedule());
   }
 
-  /** Returns the function that stops sending. */
-  start(): () => void {
+  start(): void {
     // `room:state` opens every connection, so this also flushes after a reconnect.
     const unsubscribe = this.context.relay.roomState.subscribe(() => this.worker.schedule());
-    return () => {
-      unsubscribe();
-      this.worker.stop();
-      this.deferredEnvelopes.clear();
-    };
+    runOnAbort(this.context.stopSignal, [unsubscribe, () => this.deferredEnvelopes.clear()]);
   }
 
   /** Stores `payload` in the caller's transaction. It is sent after that transaction commits. */
@@ -75,8 +71,9 @@ export class Outbox {
 
   private async sendBatch(): Promise<boolean> {
     const { database, relay } = this.context;
-    if (relay.status.get() !== 'connected' || relay.roomState.get()?.state !== 'paired')
+    if (relay.status.get() !== 'connected' || relay.roomState.get()?.state !== 'paired') {
       return false;
+    }
 
     const requests = await database.runTransaction((repositories) =>
       this.prepareBatch(repositories),

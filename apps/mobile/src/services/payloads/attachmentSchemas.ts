@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Attachment } from '@/storage';
 
-import { MAX_WAVEFORM_LENGTH, MEDIA_LIMITS, type MediaKind } from './limits';
+import { MAX_WAVEFORM_LENGTH, MEDIA_LIMITS, type MediaKind } from './mediaLimits';
 
 const FILE_SECRET_BASE64_LENGTH = 44;
 const MAX_PLACEHOLDER_BASE64_LENGTH = 16_384;

@@ -1,6 +1,6 @@
 import type { Message, StoredFile } from '@/storage';
 
-import type { MediaKind } from './limits';
+import type { MediaKind } from './mediaLimits';
 
 export type MediaMessage = Message & StoredFile & { kind: MediaKind };
 

@@ -3,9 +3,9 @@ import type { Repositories } from '@/storage';
 
 import { applyChangePayload } from '../changes/applyChanges';
 import { applyDisappearingPayload } from '../disappearing/disappearingSetting';
+import type { MessagePayload, ReceivedPayload } from '../payloads/payload';
 import { applyUnpairPayload } from '../unpair/applyUnpairPayload';
-import { applyMessagePayloads, type ReceivedMessage } from './applyMessagePayload';
-import type { MessagePayload, ReceivedPayload } from './payload';
+import { applyMessagePayloads, type ReceivedMessage } from './applyMessagePayloads';
 
 interface Arrival {
   receivedAt: number;

@@ -4,7 +4,7 @@ import { v4 as generateUuid } from 'uuid';
 import type { Clock } from '@/platform';
 import type { Message } from '@/storage';
 
-import { isMediaMessage } from '../attachments/mediaMessage';
+import { isMediaMessage } from './mediaMessage';
 import { PAYLOAD_VERSION, type MessagePayload, type PayloadHeader } from './payload';
 
 export function createPayloadHeader(clock: Clock): PayloadHeader {
@@ -23,8 +23,9 @@ export function buildMessagePayload(message: Message, attachmentId: string | nul
     lifetimeMs,
     reaction,
   };
-  if (!isMediaMessage(message))
+  if (!isMediaMessage(message)) {
     return { ...fields, type: 'text', text: body ?? '', revision: textRevision };
+  }
 
   invariant(attachmentId, `attachmentId is null for ${message.kind} message ${id}`);
   return {

@@ -2,12 +2,13 @@ import { getPeerRole } from '@/crypto';
 import type { IncomingEnvelope, RequestPayload } from '@/relay';
 import type { Repositories } from '@/storage';
 
+import type { ReceivedPayload } from '../payloads/payload';
+import { runWithCipher } from '../payloads/payloadCipher';
 import { BackgroundWorker } from '../shared/BackgroundWorker';
-import { applyPayloads } from './applyPayload';
-import type { ConversationContext } from './context';
+import type { ConversationContext } from '../shared/conversationContext';
+import { runOnAbort } from '../shared/runOnAbort';
+import { applyPayloads } from './applyPayloads';
 import type { EnvelopeQueue } from './EnvelopeQueue';
-import type { ReceivedPayload } from './payload';
-import { runWithCipher } from './payloadCipher';
 
 /** A batch is decrypted without yielding, so its size bounds how long the interface waits. */
 const BATCH_SIZE = 25;
@@ -25,19 +26,14 @@ export class Inbox {
     private readonly context: ConversationContext,
     private readonly queue: EnvelopeQueue,
   ) {
-    this.worker = new BackgroundWorker(context.clock, () => this.processBatch());
+    this.worker = new BackgroundWorker(context, () => this.processBatch());
   }
 
-  /** Returns the function that stops receiving. */
-  start(): () => void {
-    const unsubscribeFunctions = [
+  start(): void {
+    runOnAbort(this.context.stopSignal, [
       this.queue.onEnvelopeAdded(() => this.worker.schedule()),
       this.context.adapters.appStateMonitor.visibility.subscribe(() => this.worker.schedule()),
-    ];
-    return () => {
-      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
-      this.worker.stop();
-    };
+    ]);
   }
 
   private async processBatch(): Promise<boolean> {

@@ -1,7 +1,7 @@
 import type { Message, NewMessage, Repositories } from '@/storage';
 
 import { applyPeerReaction, applyPeerText } from '../changes/applyChanges';
-import type { MessagePayload } from './payload';
+import type { MessagePayload } from '../payloads/payload';
 
 export interface ReceivedMessage {
   envelopeId: string;

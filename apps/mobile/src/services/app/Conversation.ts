@@ -5,22 +5,22 @@ import { TransferService } from '../attachments/TransferService';
 import { MessageChanger } from '../changes/MessageChanger';
 import { DisappearingService } from '../disappearing/DisappearingService';
 import { HistoryService } from '../history/HistoryService';
+import type { EnvelopeQueue } from '../inbox/EnvelopeQueue';
+import { Inbox } from '../inbox/Inbox';
 import { MediaReader } from '../media/MediaReader';
 import type { MediaSelection } from '../media/MediaSelection';
 import { MediaSender } from '../media/MediaSender';
 import { VoiceRecorder } from '../media/VoiceRecorder';
+import { DraftStore } from '../messaging/DraftStore';
+import { MessageSender } from '../messaging/MessageSender';
+import { Timeline } from '../messaging/Timeline';
+import { Outbox } from '../outbox/Outbox';
+import { ReceiptProcessor } from '../outbox/ReceiptProcessor';
 import type { SealedPairing } from '../pairing';
 import { ConversationSettings } from '../settings/ConversationSettings';
+import type { ConversationContext } from '../shared/conversationContext';
 import { TypingService } from '../typing/TypingService';
 import { UnpairService } from '../unpair/UnpairService';
-import type { ConversationContext } from './context';
-import { DraftStore } from './DraftStore';
-import type { EnvelopeQueue } from './EnvelopeQueue';
-import { Inbox } from './Inbox';
-import { MessageSender } from './MessageSender';
-import { Outbox } from './Outbox';
-import { ReceiptProcessor } from './ReceiptProcessor';
-import { Timeline } from './Timeline';
 
 interface ConversationOptions {
   envelopeQueue: EnvelopeQueue;
@@ -28,7 +28,7 @@ interface ConversationOptions {
   eraseDevice: (finalEnvelope?: FinalEnvelope) => Promise<void>;
 }
 
-/** Wires up the services of a sealed pairing, and runs them until the session closes. */
+/** Wires up the services of a sealed pairing, which run until `context.stopSignal` aborts. */
 export class Conversation {
   readonly pairing: SealedPairing;
   readonly timeline: Timeline;
@@ -77,10 +77,7 @@ export class Conversation {
       new ReceiptProcessor(context, this.outbox),
       new FileCleaner(context),
     ];
-    const stopFunctions = runningServices.map((service) => service.start());
-    context.stopSignal.addEventListener('abort', () => {
-      for (const stopService of stopFunctions) stopService();
-    });
+    for (const service of runningServices) service.start();
   }
 
   /** Resolves when the uploads and the outbox are done, or cannot make progress. */

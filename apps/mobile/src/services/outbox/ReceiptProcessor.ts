@@ -1,5 +1,6 @@
 import { BackgroundWorker } from '../shared/BackgroundWorker';
-import type { ConversationContext } from './context';
+import type { ConversationContext } from '../shared/conversationContext';
+import { runOnAbort } from '../shared/runOnAbort';
 import { recordReceipts, type Receipt } from './deliveryStatus';
 import type { Outbox } from './Outbox';
 
@@ -14,21 +15,17 @@ export class ReceiptProcessor {
     private readonly context: ConversationContext,
     private readonly outbox: Outbox,
   ) {
-    this.worker = new BackgroundWorker(context.clock, () => this.processBatch());
+    this.worker = new BackgroundWorker(context, () => this.processBatch());
   }
 
-  /** Returns the function that stops processing. */
-  start(): () => void {
+  start(): void {
     const unsubscribeFunctions = (['delivered', 'failed'] as const).map((status) =>
       this.context.relay.on(`envelope:${status}`, ({ envelopeId }) => {
         this.receipts.push({ envelopeId, status });
         this.worker.schedule();
       }),
     );
-    return () => {
-      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
-      this.worker.stop();
-    };
+    runOnAbort(this.context.stopSignal, unsubscribeFunctions);
   }
 
   private async processBatch(): Promise<boolean> {

@@ -1,6 +1,6 @@
 import type { NewOutboxEntry } from '@/storage';
 
-import type { Payload } from './payload';
+import type { Payload } from '../payloads/payload';
 
 type EnvelopeRouting = Pick<
   NewOutboxEntry,

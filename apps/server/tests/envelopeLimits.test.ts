@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { jest } from '@jest/globals';
 
 import { CONTROL_EVENT_NAMES } from '../src/contract/envelopes.js';
+import { CONTROL_ENVELOPE_ALLOWANCE } from '../src/features/envelopes/quota.js';
 import type { Limits } from '../src/shared/config/limits.js';
 import { RateLimiter } from '../src/shared/utils/RateLimiter.js';
 import { CHUNK, createSentAttachment, createUpload } from './support/attachments.js';
@@ -57,6 +58,19 @@ describe.each([{ maxPendingEnvelopes: 1 }, { maxPendingBytes: CIPHERTEXT_LENGTH 
       );
 
       expect(results).toEqual(CONTROL_EVENT_NAMES.map(() => ({ ok: true })));
+    });
+
+    it('refuses only the control envelopes above the allowance', async () => {
+      const maxCiphertextLength = CIPHERTEXT_LENGTH;
+      const { room } = await createRoomWithEnvelope({ ...limits, maxCiphertextLength });
+
+      const results = await Promise.all(
+        Array.from({ length: CONTROL_ENVELOPE_ALLOWANCE + 1 }, () =>
+          room.initiator.emitWithAck('unpair:request', buildEnvelope(room)),
+        ),
+      );
+
+      expect(results.filter(({ ok }) => !ok)).toEqual([{ ok: false, error: 'quota_exceeded' }]);
     });
 
     it('accepts another envelope after an acknowledgement', async () => {

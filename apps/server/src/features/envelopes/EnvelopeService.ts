@@ -13,6 +13,7 @@ import type { PushDispatcher } from '../push/PushDispatcher.js';
 import { assertRoomMember } from '../rooms/membership.js';
 import { findMembership } from '../rooms/repository.js';
 import type { EnvelopeBatchers } from './batchers.js';
+import { getQuotas } from './quota.js';
 import * as receiptRepository from './receiptRepository.js';
 import { hasEnvelope, type EnvelopeEventName, type NewEnvelope } from './repository.js';
 
@@ -122,10 +123,13 @@ export class EnvelopeService {
 
   private async isQuotaExceeded(envelope: NewEnvelope): Promise<boolean> {
     const recipient = await findDevice(this.database, envelope.recipientDeviceId);
-    if (!recipient || envelope.eventName !== 'envelope:new') return false;
+    if (!recipient) return false;
+
+    const { message, control } = getQuotas(this.limits);
+    const quota = envelope.eventName === 'envelope:new' ? message : control;
     return (
-      recipient.pendingEnvelopeCount >= this.limits.maxPendingEnvelopes ||
-      recipient.pendingBytes + envelope.ciphertext.length > this.limits.maxPendingBytes
+      recipient.pendingEnvelopeCount >= quota.envelopeCount ||
+      recipient.pendingBytes + envelope.ciphertext.length > quota.byteCount
     );
   }
 }

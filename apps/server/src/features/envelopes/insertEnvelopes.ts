@@ -1,6 +1,7 @@
 import type pg from 'pg';
 
 import type { Limits } from '../../shared/config/limits.js';
+import { getQuotas } from './quota.js';
 import type { NewEnvelope } from './repository.js';
 
 interface InsertionResult {
@@ -38,10 +39,11 @@ const INSERT_ENVELOPES = `
       where recipient_device_id = input."recipientDeviceId" and id = input."attachmentId"
         and sender_device_id = input."senderDeviceId"
       for no key update
-    )) and (input."eventName" <> 'envelope:new' or (
-      devices.pending_envelope_count < $2::bigint
-      and devices.pending_bytes + octet_length(input.ciphertext) <= $3::bigint
     ))
+    and devices.pending_envelope_count
+      < case input."eventName" when 'envelope:new' then $2::bigint else $3::bigint end
+    and devices.pending_bytes + octet_length(input.ciphertext)
+      <= case input."eventName" when 'envelope:new' then $4::bigint else $5::bigint end
     -- Every batch locks devices in id order, which prevents deadlocks between batches.
     order by devices.id
     for no key update of devices
@@ -86,10 +88,17 @@ export async function insertEnvelopes(
   envelopes: NewEnvelope[],
   limits: Limits,
 ): Promise<Map<string, InsertionResult>> {
+  const { message, control } = getQuotas(limits);
   const { rows } = await batchPool.query<InsertionResult>({
     name: 'insert_envelopes',
     text: INSERT_ENVELOPES,
-    values: [JSON.stringify(envelopes), limits.maxPendingEnvelopes, limits.maxPendingBytes],
+    values: [
+      JSON.stringify(envelopes),
+      message.envelopeCount,
+      control.envelopeCount,
+      message.byteCount,
+      control.byteCount,
+    ],
   });
   return new Map(rows.map((row) => [row.senderDeviceId, row]));
 }

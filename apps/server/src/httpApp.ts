@@ -20,6 +20,12 @@ interface HttpAppDependencies {
   logger: Logger;
 }
 
+/** A phone's HTTP cache would keep responses and their requests, and an erase does not clear it. */
+const disableCaching: RequestHandler = (_request, response, next) => {
+  response.set('Cache-Control', 'no-store');
+  next();
+};
+
 export function buildHttpApp({
   database,
   devices,
@@ -33,7 +39,7 @@ export function buildHttpApp({
   app.disable('etag');
   // `request.ip` is this many entries from the end of X-Forwarded-For; 0 ignores the header.
   app.set('trust proxy', trustedProxyCount);
-  app.use(helmet(), ...middleware);
+  app.use(helmet(), disableCaching, ...middleware);
   app.use('/health', createHealthRouter(database));
   app.use('/v1/devices', createDeviceRouter(devices));
   app.use('/v1/attachments', createAttachmentRouter(attachments, devices));

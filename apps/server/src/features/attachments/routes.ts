@@ -36,8 +36,6 @@ export function createAttachmentRouter(
   // Precedes the body parser, so that no chunk is buffered for an unknown token.
   router.use(async (request, response: AuthenticatedResponse, next) => {
     response.locals.device = await devices.authenticateRequest(readAccessToken(request));
-    // A phone's HTTP cache would otherwise keep a copy that erasing the history does not delete.
-    response.set('Cache-Control', 'no-store');
     next();
   });
 

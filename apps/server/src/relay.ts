@@ -23,7 +23,7 @@ import { ClusterChannel } from './realtime/ClusterChannel.js';
 import { ConnectionRegistry } from './realtime/ConnectionRegistry.js';
 import { EventDispatcher } from './realtime/EventDispatcher.js';
 import { prepareGracefulClose } from './realtime/gracefulClose.js';
-import { attachSocketServer, createSocketServer } from './realtime/socketServer.js';
+import { attachRealtimeServer, buildRealtimeServer } from './realtime/socketServer.js';
 import type { Limits } from './shared/config/limits.js';
 import {
   ACKNOWLEDGEMENT_CHECK_INTERVAL_MS,
@@ -68,7 +68,7 @@ export function createRelay({
   const pool = createPool(databaseUrl, logger);
   const database = drizzle(pool);
   const batchPool = createBatchPool(databaseUrl, logger);
-  const socketServer = createSocketServer();
+  const socketServer = buildRealtimeServer();
   const cluster = new ClusterChannel(socketServer, databaseUrl, logger);
   const connections = new ConnectionRegistry(database, batchPool, cluster, clock, logger);
   const pushGateway = createPushGateway(new PushTokenStore(database));
@@ -117,7 +117,7 @@ export function createRelay({
     logger,
   });
   const httpServer = createServer(httpApp);
-  attachSocketServer(socketServer, httpServer, { devices, connections, dispatcher, logger });
+  attachRealtimeServer(socketServer, httpServer, { devices, connections, dispatcher, logger });
   const closeServers = prepareGracefulClose(httpServer, socketServer);
 
   return {

@@ -10,7 +10,7 @@ const NONCE_LENGTH = 32;
 
 export const nonceSchema = z.base64().length(NONCE_LENGTH);
 
-export const errorCodeSchema = z
+const errorCodeSchema = z
   .enum([
     'code_unknown',
     'code_expired',

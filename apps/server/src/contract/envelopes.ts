@@ -37,5 +37,4 @@ export const envelopeReferenceSchema = z
   .meta({ id: 'EnvelopeReference' });
 
 export type OutgoingEnvelope = z.infer<typeof outgoingEnvelopeSchema>;
-export type IncomingEnvelope = z.infer<typeof incomingEnvelopeSchema>;
 export type EnvelopeAck = z.infer<typeof envelopeAckSchema>;

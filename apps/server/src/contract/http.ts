@@ -6,7 +6,7 @@ export const accessTokenSchema = z.string().regex(/^[0-9a-f]{64}$/);
 
 export const deviceParamsSchema = z.object({ deviceId: idSchema });
 
-const pushTokenSchema = z
+const platformTokenSchema = z
   .object({
     platform: z.enum(['ios', 'android']),
     // Printable ASCII covers APNs and FCM tokens, and excludes NUL, which PostgreSQL cannot store.
@@ -18,7 +18,7 @@ const pushTokenSchema = z
   .meta({ id: 'PushToken' });
 
 export const deviceRegistrationSchema = z
-  .object({ pushToken: z.union([pushTokenSchema, z.null()]) })
+  .object({ pushToken: z.union([platformTokenSchema, z.null()]) })
   .meta({ id: 'DeviceRegistration' });
 
 export const healthSchema = z.object({ status: z.literal('ok') }).meta({ id: 'Health' });
@@ -40,5 +40,5 @@ export const httpErrorSchema = z
   })
   .meta({ id: 'HttpError' });
 
-export type PushToken = z.infer<typeof pushTokenSchema>;
+export type PushToken = z.infer<typeof platformTokenSchema>;
 export type HttpErrorCode = z.infer<typeof httpErrorSchema>['error'];

@@ -19,11 +19,11 @@ interface SocketServerDependencies {
   logger: Logger;
 }
 
-export function createSocketServer(): SocketServer {
+export function buildRealtimeServer(): SocketServer {
   return new Server({ transports: ['websocket'], serveClient: false });
 }
 
-export function attachSocketServer(
+export function attachRealtimeServer(
   socketServer: SocketServer,
   httpServer: HttpServer,
   { devices, connections, dispatcher, logger }: SocketServerDependencies,

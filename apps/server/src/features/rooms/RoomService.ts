@@ -71,8 +71,9 @@ export class RoomService {
 
         const { room, role, peerDeviceId } = target;
         if (role === 'initiator' || !peerDeviceId) throw new EventError('invalid_room_state');
-        if (role === 'joiner')
+        if (role === 'joiner') {
           return { roomId: room.id, peerDeviceId, affectedDeviceIds: [deviceId] };
+        }
         if (room.state !== 'waiting') throw new EventError('room_full');
 
         const expiresAt = addMilliseconds(now, FIRST_STEP_TIMEOUT_MS);

@@ -54,7 +54,7 @@ export class Conversation {
     this.sender = new MessageSender(context, this.outbox);
     this.drafts = new DraftStore(context);
     this.actions = new MessageChanger(context, this.outbox);
-    this.history = new HistoryService(context.database);
+    this.history = new HistoryService(context);
     this.disappearing = new DisappearingService(context, this.outbox);
     this.typing = new TypingService(context);
     this.settings = new ConversationSettings(context.database);

@@ -1,6 +1,17 @@
+import { AppState } from 'react-native';
+
 import { systemClock } from '../systemClock';
 
+const mockWaitForDelay = jest.fn(() => Promise.resolve());
+
+jest.mock('react-native', () => ({ Platform: { OS: 'android' }, AppState: {} }));
+jest.mock('expo', () => ({ requireNativeModule: () => ({ waitForDelay: mockWaitForDelay }) }));
 jest.useFakeTimers();
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  AppState.currentState = 'active';
+});
 
 it('reads the system time in epoch milliseconds', () => {
   jest.setSystemTime(1_800_000_000_000);
@@ -29,4 +40,30 @@ it('does not run a cancelled timer', () => {
   jest.runAllTimers();
 
   expect(callback).not.toHaveBeenCalled();
+});
+
+describe('in the background on Android, where JavaScript timers are suspended', () => {
+  beforeEach(() => {
+    AppState.currentState = 'background';
+  });
+
+  it('runs a timer when the native delay has elapsed', async () => {
+    const callback = jest.fn();
+    systemClock.startTimer(callback, 3000);
+
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(mockWaitForDelay).toHaveBeenCalledWith(3000);
+    expect(callback).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not run a cancelled timer', async () => {
+    const callback = jest.fn();
+    const cancelTimer = systemClock.startTimer(callback, 3000);
+
+    cancelTimer();
+    await jest.runAllTimersAsync();
+
+    expect(callback).not.toHaveBeenCalled();
+  });
 });

@@ -28,6 +28,19 @@ it('links the Recents listener on Android', async () => {
   });
 });
 
+it('links the background timer on Android', async () => {
+  await expect(resolveLocalModule('sotto-privacy', 'android')).resolves.toMatchObject({
+    projects: [{ modules: [{ classifier: 'app.sotto.privacy.BackgroundTimerModule' }] }],
+  });
+});
+
+it('links the recording haptics module on iOS', async () => {
+  await expect(resolveLocalModule('sotto-media', 'apple')).resolves.toMatchObject({
+    pods: [{ podName: 'SottoMedia' }],
+    modules: [{ class: 'RecordingHapticsModule' }],
+  });
+});
+
 it('links the media module on Android', async () => {
   await expect(resolveLocalModule('sotto-media', 'android')).resolves.toMatchObject({
     projects: [{ modules: [{ classifier: 'app.sotto.media.SottoMediaModule' }] }],

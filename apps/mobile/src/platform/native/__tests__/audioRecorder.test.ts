@@ -11,6 +11,7 @@ const PLAYBACK_MODE = {
   shouldRouteThroughEarpiece: false,
 };
 
+const mockAllowHaptics = jest.fn(() => Promise.resolve());
 let mockRecorder: ReturnType<typeof createMockRecorder>;
 let mockRecorderOptions: object;
 let mockIsCallActive: boolean;
@@ -19,7 +20,10 @@ let emitStatus: (status: { isFinished: boolean }) => void;
 jest.mock('expo-file-system', () => jest.requireActual<object>('./fakeFileSystem'));
 jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 jest.mock('expo', () => ({
-  requireNativeModule: () => ({ isCallActive: () => mockIsCallActive }),
+  requireNativeModule: () => ({
+    isCallActive: () => mockIsCallActive,
+    allowHaptics: mockAllowHaptics,
+  }),
 }));
 jest.mock('expo-audio', () => ({
   AudioModule: {
@@ -205,5 +209,21 @@ describe('the audio mode', () => {
 
     expect(setAudioModeAsync).not.toHaveBeenCalled();
     expect(setIsAudioActiveAsync).not.toHaveBeenCalled();
+  });
+});
+
+describe('haptic feedback on iOS', () => {
+  it('is allowed during a recording', async () => {
+    await startRecording();
+
+    expect(mockAllowHaptics).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not stop the recording when the audio session refuses it', async () => {
+    mockAllowHaptics.mockRejectedValueOnce(new Error('session is busy'));
+
+    await startRecording();
+
+    expect(mockRecorder.isRecording).toBe(true);
   });
 });

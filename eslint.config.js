@@ -20,6 +20,18 @@ const INSECURE_RANDOM = {
   message: 'getRandomBytes can use Math.random in development builds. Use getRandomValues.',
 };
 
+const MISSING_ABORT_SIGNAL_MEMBERS = [
+  {
+    selector: "MemberExpression[property.name='throwIfAborted']",
+    message: "React Native's AbortSignal has no throwIfAborted(). Use throwIfAborted(signal).",
+  },
+  {
+    selector:
+      "MemberExpression[property.name='reason']:matches([object.name=/signal$/i], [object.property.name=/signal$/i])",
+    message: "React Native's AbortSignal has no reason. Throw an AbortError.",
+  },
+];
+
 /** Restricts the files of one directory under src/ to imports from `allowedLayers`. */
 function restrictLayerImports(layer, allowedLayers, extraPatterns = []) {
   const otherLayers = {
@@ -63,6 +75,10 @@ module.exports = defineConfig([
     // A Playwright fixture without dependencies must still destructure its first parameter.
     files: ['e2e/**'],
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
+    files: [`${SOURCE_ROOT}/**/*.{ts,tsx}`],
+    rules: { 'no-restricted-syntax': ['error', ...MISSING_ABORT_SIGNAL_MEMBERS] },
   },
   restrictLayerImports('crypto', [], [FRAMEWORK_IMPORTS]),
   restrictLayerImports('platform', ['crypto']),

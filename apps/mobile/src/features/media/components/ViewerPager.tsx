@@ -51,9 +51,10 @@ export function ViewerPager({
   const player = usePrivateVideoPlayer(video.uri);
   useDisplayTracking(useMemo(() => [currentMessage], [currentMessage]));
 
+  // Gallery keeps the callback of its first render, so `index` would be stale in it.
   function handleIndexChange(nextIndex: number) {
     const nextMessage = messages[nextIndex];
-    if (nextMessage && nextIndex !== index) onMessageChange(nextMessage.id);
+    if (nextMessage) onMessageChange(nextMessage.id);
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {

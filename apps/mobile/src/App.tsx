@@ -63,5 +63,5 @@ export function App({ adapters, relayUrl }: AppProps) {
 }
 
 function RenderErrorFallback({ resetErrorBoundary }: FallbackProps) {
-  return <LaunchFailureScreen reason="unexpected" onRetry={resetErrorBoundary} />;
+  return <LaunchFailureScreen reason="renderError" onRetry={resetErrorBoundary} />;
 }

@@ -108,6 +108,30 @@ describe('after a failed launch', () => {
 
     expect(appService.launch).toHaveBeenCalledTimes(1);
   });
+
+  it('offers no erase for an unexpected error before a retry', () => {
+    renderNavigator({ status: 'launchFailed', reason: 'unexpected' });
+
+    expect(screen.queryByRole('button', { name: 'Erase and start over' })).toBeNull();
+  });
+
+  it('erases on confirmation when an unexpected error persists after a retry', async () => {
+    const appService = renderNavigator({ status: 'launchFailed', reason: 'unexpected' });
+    await pressButton('Try again');
+    await pressButton('Erase and start over');
+
+    await pressButton('Erase forever');
+
+    expect(appService.eraseAndStartOver).toHaveBeenCalledTimes(1);
+  });
+
+  it('offers no erase when secure storage stays unreadable after a retry', async () => {
+    renderNavigator({ status: 'launchFailed', reason: 'storageUnreadable' });
+
+    await pressButton('Try again');
+
+    expect(screen.queryByRole('button', { name: 'Erase and start over' })).toBeNull();
+  });
 });
 
 describe('while locked', () => {

@@ -4,8 +4,21 @@ import { EraseButton, IllustratedHeader } from '@/features/lock';
 import type { LaunchFailureReason } from '@/services';
 import { Button, Notice, Screen, type IconName } from '@/shared/components';
 
+/** `renderError` comes from the error boundary, and never offers to erase the stored data. */
+type FailureReason = LaunchFailureReason | 'renderError';
+
+const RETRY_FAILURE_MESSAGE = "That still didn't work.";
+const CORRUPTION_MESSAGE = `${RETRY_FAILURE_MESSAGE} Unless this phone is out of space, your conversation may be damaged.`;
+
+const GENERIC_CONTENT = {
+  icon: 'alert-circle-outline',
+  title: 'Something went wrong',
+  description:
+    'Nothing was erased. Try again, and if it keeps happening, close Sotto and reopen it.',
+} as const;
+
 const CONTENT_BY_REASON: Record<
-  LaunchFailureReason,
+  FailureReason,
   { icon: IconName; title: string; description: string }
 > = {
   storageUnreadable: {
@@ -26,44 +39,45 @@ const CONTENT_BY_REASON: Record<
     description:
       "Some of the conversation couldn't be removed from this phone yet. Try again, or restart your phone.",
   },
-  unexpected: {
-    icon: 'alert-circle-outline',
-    title: 'Something went wrong',
-    description:
-      'Nothing was erased. Try again, and if it keeps happening, close Sotto and reopen it.',
-  },
+  unexpected: GENERIC_CONTENT,
+  renderError: GENERIC_CONTENT,
 };
 
 interface LaunchFailureScreenProps {
-  reason: LaunchFailureReason;
+  reason: FailureReason;
   /** A successful retry unmounts this screen. */
   onRetry: () => Promise<void> | void;
 }
 
 export function LaunchFailureScreen({ reason, onRetry }: LaunchFailureScreenProps) {
-  const [retryStatus, setRetryStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
+  const [isRetrying, setIsRetrying] = useState(false);
+  const [hasRetryFailed, setHasRetryFailed] = useState(false);
+  // A corrupt database is reported as `unexpected`, and fails again on every retry.
+  const mayBeCorrupt = reason === 'unexpected' && hasRetryFailed;
 
   async function retryLaunch() {
-    setRetryStatus('pending');
+    setIsRetrying(true);
     await onRetry();
-    setRetryStatus('failed');
+    setIsRetrying(false);
+    setHasRetryFailed(true);
   }
 
   const footer = (
     <>
-      <Button
-        label="Try again"
-        isLoading={retryStatus === 'pending'}
-        onPress={() => void retryLaunch()}
-      />
-      {reason === 'keyMissing' && <EraseButton variant="text" />}
+      <Button label="Try again" isLoading={isRetrying} onPress={() => void retryLaunch()} />
+      {(reason === 'keyMissing' || mayBeCorrupt) && <EraseButton variant="text" />}
     </>
   );
 
   return (
     <Screen isCentered footer={footer}>
       <IllustratedHeader {...CONTENT_BY_REASON[reason]} />
-      {retryStatus === 'failed' && <Notice tone="warning" message="That still didn't work." />}
+      {hasRetryFailed && !isRetrying && (
+        <Notice
+          tone="warning"
+          message={mayBeCorrupt ? CORRUPTION_MESSAGE : RETRY_FAILURE_MESSAGE}
+        />
+      )}
     </Screen>
   );
 }

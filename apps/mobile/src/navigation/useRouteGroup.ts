@@ -21,6 +21,7 @@ const ROUTE_GROUP_BY_PAIRING_STATUS: Record<PairingState['status'], RouteGroup> 
   enteringSecret: 'sharedSecret',
   waitingForPeerSecret: 'sharedSecret',
   comparing: 'sharedSecret',
+  waitingForStorage: 'sharedSecret',
   succeeded: 'pairingSuccess',
   failed: 'pairingFailure',
   sealed: 'conversation',

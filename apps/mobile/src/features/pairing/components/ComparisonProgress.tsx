@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Screen } from '@/shared/components';
+import { Notice, Screen } from '@/shared/components';
 import { useAnnouncement } from '@/shared/hooks';
 
 import { useLayoutSize } from '../hooks/useLayoutSize';
@@ -10,13 +10,24 @@ import { RingPair } from './RingPair';
 import { StepHeader } from './StepHeader';
 import { styles } from './styles/ComparisonProgress.styles';
 
+const SAVE_FAILURE_NOTICE = {
+  title: "Your pairing isn't saved yet",
+  message: 'The secrets match. Free up some space and Sotto will finish by itself.',
+};
+
 interface ComparisonProgressProps {
   /** When the wait for the peer's secret times out; null once both secrets are submitted. */
   peerSecretExpiresAt: number | null;
+  /** The secrets matched, and the write of the pairing is being retried. */
+  hasSaveFailed: boolean;
   onBack: () => void;
 }
 
-export function ComparisonProgress({ peerSecretExpiresAt, onBack }: ComparisonProgressProps) {
+export function ComparisonProgress({
+  peerSecretExpiresAt,
+  hasSaveFailed,
+  onBack,
+}: ComparisonProgressProps) {
   const { isNarrow } = useLayoutSize();
   const isPeerPending = peerSecretExpiresAt !== null;
   const description = isPeerPending
@@ -25,7 +36,12 @@ export function ComparisonProgress({ peerSecretExpiresAt, onBack }: ComparisonPr
   useAnnouncement(description);
 
   return (
-    <Screen onBack={onBack} footer={<ConnectionNotice />}>
+    <Screen
+      onBack={onBack}
+      footer={
+        hasSaveFailed ? <Notice tone="danger" {...SAVE_FAILURE_NOTICE} /> : <ConnectionNotice />
+      }
+    >
       <StepHeader step={3} title="Comparing…" description={description} />
       <View style={styles.illustration}>
         <RingPair

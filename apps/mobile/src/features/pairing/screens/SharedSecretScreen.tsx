@@ -28,6 +28,7 @@ export function SharedSecretScreen() {
       ) : (
         <ComparisonProgress
           peerSecretExpiresAt={state.status === 'waitingForPeerSecret' ? state.expiresAt : null}
+          hasSaveFailed={state.status === 'waitingForStorage'}
           onBack={showCancelDialog}
         />
       )}

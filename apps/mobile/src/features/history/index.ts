@@ -1,5 +1,4 @@
 export { HistoryList } from './components/HistoryList';
-export { HistoryPlaceholder } from './components/HistoryPlaceholder';
 export { HistoryRow } from './components/HistoryRow';
 export { HistoryScreen } from './components/HistoryScreen';
 export { QueryStatus } from './components/QueryStatus';

@@ -4,7 +4,8 @@ import { useTheme } from '@/theme';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { styles } from './styles/Notice.styles';
 
 const TONES = {
@@ -41,7 +42,7 @@ export function Notice({ tone, message, title, icon }: NoticeProps) {
       role={isAlert ? 'alert' : undefined}
       style={[styles.container, { backgroundColor: colors[background] }]}
     >
-      <Icon name={icon ?? defaultIcon} size={20} color={color} />
+      <InlineIcon name={icon ?? defaultIcon} size={20} color={color} />
       <View style={styles.text}>
         {title !== undefined && (
           <AppText variant="secondaryStrong" color={color}>

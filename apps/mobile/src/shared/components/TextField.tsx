@@ -3,9 +3,9 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useTheme } from '@/theme';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useStyles } from '../hooks/useStyles';
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { buildStyles } from './styles/TextField.styles';
 
@@ -43,7 +43,6 @@ export function TextField({
   const { colors, colorScheme } = useTheme();
   const styles = useStyles(buildStyles);
   const [isFocused, setIsFocused] = useState(false);
-  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.container}>
@@ -78,11 +77,7 @@ export function TextField({
         {isValid && <Icon name="checkmark-circle" size={20} color="secondary" />}
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {errorMessage !== undefined && (
-        <AppText role="alert" variant="secondary" color="danger">
-          {errorMessage}
-        </AppText>
-      )}
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
       {errorMessage === undefined && hint !== undefined && (
         <AppText variant="secondary" color="textMuted">
           {hint}

@@ -1,6 +1,6 @@
 export { formatByteProgress, formatByteSize } from './formatByteSize';
 export { formatFingerprint } from './formatFingerprint';
-export { formatSeconds } from './formatSeconds';
+export { formatMilliseconds, formatSeconds } from './formatSeconds';
 export {
   triggerErrorHaptic,
   triggerImpactHaptic,

@@ -89,7 +89,7 @@ describe('composer', () => {
 it('shows a banner while the relay is unreachable', async () => {
   await renderChatScreen(createMockConversation(), 'unreachable');
 
-  expect(screen.getByText("Can't reach Sotto — messages will send later")).toBeOnTheScreen();
+  expect(screen.getByText("Can't reach Sotto — messages will wait")).toBeOnTheScreen();
 });
 
 it('shows the history when a failed load is retried', async () => {

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AttachButton, CameraButton } from '@/features/media';
 import { RecordButton, RecordingPanel, useRecordingControls } from '@/features/voice';
-import { Notice, SendButton } from '@/shared/components';
+import { FieldError, SendButton } from '@/shared/components';
 import { useIsShortWindow, usePeerName, useStyles } from '@/shared/hooks';
 import { spacing, useTheme } from '@/theme';
 
@@ -51,7 +51,11 @@ export function ComposerBar({ onSent }: { onSent: () => void }) {
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.sm }]}>
-      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+      {errorMessage !== null && (
+        <View style={styles.error}>
+          <FieldError message={errorMessage} />
+        </View>
+      )}
       {editor && (
         <ComposerQuote
           title="Editing message"
@@ -91,7 +95,7 @@ export function ComposerBar({ onSent }: { onSent: () => void }) {
               autoComplete="off"
               value={text}
               onChangeText={changeText}
-              hitSlop={spacing.sm}
+              hitSlop={spacing.md}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={[styles.input, { maxHeight: maxInputHeight }]}
             />

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText, Icon } from '@/shared/components';
+import { AppText, InlineIcon } from '@/shared/components';
 import { useStyles } from '@/shared/hooks';
 
 import { useConnectionWarning } from '../hooks/useConnectionWarning';
@@ -13,7 +13,7 @@ export function ConnectionBanner() {
 
   return (
     <View accessible role="alert" style={[styles.banner, styles.connectionBanner]}>
-      <Icon name={warning.icon} size={18} color="warning" />
+      <InlineIcon name={warning.icon} size={18} color="warning" />
       <AppText color="warning" maxFontSizeMultiplier={1.6} style={styles.message}>
         {warning.message}
       </AppText>

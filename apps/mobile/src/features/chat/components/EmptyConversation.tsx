@@ -1,8 +1,7 @@
-import { ScrollView } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { AppText, Halo, SealLogo } from '@/shared/components';
+import { CenteredMessage, Halo, SealLogo } from '@/shared/components';
 
 import { styles } from './styles/EmptyConversation.styles';
 
@@ -15,17 +14,16 @@ export function EmptyConversation() {
 
   return (
     <Animated.View style={[styles.container, centeringStyle]}>
-      <ScrollView contentContainerStyle={styles.content} keyboardDismissMode="on-drag">
-        <Halo size={180}>
-          <SealLogo size={88} />
-        </Halo>
-        <AppText role="heading" variant="subtitle" align="center" style={styles.title}>
-          {"It's just you two here"}
-        </AppText>
-        <AppText color="textMuted" align="center" style={styles.description}>
-          Say the first thing. Only these two phones can ever open it.
-        </AppText>
-      </ScrollView>
+      <CenteredMessage
+        keyboardDismissMode="on-drag"
+        illustration={
+          <Halo size={180}>
+            <SealLogo size={88} />
+          </Halo>
+        }
+        title="It's just you two here"
+        description="Say the first thing. Only these two phones can ever open it."
+      />
     </Animated.View>
   );
 }

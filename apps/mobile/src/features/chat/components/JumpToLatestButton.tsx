@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
-import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
+import { FADE_IN } from '@/shared/animations';
 import { AppText, Icon } from '@/shared/components';
 import { useStyles } from '@/shared/hooks';
 
@@ -18,7 +19,7 @@ export function JumpToLatestButton({ unreadCount, onPress }: JumpToLatestButtonP
   const hasUnread = unreadCount > 0;
 
   return (
-    <Animated.View entering={FadeIn.reduceMotion(ReduceMotion.Never)} style={styles.container}>
+    <Animated.View entering={FADE_IN} style={styles.container}>
       <Pressable
         role="button"
         aria-label={hasUnread ? `Jump to latest, ${unreadCount} unread` : 'Jump to latest'}

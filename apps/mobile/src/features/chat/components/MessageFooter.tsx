@@ -3,9 +3,8 @@ import { View } from 'react-native';
 
 import type { Message } from '@/services';
 import { AppText, Icon } from '@/shared/components';
-import { usePeerName } from '@/shared/hooks';
+import { useIconScale, usePeerName } from '@/shared/hooks';
 
-import { useIconScale } from '../hooks/useIconScale';
 import { StatusIndicator } from './StatusIndicator';
 import { MARK_ICON_SIZE, styles } from './styles/MessageFooter.styles';
 import { STATUS_ICON_SIZE } from './styles/StatusIndicator.styles';

@@ -1,13 +1,12 @@
 import type { Ref } from 'react';
 
-import { HistoryPlaceholder } from '@/features/history';
+import { StatusPanel } from '@/shared/components';
 
 import { useIsReadOnly } from '../hooks/useIsReadOnly';
 import { useJumpRequest } from '../hooks/useJumpRequest';
 import { useNewMessageDetector } from '../hooks/useNewMessageDetector';
 import { useTimeline } from '../hooks/useTimeline';
 import { EmptyConversation } from './EmptyConversation';
-import { HistoryLoadError } from './HistoryLoadError';
 import { MessageList, type MessageListHandle } from './MessageList';
 
 export function MessageHistory({ listRef }: { listRef: Ref<MessageListHandle> }) {
@@ -17,11 +16,19 @@ export function MessageHistory({ listRef }: { listRef: Ref<MessageListHandle> })
   const isReadOnly = useIsReadOnly();
   const isEmpty = timelineState.messages.length === 0;
 
-  if (hasOpenFailed) return <HistoryLoadError onRetry={openTimeline} />;
+  if (hasOpenFailed) {
+    return (
+      <StatusPanel
+        title="Messages didn't load"
+        description="Nothing has been erased. They are still on this phone."
+        onRetry={openTimeline}
+      />
+    );
+  }
   if (!timelineState.isLoaded) return null;
   if (isEmpty && isReadOnly) {
     return (
-      <HistoryPlaceholder
+      <StatusPanel
         icon="chatbubbles-outline"
         title="No messages"
         description="Nothing from this conversation is stored on this phone."

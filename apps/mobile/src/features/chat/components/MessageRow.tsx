@@ -35,7 +35,7 @@ export const MessageRow = memo(function MessageRow({
         timeLabel={timeFormat.format(message.createdAt)}
         isLastInGroup={isLastInGroup}
       />
-      {message.isOutgoing && message.status === 'failed' && <RetryButton messageId={message.id} />}
+      {message.isOutgoing && message.status === 'failed' && <RetryButton message={message} />}
     </Animated.View>
   );
 });

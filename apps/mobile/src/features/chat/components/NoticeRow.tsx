@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import type { Message, NoticeCode } from '@/services';
-import { AppText, Icon } from '@/shared/components';
+import { AppText, InlineIcon } from '@/shared/components';
 import { usePeerName } from '@/shared/hooks';
 
 import { useEntranceStyle } from '../hooks/useEntranceStyle';
@@ -40,7 +40,7 @@ export const NoticeRow = memo(function NoticeRow({ message, isNewMessage }: Noti
         {LEFT_TO_RIGHT_MARK}
         {code.startsWith('disappearing') && (
           <>
-            <Icon name="timer-outline" size={12} color="textMuted" />{' '}
+            <InlineIcon name="timer-outline" size={12} color="textMuted" />{' '}
           </>
         )}
         <Text>

@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 
-import { AppText, Icon, IconButton } from '@/shared/components';
+import { AppText, IconButton, InlineIcon } from '@/shared/components';
 import { useStyles } from '@/shared/hooks';
 
 import { useNotificationReminder } from '../hooks/useNotificationReminder';
@@ -13,7 +13,7 @@ export function NotificationBanner() {
 
   return (
     <View style={[styles.banner, styles.notificationBanner]}>
-      <Icon name="notifications-off-outline" size={18} color="secondary" />
+      <InlineIcon name="notifications-off-outline" size={18} color="secondary" />
       <AppText color="secondary" maxFontSizeMultiplier={1.6} style={styles.message}>
         Notifications are off
       </AppText>

@@ -1,7 +1,7 @@
 import { useStore } from '@nanostores/react';
 import { Pressable, View } from 'react-native';
 
-import { AppText, Icon } from '@/shared/components';
+import { AppText, InlineIcon } from '@/shared/components';
 import { useConversation, useStyles } from '@/shared/hooks';
 
 import { buildStyles } from './styles/Banner.styles';
@@ -18,12 +18,12 @@ export function PendingUnpairBanner({ onPress }: { onPress: () => void }) {
       onPress={onPress}
       style={({ pressed }) => [styles.banner, styles.unpairBanner, pressed && styles.pressed]}
     >
-      <Icon name="hourglass-outline" size={18} color="danger" />
+      <InlineIcon name="hourglass-outline" size={18} color="danger" />
       <AppText color="danger" maxFontSizeMultiplier={1.6} style={styles.message}>
         You asked to end the pairing
       </AppText>
       <View style={styles.trailing}>
-        <Icon name="chevron-forward" size={18} color="danger" />
+        <InlineIcon name="chevron-forward" size={18} color="danger" />
       </View>
     </Pressable>
   );

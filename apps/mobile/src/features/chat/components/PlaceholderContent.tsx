@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
-import { AppText, Icon, type IconName } from '@/shared/components';
+import { AppText, InlineIcon, type IconName } from '@/shared/components';
 
 import { styles } from './styles/MessageContent.styles';
 
@@ -17,7 +17,7 @@ export function PlaceholderContent({ icon, text, footer, footerSpacer }: Placeho
   return (
     <View style={styles.container}>
       <View style={styles.notice}>
-        <Icon name={icon} size={18} color="textMuted" />
+        <InlineIcon name={icon} size={18} color="textMuted" />
         <AppText
           variant="secondary"
           color="textMuted"

@@ -1,13 +1,14 @@
 import { Pressable } from 'react-native';
 
-import { AppText, Icon } from '@/shared/components';
+import type { Message } from '@/services';
+import { AppText, InlineIcon } from '@/shared/components';
 
 import { useIsReadOnly } from '../hooks/useIsReadOnly';
-import { useMessageRetry } from '../hooks/useMessageRetry';
+import { useMessageMutations } from '../hooks/useMessageMutations';
 import { styles } from './styles/RetryButton.styles';
 
-export function RetryButton({ messageId }: { messageId: string }) {
-  const retryMessage = useMessageRetry(messageId);
+export function RetryButton({ message }: { message: Message }) {
+  const { retryMessage } = useMessageMutations(message);
   const isReadOnly = useIsReadOnly();
   if (isReadOnly) return null;
 
@@ -17,7 +18,7 @@ export function RetryButton({ messageId }: { messageId: string }) {
       onPress={retryMessage}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
-      <Icon name="refresh" size={16} color="danger" />
+      <InlineIcon name="refresh" size={16} color="danger" />
       <AppText variant="secondary" color="danger" style={styles.label}>
         Not delivered.{' '}
         <AppText variant="secondaryStrong" color="danger">

@@ -3,9 +3,9 @@ import Animated from 'react-native-reanimated';
 
 import type { Message } from '@/services';
 import { Icon, type IconName } from '@/shared/components';
+import { useIconScale } from '@/shared/hooks';
 import type { ColorToken } from '@/theme';
 
-import { useIconScale } from '../hooks/useIconScale';
 import { useStatusCrossFade } from '../hooks/useStatusCrossFade';
 import { STATUS_ICON_SIZE, styles } from './styles/StatusIndicator.styles';
 

@@ -12,9 +12,9 @@ interface ConnectionWarning {
 const WARNINGS: Partial<Record<ConnectionStatus, ConnectionWarning>> = {
   offline: {
     icon: 'cloud-offline-outline',
-    message: 'Offline — messages will send when connected',
+    message: 'Offline — messages will send when\u00a0connected',
   },
-  unreachable: { icon: 'sync-outline', message: "Can't reach Sotto — messages will send later" },
+  unreachable: { icon: 'sync-outline', message: "Can't reach Sotto — messages will wait" },
 };
 
 export function useConnectionWarning(): ConnectionWarning | undefined {

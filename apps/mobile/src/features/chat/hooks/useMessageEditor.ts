@@ -1,6 +1,6 @@
 import { useStore } from '@nanostores/react';
 
-import { useConversation, useDeletionListener, useToast } from '@/shared/hooks';
+import { useConversation, useDeletionListener, useWriteFailureReporter } from '@/shared/hooks';
 
 import { useInteractionState } from './useInteractionState';
 
@@ -8,7 +8,7 @@ import { useInteractionState } from './useInteractionState';
 export function useMessageEditor() {
   const { actions } = useConversation();
   const { pendingEdit } = useInteractionState();
-  const { showErrorToast } = useToast();
+  const reportFailure = useWriteFailureReporter();
   const edit = useStore(pendingEdit);
   const closeEditor = () => pendingEdit.set(null);
   useDeletionListener(edit?.message.id, closeEditor);
@@ -20,9 +20,8 @@ export function useMessageEditor() {
     closeEditor,
     changeText: (text: string) => pendingEdit.set({ ...edit, text }),
     saveEdit: () => {
-      actions.editText(edit.message.id, edit.text).then(closeEditor, () => {
-        showErrorToast("Your edit couldn't be saved. Check that this phone has free space.");
-      });
+      const write = actions.editText(edit.message.id, edit.text).then(closeEditor);
+      reportFailure(write, "Your edit couldn't be saved.");
     },
   };
 }

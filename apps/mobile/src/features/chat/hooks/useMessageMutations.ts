@@ -1,15 +1,11 @@
 import type { Message } from '@/services';
-import { useConversation, useToast } from '@/shared/hooks';
+import { useConversation, useWriteFailureReporter } from '@/shared/hooks';
 import { triggerSelectionHaptic } from '@/shared/utils';
 
 /** The writes that apply to `message`. Each reports a failure in a toast. */
 export function useMessageMutations({ id }: Message) {
-  const { actions, drafts } = useConversation();
-  const { showErrorToast } = useToast();
-
-  function reportFailure(write: Promise<unknown>, errorMessage: string) {
-    write.catch(() => showErrorToast(`${errorMessage} Check that this phone has free space.`));
-  }
+  const { actions, drafts, sender } = useConversation();
+  const reportFailure = useWriteFailureReporter();
 
   return {
     setAsReplyTarget: () =>
@@ -20,6 +16,8 @@ export function useMessageMutations({ id }: Message) {
     },
     setStarred: (isStarred: boolean) =>
       reportFailure(actions.setStarred(id, isStarred), "The star couldn't be changed."),
+    retryMessage: () =>
+      reportFailure(sender.retryMessage(id), "That message couldn't be sent again."),
     deleteForMe: () =>
       reportFailure(actions.deleteForMe([id]), "That message couldn't be deleted."),
     deleteForBoth: () =>

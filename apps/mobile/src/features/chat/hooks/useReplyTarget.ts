@@ -1,15 +1,13 @@
 import { useStore } from '@nanostores/react';
 
-import { useConversation, useToast } from '@/shared/hooks';
+import { useConversation, useWriteFailureReporter } from '@/shared/hooks';
 
 export function useReplyTarget() {
   const { drafts } = useConversation();
-  const { showErrorToast } = useToast();
+  const reportFailure = useWriteFailureReporter();
 
   function cancelReply() {
-    drafts.setReplyTarget(null).catch(() => {
-      showErrorToast("Your reply couldn't be cancelled. Check that this phone has free space.");
-    });
+    reportFailure(drafts.setReplyTarget(null), "Your reply couldn't be cancelled.");
   }
 
   return { replyTarget: useStore(drafts.replyTarget), cancelReply };

@@ -1,8 +1,7 @@
 import { useCallback } from 'react';
-import { ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 
-// Fades stay on under Reduce Motion; callers leave out the movement.
-const TIMING = { duration: 180, reduceMotion: ReduceMotion.Never };
+import { FADE_TIMING } from '@/shared/animations';
 
 /** A progress value that is 1 at rest, and that `startTransition` animates from 0 to 1. */
 export function useTransitionProgress() {
@@ -10,7 +9,7 @@ export function useTransitionProgress() {
 
   const startTransition = useCallback(() => {
     progress.set(0);
-    progress.set(withTiming(1, TIMING));
+    progress.set(withTiming(1, FADE_TIMING));
   }, [progress]);
 
   const skipTransition = useCallback(() => progress.set(1), [progress]);

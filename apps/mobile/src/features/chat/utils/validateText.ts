@@ -2,7 +2,7 @@ import { countCharacters, MAX_TEXT_LENGTH } from '@/services';
 
 function describeExcessLength(excessCount: number): string {
   const excess = excessCount === 1 ? '1 character' : `${excessCount.toLocaleString()} characters`;
-  return `This message is ${excess} too long. Shorten it, or send it in parts.`;
+  return `${excess} too long. Shorten or split it.`;
 }
 
 export function validateText(text: string) {

@@ -1,10 +1,9 @@
 import { ActivityIndicator } from 'react-native';
 
-import { Button } from '@/shared/components';
+import { StatusPanel } from '@/shared/components';
 import { useTheme } from '@/theme';
 
-import { HistoryPlaceholder } from './HistoryPlaceholder';
-import { styles } from './styles/HistoryPlaceholder.styles';
+import { styles } from './styles/QueryStatus.styles';
 
 interface QueryStatusProps {
   status: 'loading' | 'failed';
@@ -26,11 +25,10 @@ export function QueryStatus({ status, onRetry }: QueryStatusProps) {
   }
 
   return (
-    <HistoryPlaceholder
-      icon="alert-circle-outline"
+    <StatusPanel
       title="That didn't load"
       description="Sotto couldn't read your messages just now."
-      action={<Button label="Try again" variant="neutral" onPress={onRetry} />}
+      onRetry={onRetry}
     />
   );
 }

@@ -1,12 +1,10 @@
-import { millisecondsInSecond } from 'date-fns/constants';
-
 import type { MediaMessage } from '@/services';
-import { formatSeconds } from '@/shared/utils';
+import { formatMilliseconds } from '@/shared/utils';
 
 const KIND_LABELS = { photo: 'Photo', video: 'Video', voice: 'Voice note' };
 
 /** "Photo" or "Video · 0:38". */
 export function describeAttachment({ kind, attachment: { durationMs } }: MediaMessage): string {
   if (durationMs === undefined) return KIND_LABELS[kind];
-  return `${KIND_LABELS[kind]} · ${formatSeconds(durationMs / millisecondsInSecond)}`;
+  return `${KIND_LABELS[kind]} · ${formatMilliseconds(durationMs)}`;
 }

@@ -18,7 +18,7 @@ const mockConversation = {
 
 jest.mock('@/shared/hooks', () => ({
   useConversation: () => mockConversation,
-  useToast: () => ({}),
+  useWriteFailureReporter: () => jest.fn(),
 }));
 
 const FIRST_MESSAGE = { id: 'first', status: 'queued' } as MediaMessage;

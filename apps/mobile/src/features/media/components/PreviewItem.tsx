@@ -1,13 +1,13 @@
 import { Keyboard, Pressable } from 'react-native';
 
 import type { SelectedItem } from '@/services';
+import { StatusPanel } from '@/shared/components';
 import { useAppService, useStyles } from '@/shared/hooks';
 
 import { usePrivateVideoPlayer } from '../hooks/usePrivateVideoPlayer';
 import { describeMediaError } from '../utils/describeMediaError';
 import { PrivateImage } from './PrivateImage';
 import { PrivateVideoView } from './PrivateVideoView';
-import { StatusPanel } from './StatusPanel';
 import { buildStyles } from './styles/Preview.styles';
 import { VideoControls } from './VideoControls';
 

@@ -1,11 +1,10 @@
-import { millisecondsInSecond } from 'date-fns/constants';
 import { upperFirst } from 'es-toolkit';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import type { SelectedItem } from '@/services';
 import { AppText, Icon } from '@/shared/components';
 import { useStyles } from '@/shared/hooks';
-import { formatSeconds } from '@/shared/utils';
+import { formatMilliseconds } from '@/shared/utils';
 
 import { AttachButton } from './AttachButton';
 import { PrivateImage } from './PrivateImage';
@@ -64,7 +63,7 @@ function TileContent({ item }: { item: SelectedItem }) {
       <View style={styles.duration}>
         <Icon name="videocam" size={11} color="onPrimary" />
         <AppText variant="caption" color="onPrimary" maxFontSizeMultiplier={1.2}>
-          {formatSeconds((item.durationMs ?? 0) / millisecondsInSecond)}
+          {formatMilliseconds(item.durationMs ?? 0)}
         </AppText>
       </View>
     </>

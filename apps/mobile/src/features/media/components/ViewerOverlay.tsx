@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import Animated, { ReduceMotion, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MediaMessage } from '@/services';
+import { FADE_TIMING } from '@/shared/animations';
 import { AppText, IconButton } from '@/shared/components';
 import { useDayLabel, usePeerName, useStyles, useTimeFormat } from '@/shared/hooks';
 import { spacing } from '@/theme';
 
 import { MediaTopBar } from './MediaTopBar';
 import { buildStyles } from './styles/Viewer.styles';
-
-/** A fade moves nothing, so it also runs under Reduce Motion. */
-const FADE_TIMING = { duration: 180, reduceMotion: ReduceMotion.Never };
 
 interface ViewerOverlayProps {
   message: MediaMessage;

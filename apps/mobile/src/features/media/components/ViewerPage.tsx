@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { MediaMessage } from '@/services';
+import { StatusPanel } from '@/shared/components';
 
 import { useDecryptedFile } from '../hooks/useDecryptedFile';
 import { fitSize, getAspectRatio } from '../utils/mediaSize';
 import { PrivateImage } from './PrivateImage';
 import { PrivateVideoView } from './PrivateVideoView';
-import { StatusPanel } from './StatusPanel';
 import { Thumbnail } from './Thumbnail';
 
 interface ViewerPageProps {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { millisecondsInSecond } from 'date-fns/constants';
 import { compact, upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
@@ -8,7 +7,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 import type { MediaMessage } from '@/services';
 import { AppText, Icon } from '@/shared/components';
 import { useStyles } from '@/shared/hooks';
-import { formatByteProgress, formatByteSize, formatSeconds } from '@/shared/utils';
+import { formatByteProgress, formatByteSize, formatMilliseconds } from '@/shared/utils';
 
 import { useTransfer, type Transfer } from '../hooks/useTransfer';
 import { computeBubbleSize, getAspectRatio } from '../utils/mediaSize';
@@ -101,7 +100,7 @@ function buildBadgeText({ attachment }: MediaMessage, { status, transferredBytes
   const { durationMs, sizeBytes } = attachment;
   const isTransferring = status === 'uploading' || status === 'downloading';
   return compact([
-    durationMs !== undefined && formatSeconds(durationMs / millisecondsInSecond),
+    durationMs !== undefined && formatMilliseconds(durationMs),
     isTransferring && formatByteProgress(transferredBytes, sizeBytes),
     status === 'paused' && formatByteSize(sizeBytes),
   ]).join(' · ');

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { MediaMessage } from '@/services';
 import { useConversation } from '@/shared/hooks';
 
-export interface DecryptedFile {
+interface DecryptedFile {
   uri: string | null;
   hasFailed: boolean;
 }

@@ -4,7 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isSendableItem } from '@/services';
-import { ConfirmationDialog, IconButton } from '@/shared/components';
+import { ConfirmationDialog, IconButton, StatusPanel } from '@/shared/components';
 import { useAppService, usePeerName, useStyles } from '@/shared/hooks';
 import { spacing } from '@/theme';
 
@@ -14,7 +14,6 @@ import { MediaTopBar } from '../components/MediaTopBar';
 import { PreparationBar } from '../components/PreparationBar';
 import { PreviewItem } from '../components/PreviewItem';
 import { PreviewStrip } from '../components/PreviewStrip';
-import { StatusPanel } from '../components/StatusPanel';
 import { buildStyles } from '../components/styles/Preview.styles';
 import { useCurrentItem } from '../hooks/useCurrentItem';
 import { usePreviewDismissal } from '../hooks/usePreviewDismissal';

@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import type { RootScreenProps } from '@/navigation/routes';
+import { StatusPanel } from '@/shared/components';
 import { useToast } from '@/shared/hooks';
 
 import { MediaScreen } from '../components/MediaScreen';
 import { MediaTopBar } from '../components/MediaTopBar';
-import { StatusPanel } from '../components/StatusPanel';
 import { ViewerPager } from '../components/ViewerPager';
 import { useVisualMedia } from '../hooks/useVisualMedia';
 

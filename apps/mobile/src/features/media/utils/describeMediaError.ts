@@ -1,7 +1,7 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 
 import type { MediaError } from '@/services';
-import { formatByteSize, formatSeconds } from '@/shared/utils';
+import { formatByteSize, formatMilliseconds, formatSeconds } from '@/shared/utils';
 
 export function describeMediaError(
   kind: 'photo' | 'video',
@@ -27,7 +27,7 @@ export function describeMediaError(
       };
     case 'tooLong': {
       const duration = formatSeconds(Math.ceil(error.durationMs / millisecondsInSecond));
-      const limit = formatSeconds(error.maxDurationMs / millisecondsInSecond);
+      const limit = formatMilliseconds(error.maxDurationMs);
       return {
         title: `This ${kind} is too long`,
         description: `It lasts ${duration}, and the limit is ${limit}. Trim it, then choose it again.`,

@@ -1,10 +1,9 @@
 import { range } from 'es-toolkit';
 import { View } from 'react-native';
 
-import { AppText } from '@/shared/components';
+import { FormHeader } from '@/shared/components';
 import { useStyles } from '@/shared/hooks';
 
-import { useLayoutSize } from '../hooks/useLayoutSize';
 import { buildStyles } from './styles/StepHeader.styles';
 
 const STEP_COUNT = 3;
@@ -17,21 +16,15 @@ interface StepHeaderProps {
 
 export function StepHeader({ step, title, description }: StepHeaderProps) {
   const styles = useStyles(buildStyles);
-  const { isShort } = useLayoutSize();
 
   return (
-    <View style={[styles.container, isShort && styles.compactContainer]}>
+    <View>
       <View accessible role="img" aria-label={`Step ${step} of ${STEP_COUNT}`} style={styles.steps}>
         {range(STEP_COUNT).map((index) => (
           <View key={index} style={[styles.step, index < step && styles.activeStep]} />
         ))}
       </View>
-      <AppText role="heading" variant={isShort ? 'subtitle' : 'title'}>
-        {title}
-      </AppText>
-      <AppText variant={isShort ? 'secondary' : 'body'} color="textMuted">
-        {description}
-      </AppText>
+      <FormHeader title={title} description={description} />
     </View>
   );
 }

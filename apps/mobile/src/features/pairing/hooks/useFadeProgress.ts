@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { ReduceMotion, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 
-const FADE_TIMING = { duration: 220, reduceMotion: ReduceMotion.Never };
+import { FADE_TIMING } from '@/shared/animations';
 
 /** Runs from 0 to 1 after `delayMs`. Under Reduce Motion, it is the only animation that remains. */
 export function useFadeProgress(delayMs: number) {

@@ -4,7 +4,7 @@ const MAX_SUGGESTION_COUNT = 4;
 const WORD_PATTERN = /\p{L}+/gu;
 const TRAILING_SEPARATOR_PATTERN = /[\s,.;-]$/;
 
-export type CodeInputResult =
+type CodeInputResult =
   { ok: true; words: string[]; focusIndex: number } | { ok: false; error: 'tooManyWords' };
 
 /** Extracts lowercase words; numbering, punctuation and white space are separators. */

@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 
-import { HistoryList, HistoryPlaceholder, HistoryRow, useJumpToMessage } from '@/features/history';
-import { AppText } from '@/shared/components';
+import { HistoryList, HistoryRow, useJumpToMessage } from '@/features/history';
+import { AppText, StatusPanel } from '@/shared/components';
 import { useAnnouncement } from '@/shared/hooks';
 import { useTheme } from '@/theme';
 
@@ -22,7 +22,7 @@ export function ResultList({ results, onEndReached }: ResultListProps) {
 
   if (query === '') {
     return (
-      <HistoryPlaceholder
+      <StatusPanel
         icon="search-outline"
         title="Search your messages"
         description="Find any text or caption. What you type stays on this phone."
@@ -32,7 +32,7 @@ export function ResultList({ results, onEndReached }: ResultListProps) {
 
   if (messages.length === 0) {
     return (
-      <HistoryPlaceholder
+      <StatusPanel
         icon="chatbubbles-outline"
         title="No results"
         description="Check the spelling, or try fewer or different words."

@@ -1,7 +1,5 @@
-import { useStore } from '@nanostores/react';
-
 import { ListRow, ListSection } from '@/shared/components';
-import { useSession, useToast } from '@/shared/hooks';
+import { useNotificationPermission } from '@/shared/hooks';
 
 import { AppearanceRow } from './AppearanceRow';
 
@@ -12,18 +10,8 @@ const FOOTER_BY_PERMISSION = {
 };
 
 export function GeneralSection({ onOpenPrivacy }: { onOpenPrivacy: () => void }) {
-  const { notifications } = useSession();
-  const permission = useStore(notifications.permission);
-  const { showErrorToast } = useToast();
+  const { permission, enableNotifications } = useNotificationPermission();
   const isGranted = permission === 'granted';
-
-  function enableNotifications() {
-    notifications
-      .enableNotifications()
-      .catch(() =>
-        showErrorToast("That didn't work. Allow notifications in your phone's settings."),
-      );
-  }
 
   return (
     <ListSection title="General" footer={permission ? FOOTER_BY_PERMISSION[permission] : undefined}>

@@ -1,6 +1,6 @@
-import { HistoryList, HistoryPlaceholder, HistoryRow, useJumpToMessage } from '@/features/history';
+import { HistoryList, HistoryRow, useJumpToMessage } from '@/features/history';
 import type { Message } from '@/services';
-import { IconButton } from '@/shared/components';
+import { IconButton, StatusPanel } from '@/shared/components';
 
 const MAX_LINE_COUNT = 4;
 
@@ -14,7 +14,7 @@ export function StarredList({ messages, onUnstar }: StarredListProps) {
 
   if (messages.length === 0) {
     return (
-      <HistoryPlaceholder
+      <StatusPanel
         icon="star-outline"
         title="Nothing starred yet"
         description="Hold a message and tap Star to keep it here. Stars are private."

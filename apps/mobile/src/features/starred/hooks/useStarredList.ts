@@ -1,18 +1,14 @@
 import { useCallback } from 'react';
 
-import { useConversation, useHistoryQuery, useToast } from '@/shared/hooks';
+import { useConversation, useHistoryQuery, useWriteFailureReporter } from '@/shared/hooks';
 
 export function useStarredList() {
   const { history, actions } = useConversation();
-  const { showErrorToast } = useToast();
+  const reportFailure = useWriteFailureReporter();
   const query = useHistoryQuery(useCallback(() => history.listStarred(), [history]));
 
   function removeStar(messageId: string) {
-    actions
-      .setStarred(messageId, false)
-      .catch(() =>
-        showErrorToast("The star couldn't be removed. Check that this phone has free space."),
-      );
+    reportFailure(actions.setStarred(messageId, false), "The star couldn't be removed.");
   }
 
   return { ...query, removeStar };

@@ -1,4 +1,3 @@
-import { millisecondsInSecond } from 'date-fns/constants';
 import { compact } from 'es-toolkit';
 import { Pressable, View } from 'react-native';
 
@@ -7,7 +6,7 @@ import { Thumbnail } from '@/features/media';
 import type { MediaMessage } from '@/services';
 import { AppText, Icon } from '@/shared/components';
 import { useDayLabel, useStyles } from '@/shared/hooks';
-import { formatSeconds } from '@/shared/utils';
+import { formatMilliseconds } from '@/shared/utils';
 
 import { useItemPressProps } from '../hooks/useItemPressProps';
 import type { ItemSelection } from '../hooks/useItemSelection';
@@ -39,7 +38,7 @@ export function GalleryTile({ message, selection }: GalleryTileProps) {
           <View style={styles.duration}>
             <Icon name="videocam" size={12} color="onPrimary" />
             <AppText variant="caption" color="onPrimary" maxFontSizeMultiplier={1.3}>
-              {formatSeconds(durationMs / millisecondsInSecond)}
+              {formatMilliseconds(durationMs)}
             </AppText>
           </View>
         )}

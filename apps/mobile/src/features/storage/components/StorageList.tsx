@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { HistoryList, HistoryPlaceholder } from '@/features/history';
+import { HistoryList } from '@/features/history';
 import type { MediaMessage } from '@/services';
-import { AppText, Button, IconTile } from '@/shared/components';
+import { AppText, Button, IconTile, StatusPanel } from '@/shared/components';
 import { useDateFormat, useStyles } from '@/shared/hooks';
 
 import type { ItemSelection } from '../hooks/useItemSelection';
@@ -56,7 +56,7 @@ export function StorageList({ messages, selection }: StorageListProps) {
 
   if (messages.length === 0) {
     return (
-      <HistoryPlaceholder
+      <StatusPanel
         icon="images-outline"
         title="No media yet"
         description="Photos, videos and voice notes you send each other will gather here."

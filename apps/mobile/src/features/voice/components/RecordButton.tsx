@@ -1,13 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  FadeIn,
-  ReduceMotion,
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { FADE_IN } from '@/shared/animations';
 import { AppText, Icon, PermissionDialog } from '@/shared/components';
 import { useStyles } from '@/shared/hooks';
 import { PRESSED_OPACITY, useTheme } from '@/theme';
@@ -40,10 +36,7 @@ export function RecordButton({ controls }: { controls: RecordingControls }) {
     <View>
       {isHeld && <LockIndicator gesture={controls.gesture} />}
       {hint !== undefined && (
-        <Animated.View
-          entering={FadeIn.reduceMotion(ReduceMotion.Never)}
-          style={styles.hintContainer}
-        >
+        <Animated.View entering={FADE_IN} style={styles.hintContainer}>
           <AppText variant="secondary" color="background" style={styles.hint}>
             {hint}
           </AppText>

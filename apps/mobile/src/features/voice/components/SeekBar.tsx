@@ -1,9 +1,8 @@
-import { millisecondsInSecond } from 'date-fns/constants';
 import { clamp } from 'es-toolkit';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { formatSeconds } from '@/shared/utils';
+import { formatMilliseconds } from '@/shared/utils';
 
 import type { PlaybackControls } from '../hooks/usePlaybackControls';
 import { useWaveformLayout } from '../hooks/useWaveformLayout';
@@ -48,9 +47,7 @@ export function SeekBar({ playback, disabled = false }: SeekBarProps) {
   }
 
   const fraction = durationMs > 0 ? positionMs / durationMs : 0;
-  const valueText = [positionMs, durationMs]
-    .map((timeMs) => formatSeconds(timeMs / millisecondsInSecond))
-    .join(' of ');
+  const valueText = `${formatMilliseconds(positionMs)} of ${formatMilliseconds(durationMs)}`;
 
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>

@@ -1,11 +1,10 @@
 import { useStore } from '@nanostores/react';
-import { millisecondsInSecond } from 'date-fns/constants';
 import { computed } from 'nanostores';
 import { useMemo, useState } from 'react';
 
 import type { StoredFile } from '@/services';
 import { useConversation, useToast } from '@/shared/hooks';
-import { formatSeconds } from '@/shared/utils';
+import { formatMilliseconds } from '@/shared/utils';
 
 import { INITIAL_PLAYBACK } from '../player/VoicePlayer';
 import { useVoicePlayer } from './useVoicePlayer';
@@ -43,7 +42,7 @@ export function usePlaybackControls(file: StoredFile) {
     samples: file.attachment.waveform ?? [],
     positionMs,
     durationMs,
-    timeLabel: formatSeconds(displayedTimeMs / millisecondsInSecond),
+    timeLabel: formatMilliseconds(displayedTimeMs),
     togglePlayback,
     setDragPositionMs,
     seekTo: (nextPositionMs: number) => voicePlayer.seekFile(file.id, nextPositionMs),

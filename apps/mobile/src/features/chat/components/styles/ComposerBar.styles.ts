@@ -9,7 +9,7 @@ const FIELD_BORDER_WIDTH = 1;
 export function getMaxInputHeight(fontScale: number, isShortWindow: boolean): number {
   const lineCount = isShortWindow ? 3 : 5;
   const lineHeight = typography.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
-  return lineCount * lineHeight + 2 * spacing.xs;
+  return lineCount * lineHeight;
 }
 
 export const buildStyles = ({ colors }: Theme) =>
@@ -22,6 +22,7 @@ export const buildStyles = ({ colors }: Theme) =>
       borderTopColor: colors.outline,
       backgroundColor: colors.background,
     },
+    error: { paddingVertical: spacing.xs, paddingHorizontal: spacing.sm },
     controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
     // The button's touch target is wider than its icon.
     controlsWithAttachButton: { marginStart: -spacing.xs },
@@ -40,11 +41,11 @@ export const buildStyles = ({ colors }: Theme) =>
     input: {
       ...typography.body,
       flex: 1,
-      // Scrolled text is clipped inside this margin, clear of the border.
-      marginVertical: 6,
-      minHeight: typography.body.lineHeight + 2 * spacing.xs,
-      paddingTop: spacing.xs,
-      paddingBottom: spacing.xs,
+      // Padding would scroll with the text and expose part of another line next to the border.
+      marginVertical: 10,
+      minHeight: typography.body.lineHeight,
+      paddingTop: 0,
+      paddingBottom: 0,
       paddingStart: spacing.lg,
       color: colors.text,
     },

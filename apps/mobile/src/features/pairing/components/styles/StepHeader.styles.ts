@@ -4,9 +4,7 @@ import { radii, spacing, type Theme } from '@/theme';
 
 export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    container: { gap: spacing.sm, marginBottom: spacing.xl },
-    compactContainer: { gap: spacing.xs, marginBottom: spacing.md },
-    steps: { flexDirection: 'row', alignSelf: 'flex-start', gap: 6, marginBottom: spacing.md },
+    steps: { flexDirection: 'row', alignSelf: 'flex-start', gap: 6, marginBottom: spacing.lg },
     step: { width: 32, height: 4, borderRadius: radii.pill, backgroundColor: colors.outline },
     activeStep: { backgroundColor: colors.accent },
   });

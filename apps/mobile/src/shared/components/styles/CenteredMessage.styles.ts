@@ -7,5 +7,4 @@ export const styles = StyleSheet.create({
   title: { marginTop: spacing.lg, marginBottom: spacing.sm },
   description: { maxWidth: 272 },
   action: { minWidth: 180, marginTop: spacing.xl },
-  spinner: { flex: 1 },
 });

@@ -162,6 +162,8 @@ export class AppService {
     this.state.set({ status: 'locked' });
     void this.runTransition(['locked'], () =>
       this.reportFailure(async () => {
+        // A removal of the passcode was in progress, and without one nothing could unlock the app.
+        if (!this.lock.settings.get().hasPasscode) return this.state.set(state);
         await state.session.finishPendingWork(LOCK_SEND_TIMEOUT_MS);
         await this.sessionManager.closeSession();
         await this.deleteUnusedPlaintext();

@@ -1,11 +1,11 @@
 import {
   createJoinedClients,
-  createPairedClients,
+  pairClientsByHandshake,
   joinClients,
   SHARED_SECRET,
   startRelayProcess,
   submitSecrets,
-  waitUntil,
+  waitForPairingStatus,
   type RelayProcess,
 } from '../support';
 import {
@@ -36,7 +36,7 @@ async function createMismatchedClients() {
 
 describe('matching secrets', () => {
   it('gives both sides the same fingerprint and session key', async () => {
-    const { initiator, joiner } = await createPairedClients(relay);
+    const { initiator, joiner } = await pairClientsByHandshake(relay);
 
     const { fingerprint, sessionKey } = initiator.conversation.pairing;
     expect(fingerprint).toMatch(/^[0-9A-Z]{8}$/);
@@ -90,7 +90,7 @@ describe('matching secrets', () => {
   });
 
   it('starts no other attempt while sealed', async () => {
-    const { initiator, words } = await createPairedClients(relay);
+    const { initiator, words } = await pairClientsByHandshake(relay);
 
     initiator.pairing.cancel();
     initiator.pairing.createCode();
@@ -152,11 +152,9 @@ describe('a full disk', () => {
 
   it('delays success until the pairing can be stored as sealed', async () => {
     const { initiator, joiner, joinerCommit } = await createHalfCommittedClients(relay);
-    const startTimer = jest.spyOn(initiator.device.clock, 'startTimer');
     initiator.device.faults.isDiskFull.set(true);
     joinerCommit.release();
-    await waitUntil(() => startTimer.mock.calls.length > 0);
-    expect(initiator.pairing.state.get()).toEqual({ status: 'comparing' });
+    await waitForPairingStatus(initiator, 'waitingForStorage');
 
     initiator.device.faults.isDiskFull.set(false);
     initiator.device.clock.advance(MINUTE_MS);

@@ -28,7 +28,8 @@ interface PairingServiceOptions extends HandshakeDependencies {
  *
  *     initiator: idle → creatingCode → waiting → enteringSecret, or codeExpired
  *     joiner:    idle → enteringSecret
- *     both:      enteringSecret → [waitingForPeerSecret] → comparing → succeeded → sealed
+ *     both:      enteringSecret → [waitingForPeerSecret] → comparing → [waitingForStorage]
+ *                → succeeded → sealed
  */
 export class PairingService {
   readonly state = atom<PairingState>({ status: 'idle' });
@@ -204,7 +205,9 @@ export class PairingService {
     try {
       await this.store.markSealed(sealedAt);
     } catch {
+      if (attempt.signal.aborted) return;
       // The relay can still revoke a provisional pairing, so no conversation may start on one.
+      this.state.set({ status: 'waitingForStorage' });
       const retryCompletion = () => void this.completePairing(attempt, pairing);
       return attempt.startTimer(retryCompletion, STORAGE_RETRY_DELAY_MS);
     }
@@ -230,7 +233,8 @@ export class PairingService {
     this.attempt = null;
     this.leaveReason = leaveReason;
     if (roomId && leaveReason) this.rooms.leaveRoom(roomId, leaveReason);
-    if (this.state.get().status === 'comparing') void this.store.deletePairing();
+    const { status } = this.state.get();
+    if (status === 'comparing' || status === 'waitingForStorage') void this.store.deletePairing();
     this.state.set(nextState);
   }
 

@@ -1,6 +1,13 @@
 import { QUOTA_RETRY_DELAY_MS } from '@/services/outbox/DeferredEnvelopes';
 
 import {
+  countRelayChunks,
+  createMediaClients,
+  expectPolledValue,
+  sendFiles,
+} from '../media/helpers';
+import { createPhoto } from '../media/sampleFiles';
+import {
   createPairedClients,
   startRelayProcess,
   waitForOutgoingStatus,
@@ -54,5 +61,18 @@ describe('an edit refused with quota_exceeded', () => {
     await waitForUnpairStatus(recipient, 'incoming');
 
     expect(getUnpairStatus(recipient)).toBe('incoming');
+  });
+});
+
+describe('a photo whose envelope is refused with quota_exceeded', () => {
+  it('has its chunks deleted from the relay', async () => {
+    const { sender, recipient } = await createMediaClients(relay);
+    await recipient.goOffline();
+    await queueText(sender, 'fills the quota');
+
+    await sendFiles(sender, [createPhoto()]);
+    await waitForOutgoingStatus(sender, 'sent', 'failed');
+
+    await expectPolledValue(() => countRelayChunks(relay, recipient), 0);
   });
 });

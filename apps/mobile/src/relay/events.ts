@@ -14,7 +14,6 @@ export type RequestResult<Name extends ClientEventName> =
   Schemas['ClientEvents'][Name]['result'] | { ok: false; error: 'disconnected' };
 
 export type RoomState = Schemas['RoomState'];
-export type OutgoingEnvelope = Schemas['OutgoingEnvelope'];
 export type IncomingEnvelope = Schemas['IncomingEnvelope'];
 
 export function isRetryableError(error: RequestError): boolean {

@@ -5,7 +5,7 @@ import { outbox } from './schema';
 
 export type OutboxEntry = typeof outbox.$inferSelect;
 export type NewOutboxEntry = typeof outbox.$inferInsert;
-export type EncryptedPayload = NonNullable<OutboxEntry['encryptedPayload']>;
+export type PayloadCiphertext = NonNullable<OutboxEntry['encryptedPayload']>;
 
 export class OutboxRepository {
   constructor(private readonly orm: SqliteRemoteDatabase) {}

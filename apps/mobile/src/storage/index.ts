@@ -2,7 +2,7 @@ export type { Attachment, StoredFile } from './attachment';
 export { KeyMissingError, KeyStore } from './KeyStore';
 export { LocalDatabase, type Repositories } from './LocalDatabase';
 export type { Message, MessageChange, MessageRecord, NewMessage } from './message';
-export type { EncryptedPayload, NewOutboxEntry, OutboxEntry } from './OutboxRepository';
+export type { PayloadCiphertext, NewOutboxEntry, OutboxEntry } from './OutboxRepository';
 export {
   DISAPPEARING_SETTINGS,
   type DisappearingSetting,

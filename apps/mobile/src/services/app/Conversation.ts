@@ -12,7 +12,7 @@ import type { MediaSelection } from '../media/MediaSelection';
 import { MediaSender } from '../media/MediaSender';
 import { VoiceRecorder } from '../media/VoiceRecorder';
 import { DraftStore } from '../messaging/DraftStore';
-import { MessageSender } from '../messaging/MessageSender';
+import { SendService } from '../messaging/SendService';
 import { Timeline } from '../messaging/Timeline';
 import { Outbox } from '../outbox/Outbox';
 import { ReceiptProcessor } from '../outbox/ReceiptProcessor';
@@ -32,7 +32,7 @@ interface ConversationOptions {
 export class Conversation {
   readonly pairing: SealedPairing;
   readonly timeline: Timeline;
-  readonly sender: MessageSender;
+  readonly sender: SendService;
   readonly drafts: DraftStore;
   readonly actions: MessageChanger;
   readonly history: HistoryService;
@@ -51,7 +51,7 @@ export class Conversation {
     this.pairing = context.pairing;
     this.outbox = new Outbox(context);
     this.timeline = new Timeline(context);
-    this.sender = new MessageSender(context, this.outbox);
+    this.sender = new SendService(context, this.outbox);
     this.drafts = new DraftStore(context);
     this.actions = new MessageChanger(context, this.outbox);
     this.history = new HistoryService(context);

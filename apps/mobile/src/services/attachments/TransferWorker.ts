@@ -8,6 +8,7 @@ import { isMediaMessage } from '../payloads/mediaMessage';
 import { buildMessagePayload } from '../payloads/payloadBuilders';
 import { BackgroundWorker } from '../shared/BackgroundWorker';
 import type { ConversationContext } from '../shared/conversationContext';
+import { discardUpload } from '../shared/discardUpload';
 import { copyMissingChunks } from './copyChunks';
 import { ChunkWriteError, EncryptedFile, InvalidChunkError } from './EncryptedFile';
 
@@ -72,10 +73,7 @@ export class TransferWorker {
 
     await this.finishTransfer(transfer, isSuccessful);
     if (transfer.isOutgoing && !isSuccessful) {
-      // Frees the quota for a retry. If this fails too, the relay sweeps the chunks later.
-      await attachmentApi
-        .deleteAttachment(transfer.attachmentId, this.context.stopSignal)
-        .catch(() => {});
+      await discardUpload(this.context, transfer.attachmentId);
     }
     return true;
   }

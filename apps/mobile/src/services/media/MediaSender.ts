@@ -1,7 +1,7 @@
 import { atom } from 'nanostores';
 
 import { getFileDirectory } from '../attachments/EncryptedFile';
-import type { MessageSender } from '../messaging/MessageSender';
+import type { SendService } from '../messaging/SendService';
 import { normalizeText } from '../payloads/text';
 import type { ConversationContext } from '../shared/conversationContext';
 import { getMediaError, type MediaError } from './mediaError';
@@ -22,7 +22,7 @@ export class MediaSender {
   constructor(
     private readonly context: ConversationContext,
     private readonly selection: MediaSelection,
-    private readonly sender: MessageSender,
+    private readonly sender: SendService,
   ) {}
 
   /**
@@ -32,10 +32,13 @@ export class MediaSender {
   async sendSelection(cancelSignal: AbortSignal): Promise<void> {
     if (this.preparation.get()) return;
     const signal = AbortSignal.any([cancelSignal, this.context.stopSignal]);
-    for (const item of this.selection.state.get().items.filter(isSendableItem)) {
-      if (!signal.aborted) await this.sendItem(item, signal);
+    try {
+      for (const item of this.selection.state.get().items.filter(isSendableItem)) {
+        if (!signal.aborted) await this.sendItem(item, signal);
+      }
+    } finally {
+      this.preparation.set(null);
     }
-    this.preparation.set(null);
   }
 
   private async sendItem(item: SelectedItem, signal: AbortSignal): Promise<void> {

@@ -5,7 +5,7 @@ import type { ActiveRecording, EncodedFile } from '@/platform';
 import type { StoredFile } from '@/storage';
 
 import { getFileDirectory } from '../attachments/EncryptedFile';
-import type { MessageSender } from '../messaging/MessageSender';
+import type { SendService } from '../messaging/SendService';
 import { MEDIA_LIMITS } from '../payloads/mediaLimits';
 import type { ConversationContext } from '../shared/conversationContext';
 import { storeFile } from './storeFile';
@@ -38,7 +38,7 @@ export class VoiceRecorder {
 
   constructor(
     private readonly context: ConversationContext,
-    private readonly sender: MessageSender,
+    private readonly sender: SendService,
   ) {
     const { voiceDraft } = context.database.preferences.get();
     if (voiceDraft) this.state.set({ status: 'review', draft: voiceDraft });

@@ -2,12 +2,13 @@ import { invariant } from 'es-toolkit';
 import { v4 as generateUuid } from 'uuid';
 
 import { isRetryableError, type RequestResult } from '@/relay';
-import type { EncryptedPayload, FinalEnvelope, NewOutboxEntry, Repositories } from '@/storage';
+import type { PayloadCiphertext, FinalEnvelope, NewOutboxEntry, Repositories } from '@/storage';
 
 import type { Payload } from '../payloads/payload';
 import { runWithCipher } from '../payloads/payloadCipher';
 import { BackgroundWorker } from '../shared/BackgroundWorker';
 import type { ConversationContext } from '../shared/conversationContext';
+import { discardUpload } from '../shared/discardUpload';
 import { runOnAbort } from '../shared/runOnAbort';
 import { DeferredEnvelopes } from './DeferredEnvelopes';
 import { recordAcceptances, recordFailures } from './deliveryStatus';
@@ -84,6 +85,7 @@ export class Outbox {
     const transmissions = await Promise.all(
       requests.map(async ({ eventName, envelope }) => ({
         envelopeId: envelope.id,
+        attachmentId: envelope.attachmentId,
         isSilent: envelope.isSilent,
         result: await relay.request(eventName, envelope),
       })),
@@ -92,6 +94,10 @@ export class Outbox {
       this.recordResults(repositories, transmissions),
     );
 
+    for (const { attachmentId, result } of transmissions) {
+      const isRefused = !result.ok && !isRetryableError(result.error);
+      if (attachmentId && isRefused) void discardUpload(this.context, attachmentId);
+    }
     for (const { envelopeId, result } of transmissions) {
       if (!result.ok && isRetryableError(result.error)) {
         throw new Error(`envelope ${envelopeId} failed with retryable error ${result.error}`);
@@ -123,7 +129,7 @@ export class Outbox {
 
   private buildRequest(
     { envelopeId, eventName, attachmentId, isSilent }: NewOutboxEntry,
-    encrypted: EncryptedPayload,
+    encrypted: PayloadCiphertext,
   ) {
     const { roomId, peerDeviceId } = this.context.pairing;
     const envelope = {

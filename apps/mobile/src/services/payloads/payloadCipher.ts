@@ -3,7 +3,7 @@ import { attempt } from 'es-toolkit';
 
 import { decryptEnvelope, encryptEnvelope, type RatchetState } from '@/crypto';
 import type { IncomingEnvelope } from '@/relay';
-import type { EncryptedPayload, Repositories } from '@/storage';
+import type { PayloadCiphertext, Repositories } from '@/storage';
 
 import type { SealedPairing } from '../pairing';
 import { parsePayload, type ReceivedPayload } from './payload';
@@ -14,7 +14,7 @@ class PayloadCipher {
     public ratchetState: RatchetState,
   ) {}
 
-  encryptPayload(envelopeId: string, payload: string): EncryptedPayload {
+  encryptPayload(envelopeId: string, payload: string): PayloadCiphertext {
     const { ratchetState, ciphertext, nonce } = encryptEnvelope({
       ...this.getKeys(),
       envelopeId,

@@ -9,7 +9,7 @@ import { buildMessagePayload } from '../payloads/payloadBuilders';
 import { normalizeText } from '../payloads/text';
 import type { ConversationContext } from '../shared/conversationContext';
 
-export class MessageSender {
+export class SendService {
   constructor(
     private readonly context: ConversationContext,
     private readonly outbox: Outbox,

@@ -3,9 +3,8 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 
-import { useAppService } from '@/shared/hooks';
-
 import { formatDayLabel } from '../utils/dateLabels';
+import { useAppService } from './useAppService';
 
 /** The label for the day of `timestamp`. "Today" becomes "Yesterday" at midnight. */
 export function useDayLabel(timestamp: number): string {

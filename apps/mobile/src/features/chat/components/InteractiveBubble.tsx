@@ -23,11 +23,11 @@ interface InteractiveBubbleProps {
 /** A bubble with its reactions. A long press opens the menu, and a swipe to the right replies. */
 export function InteractiveBubble({ message, timeLabel, isLastInGroup }: InteractiveBubbleProps) {
   const styles = useStyles(buildStyles);
-  const { canRespond, accessibilityProps, openMenu, startReply } = useBubbleActions(message);
+  const { canRespond, accessibilityProps, showMessageMenu, startReply } = useBubbleActions(message);
   const { gesture, bubbleStyle, indicatorStyle } = useBubbleGesture({
     isSwipeEnabled: canRespond,
     onSwipe: startReply,
-    onLongPress: openMenu,
+    onLongPress: showMessageMenu,
   });
   // A screen reader cannot reach controls inside one accessible element, so a bubble that has any
   // stays ungrouped and offers its actions on an invisible button.
@@ -46,8 +46,8 @@ export function InteractiveBubble({ message, timeLabel, isLastInGroup }: Interac
               <Pressable
                 role="button"
                 aria-label="Message actions"
-                onPress={() => openMenu()}
-                onAccessibilityTap={() => openMenu()}
+                onPress={() => showMessageMenu()}
+                onAccessibilityTap={() => showMessageMenu()}
                 style={styles.screenReaderButton}
                 {...accessibilityProps}
               />

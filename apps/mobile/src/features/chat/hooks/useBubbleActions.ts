@@ -22,7 +22,7 @@ export function useBubbleActions(message: Message) {
     label: ACTION_LABELS[name],
   }));
 
-  function openMenu(bubbleTop = 0) {
+  function showMessageMenu(bubbleTop = 0) {
     triggerImpactHaptic();
     Keyboard.dismiss();
     overlay.set({ type: 'menu', messageId: message.id, bubbleTop });
@@ -33,9 +33,9 @@ export function useBubbleActions(message: Message) {
     onAccessibilityAction: ({ nativeEvent }) => {
       const action = actions.find(({ name }) => name === nativeEvent.actionName);
       if (action) runAction(action.name);
-      else openMenu();
+      else showMessageMenu();
     },
   };
 
-  return { canRespond, accessibilityProps, openMenu, startReply: () => runAction('reply') };
+  return { canRespond, accessibilityProps, showMessageMenu, startReply: () => runAction('reply') };
 }

@@ -7,4 +7,6 @@ module.exports = {
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   // These packages publish ES modules only.
   transformIgnorePatterns: ['/node_modules/(?!(@noble|@scure|nanostores|nanoevents)/)'],
+  // Global lookups are slow in Jest's sandbox, and the cryptography uses these in its inner loops.
+  sandboxInjectedGlobals: ['BigInt', 'Math', 'Number', 'Uint8Array'],
 };

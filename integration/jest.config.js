@@ -2,8 +2,9 @@ const nodeConfig = require('../jest.node.config');
 
 module.exports = {
   ...nodeConfig,
+  globalSetup: '<rootDir>/support/bundleRelay.ts',
   setupFilesAfterEnv: ['<rootDir>/support/jest.setup.ts'],
   testTimeout: 60_000,
-  // Global lookups are slow in Jest's sandbox, and the handshake uses these in its inner loops.
-  sandboxInjectedGlobals: ['BigInt', 'Math', 'Number', 'Uint8Array'],
+  // The default on two cores is one worker, which is idle while it waits for the relay.
+  maxWorkers: 2,
 };

@@ -48,6 +48,8 @@ export class FakeDevice {
   readonly biometrics: FakeBiometrics;
   readonly permissions: FakePermissions;
   readonly notifications = new FakeNotifications(() => this.canDisplayNotifications());
+  /** Two devices can pair only if they use the same function. */
+  deriveArgon2id = deriveArgon2id;
 
   private readonly store: KeyValueStore;
   private readonly database: FakeSqlDatabase;
@@ -98,7 +100,7 @@ export class FakeDevice {
       nativeCrypto: {
         deriveArgon2id: process.bindFunction(async (password, salt, parameters) => {
           await waitUntilFalse(this.faults.isKeyDerivationStalled);
-          return deriveArgon2id(password, salt, parameters);
+          return this.deriveArgon2id(password, salt, parameters);
         }),
         encryptChunk: process.bindFunction(encryptChunk),
         decryptChunk: process.bindFunction(decryptChunk),

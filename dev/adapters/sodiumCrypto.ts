@@ -21,6 +21,10 @@ export const deriveArgon2id: Argon2idFunction = async (password, salt, parameter
   );
 };
 
+/** For tests: uses 1/1024 of `memoryKib`, so the result still depends on every parameter. */
+export const deriveLowCostArgon2id: Argon2idFunction = (password, salt, parameters) =>
+  deriveArgon2id(password, salt, { ...parameters, memoryKib: parameters.memoryKib / 1024 });
+
 export const encryptChunk: NativeCrypto['encryptChunk'] = async (plaintext, nonce, key) => {
   await sodium.ready;
   return sodium.crypto_secretbox_easy(plaintext, nonce, key);

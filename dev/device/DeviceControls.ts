@@ -3,6 +3,7 @@ import { atom } from 'nanostores';
 import type { PlatformAdapters } from '@/platform';
 
 import type { FakeDevice, PermissionStatuses, StorageEntry } from '../adapters';
+import { deriveLowCostArgon2id } from '../adapters/sodiumCrypto';
 
 declare global {
   interface Window {
@@ -49,6 +50,7 @@ export class DeviceControls {
   async replaceDevice(entries: StorageEntry[], permissions?: PermissionStatuses): Promise<void> {
     this.device.kill();
     this.device = this.createObservedDevice();
+    this.device.deriveArgon2id = deriveLowCostArgon2id;
     if (permissions) this.device.permissions.statuses.set(permissions);
     await this.device.replaceStorage(entries);
     this.launchApp();

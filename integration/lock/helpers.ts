@@ -19,7 +19,6 @@ export async function createLockedClient(
 ): Promise<TestClient> {
   const client = await createClientWithPasscode(relay, passcode);
   if (isBiometricEnabled) await client.app.lock.setBiometricEnabled(true);
-  // Written directly, because each real attempt costs one Argon2id derivation.
   await client.secureItems.storeKeyRecord.write({
     ...(await readPasscodeRecord(client)),
     failedAttempts,

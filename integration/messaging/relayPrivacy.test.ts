@@ -1,5 +1,5 @@
 import {
-  createPairedClients,
+  pairClientsByHandshake,
   sendTexts,
   SHARED_SECRET,
   startRelayProcess,
@@ -33,7 +33,7 @@ async function dumpTables(): Promise<string> {
 
 /** Pairs two clients, leaves an envelope pending, and returns all that the relay holds or saw. */
 async function observeConversation() {
-  const { initiator, joiner, words } = await createPairedClients(relay);
+  const { initiator, joiner, words } = await pairClientsByHandshake(relay);
   await sendTexts(joiner, [MESSAGE_TEXT]);
   await waitForOutgoingStatus(joiner, 'delivered');
   await joiner.goOffline();

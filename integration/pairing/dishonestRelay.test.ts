@@ -2,7 +2,7 @@ import { base64 } from '@scure/base';
 
 import {
   createJoinedClients,
-  createPairedClients,
+  pairClientsByHandshake,
   joinClients,
   SHARED_SECRET,
   startRelayProcess,
@@ -116,7 +116,7 @@ it('deletes the device when the relay reports paired before a local match', asyn
 });
 
 it('keeps a sealed pairing whatever room state the relay reports', async () => {
-  const { initiator } = await createPairedClients(relay);
+  const { initiator } = await pairClientsByHandshake(relay);
   const { roomId } = initiator.conversation.pairing;
 
   for (const state of ['failed', 'none', 'peerDeleted', 'comparing', 'paired']) {

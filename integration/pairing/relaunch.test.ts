@@ -2,7 +2,7 @@ import {
   createCode,
   createIdleClients,
   createJoinedClients,
-  createPairedClients,
+  pairClientsByHandshake,
   startRelayProcess,
   submitSecrets,
   waitForPairingStatus,
@@ -104,7 +104,7 @@ it('deletes a provisional pairing whose room no longer exists', async () => {
 });
 
 it('restores a sealed pairing without a network', async () => {
-  const { initiator } = await createPairedClients(relay);
+  const { initiator } = await pairClientsByHandshake(relay);
   const { pairing } = initiator.conversation;
   await initiator.goOffline();
 

@@ -1,4 +1,4 @@
-import { createPairedClients } from '../support';
+import { pairClientsByHandshake } from '../support';
 import { registerCleanup } from '../support/cleanup';
 import { findHistoryViolations } from './checks';
 import { FAULT_KINDS, type FaultKind } from './faults';
@@ -25,7 +25,7 @@ export interface SimulationProgress {
 
 async function startParticipants(): Promise<Participants> {
   const relay = await SimulatedRelay.start();
-  const pair = await createPairedClients(relay.process);
+  const pair = await pairClientsByHandshake(relay.process);
   const initiator = new SimulatedClient(pair.initiator);
   const joiner = new SimulatedClient(pair.joiner);
   for (const client of [initiator, joiner]) {

@@ -76,15 +76,20 @@ export class TestClient {
   }
 }
 
-/** Returns a connected client with a new identity. `runCleanups` ends it. */
-export async function createClient(relay: Pick<RelayProcess, 'url'>): Promise<TestClient> {
+/** Returns a client with empty storage, whose app is not running. `runCleanups` ends it. */
+export async function createStoppedClient(relay: Pick<RelayProcess, 'url'>): Promise<TestClient> {
   const proxy = new RelayProxy(relay.url);
   const client = new TestClient(proxy, await proxy.start());
   registerCleanup(async () => {
     client.kill();
     await proxy.stop();
   });
+  return client;
+}
 
+/** Returns a connected client with a new identity. `runCleanups` ends it. */
+export async function createClient(relay: Pick<RelayProcess, 'url'>): Promise<TestClient> {
+  const client = await createStoppedClient(relay);
   await client.launch();
   await client.app.createIdentity();
   await client.waitForConnection();

@@ -1,7 +1,9 @@
 import type { PairingState } from '@/services';
 
+import { readPushToken, waitForPushToken } from './notificationSteps';
 import type { RelayProcess } from './relayProcess';
-import { createClient, type TestClient } from './TestClient';
+import { seedPairing } from './seedPairing';
+import { createClient, createStoppedClient, type TestClient } from './TestClient';
 import { waitUntil } from './waitUntil';
 
 export const SHARED_SECRET = 'river stone 42';
@@ -66,7 +68,7 @@ export async function createJoinedClients(
 }
 
 /** Returns two clients in `sealed`, with the code that paired them. */
-export async function createPairedClients(
+export async function pairClientsByHandshake(
   relay: RelayProcess,
 ): Promise<ClientPair & { words: string[] }> {
   const clients = await createJoinedClients(relay);
@@ -76,4 +78,20 @@ export async function createPairedClients(
     client.pairing.dismissResult();
   }
   return clients;
+}
+
+/** Returns two connected clients in `sealed`. Skips the handshake, which costs more than most tests. */
+export async function createPairedClients(relay: RelayProcess): Promise<ClientPair> {
+  const initiator = await createStoppedClient(relay);
+  const joiner = await createStoppedClient(relay);
+  await seedPairing(relay, { initiator, joiner });
+  for (const client of [initiator, joiner]) {
+    client.device.permissions.statuses.setKey('notifications', 'granted');
+    await client.launch();
+    await client.waitForConnection();
+    // The traffic of the launch must not reach the test's interceptors.
+    await waitUntil(() => client.proxy.findPackets({ event: 'room:state' })[0]);
+    await waitForPushToken(relay, readPushToken(client));
+  }
+  return { initiator, joiner };
 }

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { Client, type QueryResultRow } from 'pg';
+import { Client, Pool, type QueryResultRow } from 'pg';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../apps/server');
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/sotto';
@@ -47,6 +47,9 @@ export async function startRelayProcess(options: RelayProcessOptions = {}): Prom
   const logs: string[] = [];
   let server = await spawnServer(databaseUrl, options, logs);
   const url = `http://127.0.0.1:${server.port}`;
+  const pool = new Pool({ connectionString: databaseUrl });
+  // A fault test can terminate an idle connection, which the pool then replaces.
+  pool.on('error', () => {});
 
   return {
     url,
@@ -55,7 +58,8 @@ export async function startRelayProcess(options: RelayProcessOptions = {}): Prom
     },
     databaseUrl,
     logs,
-    queryDatabase: (sql, parameters) => runQuery(databaseUrl, sql, parameters),
+    queryDatabase: async <Row extends QueryResultRow>(sql: string, parameters?: unknown[]) =>
+      (await pool.query<Row>(sql, parameters)).rows,
     advanceClock: (durationMs) => advanceServerClock(url, durationMs),
     restart: async () => {
       await server.kill('SIGKILL');
@@ -64,14 +68,19 @@ export async function startRelayProcess(options: RelayProcessOptions = {}): Prom
     },
     stop: async () => {
       await server.kill('SIGTERM');
-      await runQuery(buildDatabaseUrl('postgres'), `DROP DATABASE ${databaseName} WITH (FORCE)`);
+      await pool.end();
+      await dropDatabase(databaseName);
     },
   };
 }
 
 async function spawnServer(databaseUrl: string, options: RelayProcessOptions, logs: string[]) {
   const { environment, nodeArguments = [] } = options;
-  const child = spawn(process.execPath, [...nodeArguments, '--import', 'tsx', 'dev/main.ts'], {
+  const { RELAY_BUNDLE_PATH } = process.env;
+  const entryArguments = RELAY_BUNDLE_PATH
+    ? [RELAY_BUNDLE_PATH]
+    : ['--import', 'tsx', 'dev/main.ts'];
+  const child = spawn(process.execPath, [...nodeArguments, ...entryArguments], {
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,
@@ -117,15 +126,11 @@ function buildDatabaseUrl(databaseName: string): string {
   return url.toString();
 }
 
-async function runQuery<Row extends QueryResultRow>(
-  databaseUrl: string,
-  sql: string,
-  parameters?: unknown[],
-): Promise<Row[]> {
-  const client = new Client(databaseUrl);
+async function dropDatabase(databaseName: string): Promise<void> {
+  const client = new Client(buildDatabaseUrl('postgres'));
   await client.connect();
   try {
-    return (await client.query<Row>(sql, parameters)).rows;
+    await client.query(`DROP DATABASE ${databaseName} WITH (FORCE)`);
   } finally {
     await client.end();
   }

@@ -47,6 +47,19 @@ it.each([
   expect(readMessageColumn(clients.joiner, 'body')).toEqual(['hi']);
 });
 
+it('does not reject an envelope that the relay delivers again', async () => {
+  const { initiator, joiner } = await createPairedClients(relay);
+  await sendTexts(initiator, ['hi']);
+  await waitForOutgoingStatus(initiator, 'delivered');
+  const envelope = await waitUntil(() => joiner.proxy.findPackets({ event: 'envelope:new' })[0]);
+
+  joiner.proxy.injectEvent('envelope:new', envelope.payload);
+
+  const filter = { kind: 'request', event: 'envelope:ack' } as const;
+  const acknowledgement = await waitUntil(() => joiner.proxy.findPackets(filter)[1]);
+  expect(acknowledgement.payload).not.toMatchObject({ isRejected: true });
+});
+
 it('repeats the same bytes when it resends an envelope', async () => {
   const { initiator } = await createPairedClients(relay);
   const filter = { kind: 'request', event: 'envelope:send' } as const;

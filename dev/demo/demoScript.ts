@@ -2,7 +2,7 @@ import type { DisappearingSetting } from '@/services';
 
 import type { ScriptedContent } from './sendContent';
 
-export type DemoPerson = 'Theo' | 'Mira';
+type DemoPerson = 'Theo' | 'Mira';
 
 export type DemoMessage = ScriptedContent & {
   /** Quotes the preceding message. */

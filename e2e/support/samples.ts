@@ -8,7 +8,7 @@ const SAMPLE_DIRECTORY = path.join(__dirname, '../../dev/samples');
 
 export type { SampleName };
 
-export function getSamplePath(name: SampleName): string {
+function getSamplePath(name: SampleName): string {
   return path.join(SAMPLE_DIRECTORY, SAMPLE_FILES[name].fileName);
 }
 

@@ -21,7 +21,7 @@ export const ROLE_STEPS = ROLES.flatMap((role) =>
 export const EMPTY_STORAGE = { rowCount: 0, hasSessionKey: false };
 
 export const COMMIT_REQUEST: PacketFilter = { kind: 'request', event: 'pair:commit' };
-export const COMMIT_RESPONSE: PacketFilter = { kind: 'response', event: 'pair:commit' };
+const COMMIT_RESPONSE: PacketFilter = { kind: 'response', event: 'pair:commit' };
 export const JOIN_RESPONSE: PacketFilter = { kind: 'response', event: 'room:join' };
 export const CREATE_RESPONSE: PacketFilter = { kind: 'response', event: 'room:create' };
 export const INCOMING_STEP: PacketFilter = { kind: 'event', event: 'pair:msg' };

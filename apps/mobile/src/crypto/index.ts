@@ -10,12 +10,7 @@ export {
   PAIRING_WORDS,
 } from './pairing/pairingCode';
 export { MIN_SHARED_SECRET_LENGTH, normalizeSharedSecret } from './pairing/sharedSecret';
-export type {
-  Argon2idFunction,
-  Argon2idParameters,
-  HandshakeChannel,
-  HandshakeResult,
-} from './pairing/types';
+export type { Argon2idFunction, HandshakeChannel } from './pairing/types';
 export {
   derivePasscodeKey,
   generatePasscodeDerivation,

@@ -4,7 +4,7 @@ export interface ByteReader {
   readBytes(offset: number, length: number): Promise<Uint8Array>;
 }
 
-export interface TemporaryFileReader extends ByteReader {
+interface TemporaryFileReader extends ByteReader {
   close(): void;
 }
 

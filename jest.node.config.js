@@ -7,6 +7,14 @@ module.exports = {
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   // These packages publish ES modules only.
   transformIgnorePatterns: ['/node_modules/(?!(@noble|@scure|nanostores|nanoevents)/)'],
-  // Global lookups are slow in Jest's sandbox, and the cryptography uses these in its inner loops.
-  sandboxInjectedGlobals: ['BigInt', 'Math', 'Number', 'Uint8Array'],
+  // Global lookups are slow in Jest's sandbox, and the cryptography and Drizzle use these in loops.
+  sandboxInjectedGlobals: [
+    'Array',
+    'BigInt',
+    'Float64Array',
+    'Math',
+    'Number',
+    'Object',
+    'Uint8Array',
+  ],
 };

@@ -29,18 +29,14 @@ async function openSetPasscodeAfterRelaunch(phone: Phone): Promise<void> {
   await phone.pressButton('Passcode, Off');
 }
 
-test('acceptance 10: Settings hides Face ID without a passcode', async ({
-  pairedPhones: { initiator: phone },
-}) => {
+test('acceptance 10: Settings hides Face ID without a passcode', async ({ pairedPhone: phone }) => {
   await phone.pressButton('Settings');
 
   await expect(phone.getButton('Passcode, Off')).toBeVisible();
   await expect(getSwitch(phone, 'Face ID')).toHaveCount(0);
 });
 
-test('a phone without enrolment gets no biometric offer', async ({
-  pairedPhones: { initiator: phone },
-}) => {
+test('a phone without enrolment gets no biometric offer', async ({ pairedPhone: phone }) => {
   await phone.changeBiometricEnrolment(null);
   await openSetPasscodeAfterRelaunch(phone);
 
@@ -50,9 +46,7 @@ test('a phone without enrolment gets no biometric offer', async ({
   await expect(getSwitch(phone, 'Face ID')).toHaveCount(0);
 });
 
-test('the offer uses the name of the enrolled sensor', async ({
-  pairedPhones: { initiator: phone },
-}) => {
+test('the offer uses the name of the enrolled sensor', async ({ pairedPhone: phone }) => {
   await phone.changeBiometricEnrolment('touchId');
   await openSetPasscodeAfterRelaunch(phone);
 
@@ -62,11 +56,11 @@ test('the offer uses the name of the enrolled sensor', async ({
 });
 
 test.describe('with Face ID and lock on switch', () => {
-  test.beforeEach(({ pairedPhones }) =>
-    setPasscode(pairedPhones.initiator, { enablesFaceId: true, locksOnBackground: true }),
+  test.beforeEach(({ pairedPhone }) =>
+    setPasscode(pairedPhone, { enablesFaceId: true, locksOnBackground: true }),
   );
 
-  test('one prompt unlocks on return', async ({ pairedPhones: { initiator: phone } }) => {
+  test('one prompt unlocks on return', async ({ pairedPhone: phone }) => {
     await phone.moveToBackground();
     await expect(phone.getButton('Unlock')).toBeAttached();
 
@@ -76,9 +70,7 @@ test.describe('with Face ID and lock on switch', () => {
     expect(await phone.countBiometricPrompts()).toBe(SETUP_PROMPT_COUNT + 1);
   });
 
-  test('a cancelled prompt is repeated only by the next return', async ({
-    pairedPhones: { initiator: phone },
-  }) => {
+  test('a cancelled prompt is repeated only by the next return', async ({ pairedPhone: phone }) => {
     await returnAndCancelPrompt(phone);
     await returnAndCancelPrompt(phone);
 
@@ -88,7 +80,7 @@ test.describe('with Face ID and lock on switch', () => {
     expect(await phone.countBiometricPrompts()).toBe(SETUP_PROMPT_COUNT + 2);
   });
 
-  test('the button prompts again', async ({ pairedPhones: { initiator: phone } }) => {
+  test('the button prompts again', async ({ pairedPhone: phone }) => {
     await returnAndCancelPrompt(phone);
     await phone.setBiometricResult('accepted');
 
@@ -97,7 +89,7 @@ test.describe('with Face ID and lock on switch', () => {
     await expect(phone.getButton('Passcode, On')).toBeVisible();
   });
 
-  test('a failed check uses no attempt', async ({ pairedPhones: { initiator: phone } }) => {
+  test('a failed check uses no attempt', async ({ pairedPhone: phone }) => {
     await returnAndCancelPrompt(phone);
 
     await submitWrongPasscodes(phone, 6);
@@ -105,9 +97,7 @@ test.describe('with Face ID and lock on switch', () => {
     await expect(phone.page.getByText('4 attempts left')).toBeVisible();
   });
 
-  test('Face ID can be turned on again after enrolment changes', async ({
-    pairedPhones: { initiator: phone },
-  }) => {
+  test('Face ID can be turned on again after enrolment changes', async ({ pairedPhone: phone }) => {
     await phone.moveToBackground();
     await phone.changeBiometricEnrolment('faceId');
     await phone.moveToForeground();

@@ -30,8 +30,8 @@ test('history survives a relaunch, in order', async ({ pairedPhones: { initiator
     ]);
 });
 
-test('a long history opens at its newest message', async ({ createPairedPhones }) => {
-  const { joiner } = await createPairedPhones({ history: buildHistory(60) });
+test('a long history opens at its newest message', async ({ createPairedPhone }) => {
+  const joiner = await createPairedPhone('joiner', { history: buildHistory(60) });
 
   await expect(joiner.getMessageRow('Old 60.')).toBeInViewport({ ratio: 0.9 });
   await expect(joiner.getButton('Jump to latest')).toBeHidden();
@@ -40,7 +40,10 @@ test('a long history opens at its newest message', async ({ createPairedPhones }
 test('the list follows a new message while the reader is at the end', async ({
   createPairedPhones,
 }) => {
-  const { initiator, joiner } = await createPairedPhones({ history: buildHistory(30) });
+  const { initiator, joiner } = await createPairedPhones({
+    history: buildHistory(30),
+    reducedMotion: 'no-preference',
+  });
 
   await initiator.sendText('Just arrived');
 
@@ -60,8 +63,8 @@ test('the list keeps its position when a message arrives while the reader is 200
   expect(await joiner.getMessageRow('Old 20.').boundingBox()).toEqual(expectedBox);
 });
 
-test('sending from further up scrolls to the sent message', async ({ createPairedPhones }) => {
-  const { joiner } = await createPairedPhones({ history: buildHistory(60) });
+test('sending from further up scrolls to the sent message', async ({ createPairedPhone }) => {
+  const joiner = await createPairedPhone('joiner', { history: buildHistory(60) });
   await scrollToMessage(joiner, 'Old 1.', 'up');
 
   await joiner.sendText('Back again');
@@ -69,8 +72,8 @@ test('sending from further up scrolls to the sent message', async ({ createPaire
   await expect(joiner.getMessageRow('Back again')).toBeInViewport({ ratio: 0.9 });
 });
 
-test('"Today" becomes "Yesterday" after midnight', async ({ createPairedPhones }) => {
-  const { joiner } = await createPairedPhones({ history: buildHistory(1) });
+test('"Today" becomes "Yesterday" after midnight', async ({ createPairedPhone }) => {
+  const joiner = await createPairedPhone('joiner', { history: buildHistory(1) });
   await expect(joiner.page.getByRole('heading', { name: 'Today' })).toBeVisible();
 
   await joiner.advanceClock(DAY_MS);

@@ -5,8 +5,8 @@ import { requestUnpair } from './support/unpairSteps';
 
 test('a new user pairs, chats, unpairs and pairs again from nothing', async ({ createPhone }) => {
   test.slow();
-  const initiator = await createPhone('initiator');
-  const joiner = await createPhone('joiner');
+  const initiator = await createPhone('initiator', { reducedMotion: 'no-preference' });
+  const joiner = await createPhone('joiner', { reducedMotion: 'no-preference' });
 
   await test.step('pair', async () => {
     await joinPhones(initiator, joiner);

@@ -56,7 +56,10 @@ test('a quote jumps to an original that is pages away, and does so again', async
 });
 
 test('a quote flashes an original that is already loaded', async ({ createPairedPhones }) => {
-  const { initiator, joiner } = await createPairedPhones({ history: buildHistory(45) });
+  const { initiator, joiner } = await createPairedPhones({
+    history: buildHistory(45),
+    reducedMotion: 'no-preference',
+  });
   await sendReply(joiner, 'Old 12.');
 
   await pressQuote(initiator);
@@ -69,8 +72,8 @@ test('a quote flashes an original that is already loaded', async ({ createPaired
   await expectHighlightedAtCenter(initiator, 'Old 12.');
 });
 
-test('pages load in both directions after a jump', async ({ createPairedPhones }) => {
-  const { joiner } = await createPairedPhones({ history: buildHistory(130) });
+test('pages load in both directions after a jump', async ({ createPairedPhone }) => {
+  const joiner = await createPairedPhone('joiner', { history: buildHistory(130) });
   await jumpFromSearch(joiner, 'Old 65.');
 
   await scrollToMessage(joiner, 'Old 1.', 'up');
@@ -79,8 +82,8 @@ test('pages load in both directions after a jump', async ({ createPairedPhones }
   await expect(joiner.getMessageRow('Old 129.')).toBeInViewport();
 });
 
-test('the oldest loaded message is centred too', async ({ createPairedPhones }) => {
-  const { joiner } = await createPairedPhones({ history: buildHistory(70) });
+test('the oldest loaded message is centred too', async ({ createPairedPhone }) => {
+  const joiner = await createPairedPhone('joiner', { history: buildHistory(70) });
 
   await jumpFromSearch(joiner, 'Old 21.');
 
@@ -97,8 +100,8 @@ test('a new message does not move the list after a jump', async ({ createPairedP
   await expectHighlightedAtCenter(joiner, 'Old 12.');
 });
 
-test('unlocking does not repeat a jump', async ({ createPairedPhones }) => {
-  const { joiner } = await createPairedPhones({ history: buildHistory(45) });
+test('unlocking does not repeat a jump', async ({ createPairedPhone }) => {
+  const joiner = await createPairedPhone('joiner', { history: buildHistory(45) });
   await setPasscode(joiner, { locksOnBackground: true });
   await joiner.pressButton('Back');
   await jumpFromSearch(joiner, 'Old 12.');

@@ -55,8 +55,21 @@ test('data without its key is erased after a confirmation', async ({ relay, crea
   expect(await phone.readStorageKeys()).not.toContain('database');
 });
 
+test('a corrupt database can be erased after a failed retry', async ({ relay, createPhone }) => {
+  const { initiator } = await createPairedStorage(relay, []);
+  const phone = await createPhone('corrupt', {
+    storage: [...initiator, ['database', new Uint8Array(64)]],
+  });
+  await phone.pressButton('Try again');
+  await phone.pressButton('Erase and start over');
+
+  await phone.pressButton('Erase forever');
+
+  await expect(phone.getButton('Begin')).toBeVisible();
+});
+
 test('a forgotten passcode leads through a confirmed erase to Welcome', async ({
-  pairedPhones: { initiator: phone },
+  pairedPhone: phone,
 }) => {
   await setPasscode(phone);
   await phone.relaunch();
@@ -77,7 +90,7 @@ test('Privacy opens from Welcome', async ({ createPhone }) => {
   await expect(phone.page.getByRole('heading', { name: 'What the relay sees' })).toBeVisible();
 });
 
-test('Privacy opens from Settings', async ({ pairedPhones: { initiator: phone } }) => {
+test('Privacy opens from Settings', async ({ pairedPhone: phone }) => {
   await phone.pressButton('Settings');
 
   await phone.pressButton('Privacy');

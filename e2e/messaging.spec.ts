@@ -62,12 +62,12 @@ test('a queued message survives a relaunch and is delivered', async ({
   await expect(joiner.getMessageRow('On the ferry')).toBeVisible();
 });
 
-test('a draft survives a relaunch', async ({ pairedPhones: { initiator } }) => {
-  await initiator.getField('Message').fill('First line\nand a second');
+test('a draft survives a relaunch', async ({ pairedPhone: phone }) => {
+  await phone.getField('Message').fill('First line\nand a second');
 
-  await initiator.relaunch();
+  await phone.relaunch();
 
-  await expect(initiator.getField('Message')).toHaveValue('First line\nand a second');
+  await expect(phone.getField('Message')).toHaveValue('First line\nand a second');
 });
 
 test('text at the length limit is delivered', async ({ pairedPhones: { initiator, joiner } }) => {
@@ -79,28 +79,28 @@ test('text at the length limit is delivered', async ({ pairedPhones: { initiator
 });
 
 test('text one character over the limit stays in the composer with an explanation', async ({
-  pairedPhones: { initiator },
+  pairedPhone: phone,
 }) => {
   const text = 'a'.repeat(MAX_TEXT_LENGTH + 1);
 
-  await initiator.getField('Message').fill(text);
+  await phone.getField('Message').fill(text);
 
-  await expect(initiator.page.getByRole('alert')).toContainText('1 character too long');
-  await expect(initiator.getButton('Send')).toBeDisabled();
-  await expect(initiator.getField('Message')).toHaveValue(text);
+  await expect(phone.page.getByRole('alert')).toContainText('1 character too long');
+  await expect(phone.getButton('Send')).toBeDisabled();
+  await expect(phone.getField('Message')).toHaveValue(text);
 });
 
 test('text that cannot be stored stays in the composer with an explanation', async ({
-  pairedPhones: { initiator },
+  pairedPhone: phone,
 }) => {
-  await initiator.getField('Message').fill('Keep this');
-  await initiator.setFault('isDiskFull', true);
+  await phone.getField('Message').fill('Keep this');
+  await phone.setFault('isDiskFull', true);
 
-  await initiator.pressButton('Send');
+  await phone.pressButton('Send');
 
-  await expect(initiator.page.getByRole('alert')).toContainText("This message couldn't be saved");
-  await expect(initiator.getField('Message')).toHaveValue('Keep this');
-  await expect(initiator.messageRows).toHaveCount(0);
+  await expect(phone.page.getByRole('alert')).toContainText("This message couldn't be saved");
+  await expect(phone.getField('Message')).toHaveValue('Keep this');
+  await expect(phone.messageRows).toHaveCount(0);
 });
 
 test('an expired message shows as failed, and retrying delivers it', async ({

@@ -69,13 +69,13 @@ test('denied notification permission does not block pairing', async ({ createPho
 });
 
 test('Settings opens the system settings when notification permission is denied', async ({
-  pairedPhones: { initiator },
+  pairedPhone: phone,
 }) => {
-  await initiator.setPermission('notifications', 'denied');
-  await initiator.relaunch();
-  await initiator.pressButton('Settings');
+  await phone.setPermission('notifications', 'denied');
+  await phone.relaunch();
+  await phone.pressButton('Settings');
 
-  await initiator.pressButton('Notifications, Off');
+  await phone.pressButton('Notifications, Off');
 
-  await expect.poll(() => initiator.countSystemSettingsOpenings()).toBe(1);
+  await expect.poll(() => phone.countSystemSettingsOpenings()).toBe(1);
 });

@@ -203,11 +203,11 @@ test.describe('with two joined phones', () => {
   });
 });
 
-test('opens Chat instead of Pair Choice after a relaunch when sealed', async ({ pairedPhones }) => {
-  const { initiator } = pairedPhones;
+test('opens Chat instead of Pair Choice after a relaunch when sealed', async ({
+  pairedPhone: phone,
+}) => {
+  await phone.relaunch();
 
-  await initiator.relaunch();
-
-  await expect(initiator.getField('Message')).toBeVisible();
-  await expect(initiator.page.getByText('Create code')).toHaveCount(0);
+  await expect(phone.getField('Message')).toBeVisible();
+  await expect(phone.page.getByText('Create code')).toHaveCount(0);
 });

@@ -5,8 +5,10 @@ import type { Phone } from './support/Phone';
 
 const CAPTION = 'Our view for June';
 
-function buildInvalidPhoto(sizeBytes: number) {
-  return { bytes: new Uint8Array(sizeBytes), mediaType: 'image/jpeg' };
+async function pickInvalidPhoto(phone: Phone, sizeBytes: number): Promise<void> {
+  await phone.setInvalidPickerPhoto(sizeBytes);
+  await phone.pressButton('Attach');
+  await phone.pressButton('Photo library');
 }
 
 /** From top to bottom. */
@@ -42,13 +44,13 @@ test.describe('sending', () => {
       .toEqual(['landscape', 'portrait', 'square']);
   });
 
-  test('a removed photo is not sent', async ({ pairedPhones: { initiator } }) => {
-    await pickMedia(initiator, ['sunset', 'lighthouse']);
+  test('a removed photo is not sent', async ({ pairedPhone: phone }) => {
+    await pickMedia(phone, ['sunset', 'lighthouse']);
 
-    await initiator.pressButton('Remove photo');
-    await initiator.pressButton('Send');
+    await phone.pressButton('Remove photo');
+    await phone.pressButton('Send');
 
-    await expect.poll(() => readPhotoOrientations(initiator)).toEqual(['portrait']);
+    await expect.poll(() => readPhotoOrientations(phone)).toEqual(['portrait']);
   });
 
   test('the camera button sends a photo', async ({ pairedPhones: { initiator, joiner } }) => {
@@ -86,18 +88,18 @@ test.describe('the preview', () => {
     { name: 'an empty', sizeBytes: 0, expectedText: 'This photo is empty' },
     { name: 'a corrupt', sizeBytes: 100, expectedText: "This photo can't be read" },
   ]) {
-    test(`refuses ${name} photo and names the cause`, async ({ pairedPhones: { initiator } }) => {
-      await pickMedia(initiator, [buildInvalidPhoto(sizeBytes)]);
+    test(`refuses ${name} photo and names the cause`, async ({ pairedPhone: phone }) => {
+      await pickInvalidPhoto(phone, sizeBytes);
 
-      await expect(getMediaScreen(initiator)).toContainText(expectedText);
-      await expect(initiator.getButton('Send')).toBeDisabled();
+      await expect(getMediaScreen(phone)).toContainText(expectedText);
+      await expect(phone.getButton('Send')).toBeDisabled();
     });
   }
 
   test('keeps the caption when a refused photo is replaced', async ({
     pairedPhones: { initiator, joiner },
   }) => {
-    await pickMedia(initiator, [buildInvalidPhoto(0)]);
+    await pickInvalidPhoto(initiator, 0);
     await initiator.getField('Caption').fill(CAPTION);
 
     await initiator.pressButton('Remove photo');
@@ -109,23 +111,23 @@ test.describe('the preview', () => {
     await expect(joiner.getMessageRow(CAPTION)).toBeVisible();
   });
 
-  test('asks before it discards a caption', async ({ pairedPhones: { initiator } }) => {
-    await pickMedia(initiator, ['sunset']);
-    await initiator.getField('Caption').fill(CAPTION);
+  test('asks before it discards a caption', async ({ pairedPhone: phone }) => {
+    await pickMedia(phone, ['sunset']);
+    await phone.getField('Caption').fill(CAPTION);
 
-    await getMediaScreen(initiator).getByRole('button', { name: 'Close' }).click();
-    await initiator.pressButton('Keep editing');
+    await getMediaScreen(phone).getByRole('button', { name: 'Close' }).click();
+    await phone.pressButton('Keep editing');
 
-    await expect(initiator.getField('Caption')).toHaveValue(CAPTION);
+    await expect(phone.getField('Caption')).toHaveValue(CAPTION);
   });
 
-  test('deletes the picked file when it is closed', async ({ pairedPhones: { initiator } }) => {
-    await pickMedia(initiator, ['sunset']);
+  test('deletes the picked file when it is closed', async ({ pairedPhone: phone }) => {
+    await pickMedia(phone, ['sunset']);
 
-    await getMediaScreen(initiator).getByRole('button', { name: 'Close' }).click();
+    await getMediaScreen(phone).getByRole('button', { name: 'Close' }).click();
 
-    await expect(initiator.getField('Message')).toBeVisible();
-    await expect.poll(() => initiator.listTemporaryFiles()).toEqual([]);
+    await expect(phone.getField('Message')).toBeVisible();
+    await expect.poll(() => phone.listTemporaryFiles()).toEqual([]);
   });
 
   test('opens after the unlock when the picker locked the app', async ({
@@ -153,14 +155,14 @@ for (const { permission, sourceLabel, expectedTitle } of [
   { permission: 'microphone', sourceLabel: 'Record video', expectedTitle: 'Allow the microphone' },
 ] as const) {
   test(`"${sourceLabel}" links to the system settings when ${permission} is denied`, async ({
-    pairedPhones: { initiator },
+    pairedPhone: phone,
   }) => {
-    await initiator.setPermission(permission, 'denied');
+    await phone.setPermission(permission, 'denied');
 
-    await pickMedia(initiator, [], sourceLabel);
-    await expect(initiator.page.getByRole('heading', { name: expectedTitle })).toBeVisible();
-    await initiator.pressButton('Open Settings');
+    await pickMedia(phone, [], sourceLabel);
+    await expect(phone.page.getByRole('heading', { name: expectedTitle })).toBeVisible();
+    await phone.pressButton('Open Settings');
 
-    await expect.poll(() => initiator.countSystemSettingsOpenings()).toBe(1);
+    await expect.poll(() => phone.countSystemSettingsOpenings()).toBe(1);
   });
 }

@@ -9,6 +9,8 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   retries: 0,
+  // Each failure waits for a timeout, so a broken preview would otherwise take an hour to report.
+  maxFailures: 5,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
@@ -17,12 +19,16 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       args: [
+        // Without a GPU, emulating one costs more than software compositing.
+        '--disable-gpu',
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
         '--autoplay-policy=no-user-gesture-required',
       ],
     },
     actionTimeout: 20_000,
+    // Animations cost CPU on every frame. A test that covers them passes 'no-preference'.
+    reducedMotion: 'reduce',
     locale: 'en-US',
     timezoneId: 'UTC',
     screenshot: 'only-on-failure',

@@ -23,6 +23,8 @@ async function pairFramedPhones(page: Page) {
 }
 
 test.use({ viewport: { width: 1440, height: 980 } });
+// Every test loads the bundle three times: for the page and for each phone.
+test.slow();
 
 test.beforeEach(async ({ page, relay }) => {
   await openPreview(page, { relay: relay.url });

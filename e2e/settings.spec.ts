@@ -17,12 +17,12 @@ function getVisibleText(phone: Phone, text: string) {
 }
 
 test.describe('nickname', () => {
-  test('survives a relaunch', async ({ pairedPhones: { initiator } }) => {
-    await setNickname(initiator, '  Mira ');
+  test('survives a relaunch', async ({ pairedPhone: phone }) => {
+    await setNickname(phone, '  Mira ');
 
-    await initiator.relaunch();
+    await phone.relaunch();
 
-    await expect(getVisibleText(initiator, 'Mira')).toBeVisible();
+    await expect(getVisibleText(phone, 'Mira')).toBeVisible();
   });
 
   test('stays on the phone that set it', async ({ pairedPhones: { initiator, joiner } }) => {
@@ -35,39 +35,39 @@ test.describe('nickname', () => {
     await expect(joiner.page.getByText('Mira')).toHaveCount(0);
   });
 
-  test('is removed by saving blank text', async ({ pairedPhones: { initiator } }) => {
-    await setNickname(initiator, 'Mira');
+  test('is removed by saving blank text', async ({ pairedPhone: phone }) => {
+    await setNickname(phone, 'Mira');
 
-    await setNickname(initiator, ' ');
+    await setNickname(phone, ' ');
 
-    await expect(getVisibleText(initiator, 'Your person')).toBeVisible();
+    await expect(getVisibleText(phone, 'Your person')).toBeVisible();
   });
 
-  test('is rejected above 30 characters', async ({ pairedPhones: { initiator } }) => {
-    await enterNickname(initiator, 'a'.repeat(31));
+  test('is rejected above 30 characters', async ({ pairedPhone: phone }) => {
+    await enterNickname(phone, 'a'.repeat(31));
 
-    await initiator.pressButton('Save');
+    await phone.pressButton('Save');
 
-    await expect(getVisibleText(initiator, 'Use 30 characters or fewer.')).toBeVisible();
+    await expect(getVisibleText(phone, 'Use 30 characters or fewer.')).toBeVisible();
   });
 
-  test('stays in its field after a failed save', async ({ pairedPhones: { initiator } }) => {
-    await enterNickname(initiator, 'Mira');
-    await initiator.setFault('isDiskFull', true);
+  test('stays in its field after a failed save', async ({ pairedPhone: phone }) => {
+    await enterNickname(phone, 'Mira');
+    await phone.setFault('isDiskFull', true);
 
-    await initiator.pressButton('Save');
+    await phone.pressButton('Save');
 
-    await expect(initiator.page.getByText("couldn't be saved")).toBeVisible();
-    await expect(initiator.getField('Nickname')).toHaveValue('Mira');
+    await expect(phone.page.getByText("couldn't be saved")).toBeVisible();
+    await expect(phone.getField('Nickname')).toHaveValue('Mira');
   });
 
-  test('is discarded only after a confirmation', async ({ pairedPhones: { initiator } }) => {
-    await enterNickname(initiator, 'Mira');
+  test('is discarded only after a confirmation', async ({ pairedPhone: phone }) => {
+    await enterNickname(phone, 'Mira');
 
-    await initiator.pressButton('Back');
-    await initiator.pressButton('Discard');
+    await phone.pressButton('Back');
+    await phone.pressButton('Discard');
 
-    await expect(getVisibleText(initiator, 'You and your person')).toBeVisible();
+    await expect(getVisibleText(phone, 'You and your person')).toBeVisible();
   });
 });
 
@@ -79,17 +79,17 @@ test.describe('appearance', () => {
     await expect(joiner.getField('Message')).toHaveCSS('color', TEXT_COLORS.light);
   });
 
-  test('applies to Unlock after a relaunch', async ({ pairedPhones: { initiator } }) => {
-    await chooseSetting(initiator, 'Appearance', 'Dark');
-    await setPasscode(initiator);
+  test('applies to Unlock after a relaunch', async ({ pairedPhone: phone }) => {
+    await chooseSetting(phone, 'Appearance', 'Dark');
+    await setPasscode(phone);
 
-    await initiator.relaunch();
+    await phone.relaunch();
 
-    await expect(initiator.getField('Passcode')).toHaveCSS('color', TEXT_COLORS.dark);
+    await expect(phone.getField('Passcode')).toHaveCSS('color', TEXT_COLORS.dark);
   });
 
-  test('follows the phone only when set to System', async ({ createPairedPhones }) => {
-    const { initiator } = await createPairedPhones({ colorScheme: 'dark' });
+  test('follows the phone only when set to System', async ({ createPairedPhone }) => {
+    const initiator = await createPairedPhone('initiator', { colorScheme: 'dark' });
     await chooseSetting(initiator, 'Appearance', 'Light');
     await expect(initiator.getField('Message')).toHaveCSS('color', TEXT_COLORS.light);
 
@@ -99,37 +99,33 @@ test.describe('appearance', () => {
   });
 });
 
-test('a sheet reports a failed save and keeps its choice', async ({
-  pairedPhones: { initiator },
-}) => {
-  await initiator.pressButton('Settings');
-  await initiator.setFault('isDiskFull', true);
+test('a sheet reports a failed save and keeps its choice', async ({ pairedPhone: phone }) => {
+  await phone.pressButton('Settings');
+  await phone.setFault('isDiskFull', true);
 
-  await selectOption(initiator, 'Disappearing messages', '1 day');
+  await selectOption(phone, 'Disappearing messages', '1 day');
 
-  await expect(initiator.page.getByText("couldn't be saved")).toBeVisible();
-  await expect(initiator.page.getByRole('radio', { name: 'Off' })).toBeChecked();
+  await expect(phone.page.getByText("couldn't be saved")).toBeVisible();
+  await expect(phone.page.getByRole('radio', { name: 'Off' })).toBeChecked();
 });
 
-test('the typing switch reports a failed save and stays on', async ({
-  pairedPhones: { initiator },
-}) => {
-  await initiator.pressButton('Settings');
-  await initiator.setFault('isDiskFull', true);
+test('the typing switch reports a failed save and stays on', async ({ pairedPhone: phone }) => {
+  await phone.pressButton('Settings');
+  await phone.setFault('isDiskFull', true);
 
-  await getSwitch(initiator, 'Typing indicator').click();
+  await getSwitch(phone, 'Typing indicator').click();
 
-  await expect(initiator.page.getByText("couldn't be saved")).toBeVisible();
-  await expect(getSwitch(initiator, 'Typing indicator')).toBeChecked();
+  await expect(phone.page.getByText("couldn't be saved")).toBeVisible();
+  await expect(getSwitch(phone, 'Typing indicator')).toBeChecked();
 });
 
-test('a tap on the label of a switch toggles it', async ({ pairedPhones: { initiator } }) => {
-  await initiator.pressButton('Settings');
+test('a tap on the label of a switch toggles it', async ({ pairedPhone: phone }) => {
+  await phone.pressButton('Settings');
 
   // The row's touch target covers the label, which Playwright would report as an obstruction.
-  await getVisibleText(initiator, 'Typing indicator').click({ force: true });
+  await getVisibleText(phone, 'Typing indicator').click({ force: true });
 
-  await expect(getSwitch(initiator, 'Typing indicator')).not.toBeChecked();
+  await expect(getSwitch(phone, 'Typing indicator')).not.toBeChecked();
 });
 
 test('the storage row counts a photo that arrives', async ({

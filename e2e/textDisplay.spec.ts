@@ -98,8 +98,8 @@ test('a footer with marks never covers the text', async ({ createPairedPhones })
   }
 });
 
-test('the header shows the nickname’s initial', async ({ pairedPhones: { initiator } }) => {
-  await setNickname(initiator, 'mira');
+test('the header shows the nickname’s initial', async ({ pairedPhone: phone }) => {
+  await setNickname(phone, 'mira');
 
-  await expect(initiator.page.getByTestId('peer-avatar')).toHaveText('M');
+  await expect(phone.page.getByTestId('peer-avatar')).toHaveText('M');
 });

@@ -13,60 +13,58 @@ test('a sent video plays on the other phone', async ({ pairedPhones: { initiator
 });
 
 test.describe('the preview', () => {
-  test('displays a poster in the strip', async ({ pairedPhones: { initiator } }) => {
-    await pickMedia(initiator, ['video']);
+  test('displays a poster in the strip', async ({ pairedPhone: phone }) => {
+    await pickMedia(phone, ['video']);
 
-    const tile = initiator.page.getByRole('tab', { name: 'Video 1 of 1' });
+    const tile = phone.page.getByRole('tab', { name: 'Video 1 of 1' });
     await expect(tile.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
   });
 
-  test('seeks with the slider', async ({ pairedPhones: { initiator } }) => {
-    await pickMedia(initiator, ['video'], 'Record video');
+  test('seeks with the slider', async ({ pairedPhone: phone }) => {
+    await pickMedia(phone, ['video'], 'Record video');
 
-    await initiator.page.getByRole('slider', { name: 'Video position' }).click();
+    await phone.page.getByRole('slider', { name: 'Video position' }).click();
 
-    await expect.poll(() => readPositionSeconds(initiator)).toBeCloseTo(3, 0);
+    await expect.poll(() => readPositionSeconds(phone)).toBeCloseTo(3, 0);
   });
 
-  test('pauses playback in the background', async ({ pairedPhones: { initiator } }) => {
-    await pickMedia(initiator, ['video']);
-    await initiator.pressButton('Play video');
-    await expect.poll(() => readPositionSeconds(initiator)).toBeGreaterThan(0);
+  test('pauses playback in the background', async ({ pairedPhone: phone }) => {
+    await pickMedia(phone, ['video']);
+    await phone.pressButton('Play video');
+    await expect.poll(() => readPositionSeconds(phone)).toBeGreaterThan(0);
 
-    await initiator.moveToBackground();
+    await phone.moveToBackground();
 
-    await expect(initiator.page.locator('video')).toHaveJSProperty('paused', true);
-    await expect(initiator.page.locator('video')).toHaveJSProperty('ended', false);
+    await expect(phone.page.locator('video')).toHaveJSProperty('paused', true);
+    await expect(phone.page.locator('video')).toHaveJSProperty('ended', false);
   });
 
-  test('refuses an over-limit video and names its duration', async ({
-    pairedPhones: { initiator },
-  }) => {
-    await pickMedia(initiator, [readOverLimitVideo()]);
+  test('refuses an over-limit video and names its duration', async ({ pairedPhone: phone }) => {
+    await pickMedia(phone, [readOverLimitVideo()]);
 
-    await expect(getMediaScreen(initiator)).toContainText('It lasts 3:05, and the limit is 3:00.');
-    await expect(initiator.getButton('Send')).toBeDisabled();
+    await expect(getMediaScreen(phone)).toContainText('It lasts 3:05, and the limit is 3:00.');
+    await expect(phone.getButton('Send')).toBeDisabled();
   });
 
-  test('refuses a corrupt video and names the cause', async ({ pairedPhones: { initiator } }) => {
-    await pickMedia(initiator, [{ bytes: new Uint8Array(100), mediaType: 'video/mp4' }]);
+  test('refuses a corrupt video and names the cause', async ({ pairedPhone: phone }) => {
+    await pickMedia(phone, [{ bytes: new Uint8Array(100), mediaType: 'video/mp4' }]);
 
-    await expect(getMediaScreen(initiator)).toContainText("This video can't be read");
-    await expect(initiator.getButton('Send')).toBeDisabled();
+    await expect(getMediaScreen(phone)).toContainText("This video can't be read");
+    await expect(phone.getButton('Send')).toBeDisabled();
   });
 
   test('keeps the video and caption when preparation is cancelled', async ({
-    pairedPhones: { initiator },
+    pairedPhone: phone,
   }) => {
-    await initiator.setCompressionStalled(true);
-    await pickMedia(initiator, ['video']);
-    await initiator.getField('Caption').fill('From the ferry');
-    await initiator.pressButton('Send');
+    await phone.setCompressionStalled(true);
+    await pickMedia(phone, ['video']);
+    await phone.getField('Caption').fill('From the ferry');
+    await phone.pressButton('Send');
 
-    await initiator.pressButton('Cancel');
+    await phone.pressButton('Cancel');
 
-    await expect(initiator.getField('Caption')).toHaveValue('From the ferry');
-    await expect(initiator.getButton('Send')).toBeEnabled();
+    await expect(phone.getField('Caption')).toHaveValue('From the ferry');
+    await expect(phone.getButton('Send')).toBeEnabled();
   });
 });
 

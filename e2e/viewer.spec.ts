@@ -17,10 +17,8 @@ const HISTORY: HistoryMessage[] = [
 const HAVE_ENOUGH_DATA = 4;
 
 const test = baseTest.extend<{ recipient: Phone }>({
-  recipient: async ({ createPairedPhones }, provide) => {
-    const { joiner } = await createPairedPhones({ history: HISTORY });
-    await provide(joiner);
-  },
+  recipient: async ({ createPairedPhone }, provide) =>
+    provide(await createPairedPhone('joiner', { history: HISTORY })),
 });
 
 /** Returns the photo, once it and its neighbouring photo are decrypted. */
@@ -60,6 +58,16 @@ test('a swipe to the left displays the next item', async ({ recipient }) => {
   await dragViewer(recipient, { deltaX: -300 });
 
   await expect(getMediaScreen(recipient)).toContainText('Fourth');
+});
+
+test('a swipe back displays the item that was opened', async ({ recipient }) => {
+  await openThirdItem(recipient);
+  await dragViewer(recipient, { deltaX: -300 });
+  await expect(getMediaScreen(recipient)).toContainText('Fourth');
+
+  await dragViewer(recipient, { deltaX: 300 });
+
+  await expect(getMediaScreen(recipient)).toContainText('Third');
 });
 
 test('a swipe down closes the viewer', async ({ recipient }) => {

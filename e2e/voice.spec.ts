@@ -33,23 +33,23 @@ test.describe('recording', () => {
     await expect(joiner.getButton('Pause voice note')).toBeVisible();
   });
 
-  test('a tap shows a hint and records nothing', async ({ pairedPhones: { initiator } }) => {
-    await initiator.pressButton('Record voice note');
+  test('a tap shows a hint and records nothing', async ({ pairedPhone: phone }) => {
+    await phone.pressButton('Record voice note');
 
-    await expect(initiator.page.getByText('Hold to record, release to send')).toBeVisible();
-    await expect(initiator.messageRows).toHaveCount(0);
+    await expect(phone.page.getByText('Hold to record, release to send')).toBeVisible();
+    await expect(phone.messageRows).toHaveCount(0);
   });
 
-  test('sliding left discards the recording', async ({ pairedPhones: { initiator } }) => {
-    const drag = await holdRecordButton(initiator);
+  test('sliding left discards the recording', async ({ pairedPhone: phone }) => {
+    const drag = await holdRecordButton(phone);
 
     await drag.moveBy({ x: -100 });
     await drag.release();
 
-    await expect(initiator.getField('Message')).toBeVisible();
-    await expect.poll(() => initiator.isMicrophoneActive()).toBe(false);
-    await expect.poll(() => initiator.listTemporaryFiles()).toEqual([]);
-    expect(await initiator.listPrivateFiles()).toEqual([]);
+    await expect(phone.getField('Message')).toBeVisible();
+    await expect.poll(() => phone.isMicrophoneActive()).toBe(false);
+    await expect.poll(() => phone.listTemporaryFiles()).toEqual([]);
+    expect(await phone.listPrivateFiles()).toEqual([]);
   });
 
   test('a locked recording is reviewed and sent', async ({
@@ -64,49 +64,45 @@ test.describe('recording', () => {
     await expect(joiner.getButton('Play voice note')).toBeVisible();
   });
 
-  test('a call during the hold keeps the recording for review', async ({
-    pairedPhones: { initiator },
-  }) => {
-    const drag = await holdRecordButton(initiator);
+  test('a call during the hold keeps the recording for review', async ({ pairedPhone: phone }) => {
+    const drag = await holdRecordButton(phone);
 
-    await initiator.interruptRecording();
-    await expect(initiator.getButton('Play recording')).toBeVisible();
+    await phone.interruptRecording();
+    await expect(phone.getButton('Play recording')).toBeVisible();
     await drag.release();
 
-    await playUntilProgress(initiator, 'Play recording');
-    await expect(initiator.messageRows).toHaveCount(0);
+    await playUntilProgress(phone, 'Play recording');
+    await expect(phone.messageRows).toHaveCount(0);
   });
 
-  test('a recording stops for review at 5:00', async ({ pairedPhones: { initiator } }) => {
-    await startLockedRecording(initiator);
+  test('a recording stops for review at 5:00', async ({ pairedPhone: phone }) => {
+    await startLockedRecording(phone);
 
-    await initiator.advanceRecording(MEDIA_LIMITS.voice.maxDurationMs);
+    await phone.advanceRecording(MEDIA_LIMITS.voice.maxDurationMs);
 
-    await expect(getSeekBar(initiator)).toHaveAttribute('aria-valuetext', '0:00 of 5:00');
-    await expect(initiator.messageRows).toHaveCount(0);
+    await expect(getSeekBar(phone)).toHaveAttribute('aria-valuetext', '0:00 of 5:00');
+    await expect(phone.messageRows).toHaveCount(0);
   });
 
-  test('leaving Chat stops a locked recording for review', async ({
-    pairedPhones: { initiator },
-  }) => {
-    await startLockedRecording(initiator);
+  test('leaving Chat stops a locked recording for review', async ({ pairedPhone: phone }) => {
+    await startLockedRecording(phone);
 
-    await initiator.pressButton('Settings');
-    await initiator.pressButton('Back');
+    await phone.pressButton('Settings');
+    await phone.pressButton('Back');
 
-    await expect(initiator.getButton('Play recording')).toBeVisible();
+    await expect(phone.getButton('Play recording')).toBeVisible();
   });
 
-  test('a recording survives the app lock as a draft', async ({ pairedPhones: { initiator } }) => {
-    await setPasscode(initiator, { locksOnBackground: true });
-    await initiator.pressButton('Back');
-    await startLockedRecording(initiator);
+  test('a recording survives the app lock as a draft', async ({ pairedPhone: phone }) => {
+    await setPasscode(phone, { locksOnBackground: true });
+    await phone.pressButton('Back');
+    await startLockedRecording(phone);
 
-    await initiator.moveToBackground();
-    await initiator.moveToForeground();
-    await submitPasscode(initiator);
+    await phone.moveToBackground();
+    await phone.moveToForeground();
+    await submitPasscode(phone);
 
-    await expect(initiator.getButton('Play recording')).toBeVisible();
+    await expect(phone.getButton('Play recording')).toBeVisible();
   });
 
   test('a recording that could not be saved is sent once there is space', async ({
@@ -123,33 +119,31 @@ test.describe('recording', () => {
     await expect(joiner.getButton('Play voice note')).toBeVisible();
   });
 
-  test('the first permission prompt leaves the microphone off', async ({
-    pairedPhones: { initiator },
-  }) => {
-    await initiator.setPermission('microphone', 'undetermined');
+  test('the first permission prompt leaves the microphone off', async ({ pairedPhone: phone }) => {
+    await phone.setPermission('microphone', 'undetermined');
 
-    const drag = await startDrag(initiator.getButton('Record voice note'));
+    const drag = await startDrag(phone.getButton('Record voice note'));
 
-    await expect(initiator.page.getByText('Microphone ready. Hold to record.')).toBeVisible();
-    expect(await initiator.isMicrophoneActive()).toBe(false);
+    await expect(phone.page.getByText('Microphone ready. Hold to record.')).toBeVisible();
+    expect(await phone.isMicrophoneActive()).toBe(false);
     await drag.release();
   });
 
-  test('a denied microphone links to system settings', async ({ pairedPhones: { initiator } }) => {
-    await initiator.setPermission('microphone', 'denied');
-    const drag = await startDrag(initiator.getButton('Record voice note'));
-    await expect(initiator.page.getByText('Allow the microphone')).toBeVisible();
+  test('a denied microphone links to system settings', async ({ pairedPhone: phone }) => {
+    await phone.setPermission('microphone', 'denied');
+    const drag = await startDrag(phone.getButton('Record voice note'));
+    await expect(phone.page.getByText('Allow the microphone')).toBeVisible();
     await drag.release();
 
-    await initiator.pressButton('Open Settings');
+    await phone.pressButton('Open Settings');
 
-    await expect.poll(() => initiator.countSystemSettingsOpenings()).toBe(1);
+    await expect.poll(() => phone.countSystemSettingsOpenings()).toBe(1);
   });
 });
 
 test.describe('playback', () => {
-  test('starting a note pauses the other one', async ({ createPairedPhones }) => {
-    const { joiner } = await createPairedPhones({ history: [VOICE_NOTE, VOICE_NOTE] });
+  test('starting a note pauses the other one', async ({ createPairedPhone }) => {
+    const joiner = await createPairedPhone('joiner', { history: [VOICE_NOTE, VOICE_NOTE] });
     await playUntilProgress(joiner);
 
     await joiner.pressButton('Play voice note');
@@ -158,8 +152,8 @@ test.describe('playback', () => {
     await expect(joiner.getButton('Pause voice note')).toHaveCount(1);
   });
 
-  test('the speed cycles through 1×, 1.5× and 2×', async ({ createPairedPhones }) => {
-    const { joiner } = await createPairedPhones({ history: [VOICE_NOTE] });
+  test('the speed cycles through 1×, 1.5× and 2×', async ({ createPairedPhone }) => {
+    const joiner = await createPairedPhone('joiner', { history: [VOICE_NOTE] });
 
     await joiner.pressButton('Playback speed, 1×');
     await joiner.pressButton('Playback speed, 1.5×');
@@ -168,16 +162,16 @@ test.describe('playback', () => {
     await expect(joiner.getButton('Playback speed, 1×')).toBeVisible();
   });
 
-  test('a tap on the waveform seeks', async ({ createPairedPhones }) => {
-    const { joiner } = await createPairedPhones({ history: [VOICE_NOTE] });
+  test('a tap on the waveform seeks', async ({ createPairedPhone }) => {
+    const joiner = await createPairedPhone('joiner', { history: [VOICE_NOTE] });
 
     await getSeekBar(joiner).click();
 
     await expect(getSeekBar(joiner)).toHaveAttribute('aria-valuetext', '0:04 of 0:08');
   });
 
-  test('a drag along the waveform seeks', async ({ createPairedPhones }) => {
-    const { joiner } = await createPairedPhones({ history: [VOICE_NOTE] });
+  test('a drag along the waveform seeks', async ({ createPairedPhone }) => {
+    const joiner = await createPairedPhone('joiner', { history: [VOICE_NOTE] });
     const drag = await startDrag(getSeekBar(joiner));
 
     await drag.moveBy({ x: 34 });
@@ -193,9 +187,9 @@ test.describe('playback', () => {
   };
   for (const [condition, runAction] of Object.entries(stopActions)) {
     test(`playback pauses and leaves no plaintext when ${condition}`, async ({
-      createPairedPhones,
+      createPairedPhone,
     }) => {
-      const { joiner } = await createPairedPhones({ history: [VOICE_NOTE] });
+      const joiner = await createPairedPhone('joiner', { history: [VOICE_NOTE] });
       await playUntilProgress(joiner);
       const [plaintextUri] = await joiner.listTemporaryFiles();
 
@@ -211,14 +205,14 @@ test.describe('playback', () => {
 });
 
 test.describe('transfer', () => {
-  test('cancelling an upload removes the note', async ({ pairedPhones: { initiator } }) => {
-    await initiator.stallChunks();
-    await startLockedRecording(initiator);
-    await initiator.pressButton('Send');
+  test('cancelling an upload removes the note', async ({ pairedPhone: phone }) => {
+    await phone.stallChunks();
+    await startLockedRecording(phone);
+    await phone.pressButton('Send');
 
-    await initiator.pressButton('Cancel sending');
+    await phone.pressButton('Cancel sending');
 
-    await expect(initiator.messageRows).toHaveCount(0);
+    await expect(phone.messageRows).toHaveCount(0);
   });
 
   test('a stopped download can be resumed', async ({ pairedPhones: { initiator, joiner } }) => {

@@ -7,5 +7,5 @@ export default defineConfig(e2eConfig, {
   testMatch: '*.capture.ts',
   // One test walks through many states.
   timeout: 300_000,
-  use: { deviceScaleFactor: 2 },
+  use: { deviceScaleFactor: 2, reducedMotion: 'no-preference' },
 });

@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import type { Browser, BrowserContextOptions, Page, ViewportSize } from '@playwright/test';
 
 import { openPreview } from './openPreview';
@@ -8,13 +6,9 @@ export interface PhoneOptions extends Pick<BrowserContextOptions, 'colorScheme' 
   viewport?: ViewportSize;
 }
 
-const DEVICE_STYLESHEET_PATH = path.join(__dirname, '../../dev/device/styles/device.css');
+type ProjectOptions = Pick<BrowserContextOptions, 'deviceScaleFactor' | 'reducedMotion'>;
 
-const DEFAULT_OPTIONS: Required<PhoneOptions> = {
-  colorScheme: 'light',
-  reducedMotion: 'no-preference',
-  viewport: { width: 390, height: 844 },
-};
+const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 
 interface PoolEntry {
   page: Page;
@@ -30,12 +24,15 @@ export class DevicePagePool {
   constructor(
     private readonly browser: Browser,
     private readonly relayUrl: string,
-    private readonly deviceScaleFactor = 1,
+    private readonly projectOptions: ProjectOptions,
   ) {}
 
   /** Returns a page on which the app is not running. */
-  async acquirePage(options: PhoneOptions = {}): Promise<Page> {
-    const { viewport, colorScheme, reducedMotion } = { ...DEFAULT_OPTIONS, ...options };
+  async acquirePage({
+    viewport = DEFAULT_VIEWPORT,
+    colorScheme = 'light',
+    reducedMotion = this.projectOptions.reducedMotion,
+  }: PhoneOptions = {}): Promise<Page> {
     const entry = this.entries.find(
       (entry) =>
         !entry.isAcquired && !entry.page.isClosed() && entry.reducedMotion === reducedMotion,
@@ -68,11 +65,11 @@ export class DevicePagePool {
     }
   }
 
-  private async loadPage(options: Required<PhoneOptions>): Promise<Page> {
+  private async loadPage(options: PhoneOptions): Promise<Page> {
     // Each page has a browser context of its own, so the device name need not be unique.
     const page = await this.browser.newPage({
       ...options,
-      deviceScaleFactor: this.deviceScaleFactor,
+      deviceScaleFactor: this.projectOptions.deviceScaleFactor,
     });
     await openPreview(page, { device: 'test', launch: 'manual', relay: this.relayUrl });
     if (!(await page.evaluate(() => 'deviceControls' in window))) {
@@ -81,8 +78,6 @@ export class DevicePagePool {
         `the bundle at ${page.url()} failed to build or run\n${pageErrors.join('\n')}`,
       );
     }
-    // PREVIEW_URL can be a Metro started with `--no-dev`, which serves no CSS.
-    await page.addStyleTag({ path: DEVICE_STYLESHEET_PATH });
     this.entries.push({ page, reducedMotion: options.reducedMotion, isAcquired: true });
     return page;
   }

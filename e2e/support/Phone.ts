@@ -134,6 +134,14 @@ export class Phone extends PhoneScreen {
     );
   }
 
+  /** Like `setPickerFiles`, for one photo of zeros. It is allocated in the page, so can be large. */
+  async setInvalidPickerPhoto(sizeBytes: number): Promise<void> {
+    await this.page.evaluate((sizeBytes) => {
+      const file = { bytes: new Uint8Array(sizeBytes), mediaType: 'image/jpeg' };
+      window.deviceControls.device.mediaPicker.setNextFiles([file]);
+    }, sizeBytes);
+  }
+
   async setPickerHeldOpen(isOn: boolean): Promise<void> {
     await this.page.evaluate(
       (isOn) => window.deviceControls.device.mediaPicker.isHeldOpen.set(isOn),

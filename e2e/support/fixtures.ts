@@ -1,5 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import type { PairingRole } from '@/crypto';
+
 import { GRANTED_PERMISSIONS, type StorageEntry } from '../../dev/adapters';
 import { startRelayProcess, type RelayProcess } from '../../integration/support/relayProcess';
 import { createDemoSnapshot, type DemoSnapshot } from './createDemoSnapshot';
@@ -16,6 +18,8 @@ export interface PairedPhones {
   joiner: Phone;
 }
 
+type PairedPhoneOptions = PhoneOptions & { history?: HistoryMessage[] };
+
 interface TestFixtures {
   /** Uncaught errors from the test's pages. Any entry fails the test. */
   pageErrors: string[];
@@ -25,10 +29,12 @@ interface TestFixtures {
     options?: PhoneOptions & { storage?: StorageEntry[] },
   ) => Promise<Phone>;
   /** Returns two phones in Chat, on which `history` is delivered and read. */
-  createPairedPhones: (
-    options?: PhoneOptions & { history?: HistoryMessage[] },
-  ) => Promise<PairedPhones>;
+  createPairedPhones: (options?: PairedPhoneOptions) => Promise<PairedPhones>;
+  /** Like `createPairedPhones`, but launches only the phone of `role`. */
+  createPairedPhone: (role: PairingRole, options?: PairedPhoneOptions) => Promise<Phone>;
   pairedPhones: PairedPhones;
+  /** A phone in Chat, whose peer's app is not running. */
+  pairedPhone: Phone;
   /** Two phones at Shared Secret, and the code that joined them. */
   joinedPhones: PairedPhones & { words: string[] };
   /** Returns two phones in Chat with the demo conversation. It resets the relay, so call it first. */
@@ -40,6 +46,14 @@ interface WorkerFixtures {
   relay: RelayProcess;
   pagePool: DevicePagePool;
   demoSnapshot: DemoSnapshot;
+}
+
+/** Chat opens before the socket does, and the relay does not queue typing updates. */
+async function waitForRoomConnections(relay: RelayProcess, phone: Phone): Promise<void> {
+  const [roomId] = (await phone.queryDatabase('SELECT room_id FROM pairing')).flat();
+  const sql = `SELECT id FROM devices JOIN room_members ON device_id = id
+               WHERE room_id = $1 AND connection_id IS NOT NULL`;
+  await expect.poll(() => relay.queryDatabase(sql, [roomId])).toHaveLength(2);
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
@@ -54,7 +68,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   pagePool: [
     ({ browser, relay }, provide, { project }) =>
-      provide(new DevicePagePool(browser, relay.url, project.use.deviceScaleFactor)),
+      provide(new DevicePagePool(browser, relay.url, project.use)),
     { scope: 'worker' },
   ],
 
@@ -97,7 +111,18 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       ]);
       await expect(initiator.getField('Message')).toBeVisible();
       await expect(joiner.getField('Message')).toBeVisible();
+      await waitForRoomConnections(relay, initiator);
       return { initiator, joiner };
+    });
+  },
+
+  createPairedPhone: async ({ relay, pagePool, createPhone }, provide) => {
+    await provide(async (role, { history = [], ...options } = {}) => {
+      const codec = createPageCodec(await pagePool.getIdlePage(options));
+      const storage = await createPairedStorage(relay, history, { codec });
+      const phone = await createPhone(role, { ...options, storage: storage[role] });
+      await expect(phone.getField('Message')).toBeVisible();
+      return phone;
     });
   },
 
@@ -126,4 +151,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   },
 
   pairedPhones: async ({ createPairedPhones }, provide) => provide(await createPairedPhones()),
+
+  pairedPhone: async ({ createPairedPhone }, provide) =>
+    provide(await createPairedPhone('initiator')),
 });

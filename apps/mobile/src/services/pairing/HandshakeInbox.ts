@@ -15,7 +15,7 @@ export class HandshakeInbox {
   private readonly messages = atom<PairingMessage[]>([]);
 
   /** Returns false, and keeps the first payload, for a repeated `stepIndex`. */
-  addMessage(message: PairingMessage): boolean {
+  bufferMessage(message: PairingMessage): boolean {
     if (this.findMessage(message.roomId, message.stepIndex)) return false;
     this.messages.set([...this.messages.get(), message].slice(-MAX_MESSAGE_COUNT));
     return true;

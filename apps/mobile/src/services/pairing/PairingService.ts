@@ -152,7 +152,7 @@ export class PairingService {
 
   private handlePeerMessage(message: ServerEvents['pair:msg']): void {
     const { attempt } = this;
-    const isNewMessage = this.inbox.addMessage(message);
+    const isNewMessage = this.inbox.bufferMessage(message);
     if (!isNewMessage || attempt?.roomId !== message.roomId || attempt.provisionalPairing) return;
     this.startTimeout(attempt, COMPARISON_IDLE_TIMEOUT_MS);
     if (this.state.get().status === 'waitingForPeerSecret') this.state.set({ status: 'comparing' });

@@ -51,4 +51,7 @@ test('launch with a corrupt database', async ({ relay, createPhone }) => {
     storage: [...initiator, ['database', new Uint8Array(64)]],
   });
   await captureStateWithText(phone, 'launch/unexpected-error', 'Something went wrong');
+
+  await phone.pressButton('Try again');
+  await captureStateWithText(phone, 'launch/corrupt-database', 'Erase and start over');
 });

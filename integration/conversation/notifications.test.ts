@@ -6,8 +6,10 @@ import {
   readNotifications,
   readPushToken,
   startRelayProcess,
+  waitForNotification,
   waitForPushToken,
   type RelayProcess,
+  type TestClient,
 } from '../support';
 import { deliverText } from './helpers';
 
@@ -19,8 +21,8 @@ beforeAll(async () => {
 });
 afterAll(() => relay.stop());
 
-/** Runs `action` against a closed app, and reads its tray once the relay has answered `event`. */
-async function collectNotifications(event: string, action: Action): Promise<string[]> {
+/** Runs `action` against a closed app, and returns its client once the relay has answered `event`. */
+async function sendToClosedApp(event: string, action: Action): Promise<TestClient> {
   const { sender, recipient } = await createMediaClients(relay);
   const messageId = await deliverText(sender, 'original');
   await waitForPushToken(relay, readPushToken(recipient));
@@ -30,14 +32,16 @@ async function collectNotifications(event: string, action: Action): Promise<stri
   await action(sender.conversation, messageId);
   await response;
   await relay.advanceClock(ACKNOWLEDGEMENT_TIMEOUT_MS);
-  await recipient.device.notifications.fetchPushes(relay.url);
-  return readNotifications(recipient);
+  return recipient;
 }
 
 it('notifies of a text', async () => {
   const sendText: Action = ({ sender }) => sender.sendText('hello');
 
-  expect(await collectNotifications('envelope:send', sendText)).toHaveLength(1);
+  const recipient = await sendToClosedApp('envelope:send', sendText);
+  await waitForNotification(relay, recipient);
+
+  expect(readNotifications(recipient)).toHaveLength(1);
 });
 
 it.each<[string, string, Action]>([
@@ -47,5 +51,8 @@ it.each<[string, string, Action]>([
   ['a timer change', 'envelope:send', ({ disappearing }) => disappearing.changeSetting('day')],
   ['typing', 'typing:update', ({ typing }) => typing.reportComposerText('h')],
 ])('does not notify of %s', async (_description, event, action) => {
-  expect(await collectNotifications(event, action)).toEqual([]);
+  const recipient = await sendToClosedApp(event, action);
+  await recipient.device.notifications.fetchPushes(relay.url);
+
+  expect(readNotifications(recipient)).toEqual([]);
 });

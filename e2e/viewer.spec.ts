@@ -70,7 +70,12 @@ test('a swipe back displays the item that was opened', async ({ recipient }) => 
   await expect(getMediaScreen(recipient)).toContainText('Third');
 });
 
-test('a swipe down closes the viewer', async ({ recipient }) => {
+test('a swipe down closes the viewer', async ({ createPairedPhone }) => {
+  // Under Reduce Motion the gallery does not report the release, so only Close works.
+  const recipient = await createPairedPhone('joiner', {
+    history: HISTORY,
+    reducedMotion: 'no-preference',
+  });
   await openThirdItem(recipient);
 
   await dragViewer(recipient, { deltaY: 240 });

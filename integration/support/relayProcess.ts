@@ -76,10 +76,8 @@ export async function startRelayProcess(options: RelayProcessOptions = {}): Prom
 
 async function spawnServer(databaseUrl: string, options: RelayProcessOptions, logs: string[]) {
   const { environment, nodeArguments = [] } = options;
-  const { RELAY_BUNDLE_PATH } = process.env;
-  const entryArguments = RELAY_BUNDLE_PATH
-    ? [RELAY_BUNDLE_PATH]
-    : ['--import', 'tsx', 'dev/main.ts'];
+  const bundlePath = process.env.RELAY_BUNDLE_PATH;
+  const entryArguments = bundlePath ? [bundlePath] : ['--import', 'tsx', 'dev/main.ts'];
   const child = spawn(process.execPath, [...nodeArguments, ...entryArguments], {
     cwd: SERVER_DIRECTORY,
     env: {

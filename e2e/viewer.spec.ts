@@ -70,18 +70,21 @@ test('a swipe back displays the item that was opened', async ({ recipient }) => 
   await expect(getMediaScreen(recipient)).toContainText('Third');
 });
 
-test('a swipe down closes the viewer', async ({ createPairedPhone }) => {
-  // Under Reduce Motion the gallery does not report the release, so only Close works.
-  const recipient = await createPairedPhone('joiner', {
-    history: HISTORY,
-    reducedMotion: 'no-preference',
+for (const reducedMotion of ['no-preference', 'reduce'] as const) {
+  test(`a swipe down closes the viewer with reducedMotion ${reducedMotion}`, async ({
+    createPairedPhone,
+  }) => {
+    const recipient = await createPairedPhone('joiner', {
+      history: HISTORY,
+      reducedMotion,
+    });
+    await openThirdItem(recipient);
+
+    await dragViewer(recipient, { deltaY: 240 });
+
+    await expect(getMediaScreen(recipient)).toBeHidden();
   });
-  await openThirdItem(recipient);
-
-  await dragViewer(recipient, { deltaY: 240 });
-
-  await expect(getMediaScreen(recipient)).toBeHidden();
-});
+}
 
 test('a double tap zooms in', async ({ recipient }) => {
   const photo = await openThirdItem(recipient);

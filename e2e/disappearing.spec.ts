@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { sendMedia } from './support/mediaSteps';
+import { sendPickedFiles } from './support/mediaSteps';
 import type { Phone } from './support/Phone';
 import { chooseSetting } from './support/settingsSteps';
 
@@ -69,7 +69,7 @@ test.describe('with a timer of 1 hour', () => {
   });
 
   test('a photo’s files are deleted with it', async ({ pairedPhones: { initiator, joiner } }) => {
-    await sendMedia(initiator, ['sunset']);
+    await sendPickedFiles(initiator, ['sunset']);
     await waitForTimerStart(initiator);
 
     for (const phone of [initiator, joiner]) {

@@ -5,7 +5,7 @@ import {
   selectMessageAction,
 } from './support/actionSteps';
 import { expect, test as baseTest, type PairedPhones } from './support/fixtures';
-import { getMediaScreen, sendMedia } from './support/mediaSteps';
+import { getMediaScreen, sendPickedFiles } from './support/mediaSteps';
 import { startDrag } from './support/voiceSteps';
 
 const TEXT = 'Dinner at seven?';
@@ -170,7 +170,7 @@ test.describe('delete', () => {
 
   test('deleting a photo cancels its upload', async ({ pairedPhones: { initiator, joiner } }) => {
     await initiator.stallChunks();
-    await sendMedia(initiator, ['sunset'], CAPTION);
+    await sendPickedFiles(initiator, ['sunset'], CAPTION);
 
     await deleteMessage(getBubble(initiator, CAPTION), 'both');
     await initiator.resumeChunks();

@@ -1,6 +1,6 @@
 import { ACKNOWLEDGEMENT_TIMEOUT_MS, waitForPushToken } from '../integration/support';
 import { expect, test } from './support/fixtures';
-import { sendMedia } from './support/mediaSteps';
+import { sendPickedFiles } from './support/mediaSteps';
 import { pairPhones } from './support/pairingSteps';
 
 test.describe('with notifications granted', () => {
@@ -23,7 +23,7 @@ test.describe('with notifications granted', () => {
   }) => {
     await joiner.moveToBackground();
 
-    await sendMedia(initiator, ['sunset'], 'Our view for June');
+    await sendPickedFiles(initiator, ['sunset'], 'Our view for June');
 
     await expect.poll(() => joiner.readNotifications()).toEqual(['New knock']);
   });

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { setPasscode, submitPasscode } from './support/lockSteps';
-import { getMediaScreen, pickMedia, sendMedia } from './support/mediaSteps';
+import { getMediaScreen, pickMedia, sendPickedFiles } from './support/mediaSteps';
 import type { Phone } from './support/Phone';
 
 const CAPTION = 'Our view for June';
@@ -28,7 +28,7 @@ test.describe('sending', () => {
   test('a photo arrives with its thumbnail and caption', async ({
     pairedPhones: { initiator, joiner },
   }) => {
-    await sendMedia(initiator, ['sunset'], CAPTION);
+    await sendPickedFiles(initiator, ['sunset'], CAPTION);
 
     await expect(joiner.getMessageRow(CAPTION).getByTestId('thumbnail')).toBeVisible();
     await expect(initiator.page.getByRole('img', { name: 'Delivered' })).toBeVisible();
@@ -37,7 +37,7 @@ test.describe('sending', () => {
   test('several photos arrive in the picked order', async ({
     pairedPhones: { initiator, joiner },
   }) => {
-    await sendMedia(initiator, ['sunset', 'lighthouse', 'balloons']);
+    await sendPickedFiles(initiator, ['sunset', 'lighthouse', 'balloons']);
 
     await expect
       .poll(() => readPhotoOrientations(joiner))

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { getSwitch, setPasscode } from './support/lockSteps';
-import { sendMedia } from './support/mediaSteps';
+import { sendPickedFiles } from './support/mediaSteps';
 import type { Phone } from './support/Phone';
 import {
   chooseSetting,
@@ -133,7 +133,7 @@ test('the storage row counts a photo that arrives', async ({
 }) => {
   await initiator.pressButton('Settings');
 
-  await sendMedia(joiner, ['sunset']);
+  await sendPickedFiles(joiner, ['sunset']);
 
   await expect(getSettingsRow(initiator, 'Media and storage')).toContainText(/[1-9]\d* KB/);
 });

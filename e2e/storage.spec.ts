@@ -1,6 +1,6 @@
 import type { HistoryMessage } from './support/createPairedStorage';
 import { test as baseTest, expect, type PairedPhones } from './support/fixtures';
-import { getMediaScreen, openStorage, sendMedia } from './support/mediaSteps';
+import { getMediaScreen, openStorage, sendPickedFiles } from './support/mediaSteps';
 import { deleteMessage, getBubble } from './support/actionSteps';
 import type { Phone } from './support/Phone';
 import { chooseSetting } from './support/settingsSteps';
@@ -117,7 +117,7 @@ test('a photo first displayed in the gallery disappears from it', async ({
 }) => {
   await openStorage(joiner);
   await chooseSetting(initiator, 'Disappearing messages', '1 hour');
-  await sendMedia(initiator, ['sunset']);
+  await sendPickedFiles(initiator, ['sunset']);
   const timerSql = 'SELECT kind FROM messages WHERE expires_at IS NOT NULL';
   await expect.poll(() => joiner.queryDatabase(timerSql)).toEqual([['photo']]);
 

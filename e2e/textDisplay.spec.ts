@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 
 import { getBubble, openMessageMenu, selectMessageAction } from './support/actionSteps';
 import { expect, test } from './support/fixtures';
-import { sendMedia } from './support/mediaSteps';
+import { sendPickedFiles } from './support/mediaSteps';
 import { chooseSetting, setNickname } from './support/settingsSteps';
 
 /** True if any line of `text` intersects the footer of `row`. */
@@ -47,7 +47,7 @@ test.describe('a link', () => {
   });
 
   test('works in a caption', async ({ pairedPhones: { initiator, joiner } }) => {
-    await sendMedia(initiator, ['sunset'], `From ${url}`);
+    await sendPickedFiles(initiator, ['sunset'], `From ${url}`);
 
     await expect(joiner.page.getByRole('link')).toHaveText(url);
   });

@@ -1,11 +1,16 @@
 import { expect, test } from './support/fixtures';
-import { getMediaScreen, pickMedia, readPositionSeconds, sendMedia } from './support/mediaSteps';
+import {
+  getMediaScreen,
+  pickMedia,
+  readPositionSeconds,
+  sendPickedFiles,
+} from './support/mediaSteps';
 import { readOverLimitVideo } from './support/samples';
 
 const VIDEO_LABEL = 'Video, 0:06';
 
 test('a sent video plays on the other phone', async ({ pairedPhones: { initiator, joiner } }) => {
-  await sendMedia(initiator, ['video']);
+  await sendPickedFiles(initiator, ['video']);
 
   await joiner.pressButton(VIDEO_LABEL);
 
@@ -71,7 +76,7 @@ test.describe('the preview', () => {
 test.describe('while an upload is stalled', () => {
   test.beforeEach(async ({ pairedPhones: { initiator } }) => {
     await initiator.stallChunks({ fromIndex: 1 });
-    await sendMedia(initiator, ['video']);
+    await sendPickedFiles(initiator, ['video']);
   });
 
   test('a text arrives', async ({ pairedPhones: { initiator, joiner } }) => {
@@ -90,7 +95,7 @@ test.describe('while an upload is stalled', () => {
 
 test('a stopped download can be resumed', async ({ pairedPhones: { initiator, joiner } }) => {
   await joiner.stallChunks({ fromIndex: 1 });
-  await sendMedia(initiator, ['video']);
+  await sendPickedFiles(initiator, ['video']);
   await joiner.pressButton('Stop download');
   await expect(joiner.getButton('Download')).toBeVisible();
   await joiner.resumeChunks();

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { sendMedia } from '../support/mediaSteps';
+import { sendPickedFiles } from '../support/mediaSteps';
 import type { Phone } from '../support/Phone';
 import { captureState } from './captureState';
 
@@ -12,7 +12,7 @@ test('transfers in progress', async ({ createDemoPhones }) => {
   await theo.stallChunks({ fromIndex: 1 });
   await mira.stallChunks({ fromIndex: 1 });
 
-  await sendMedia(theo, ['video']);
+  await sendPickedFiles(theo, ['video']);
   await expect(theo.getButton('Cancel sending')).toBeInViewport();
   await captureState(theo, 'media/uploading');
 
@@ -36,12 +36,12 @@ test('failed transfers', async ({ createDemoPhones }) => {
   const { theo, mira } = await createDemoPhones();
 
   await rejectChunks(mira, 404);
-  await sendMedia(theo, ['sunset'], 'Last night from the roof');
+  await sendPickedFiles(theo, ['sunset'], 'Last night from the roof');
   await expect(mira.getMessageRow("This photo didn't arrive")).toBeVisible();
   await captureState(mira, 'media/download-failed');
 
   await rejectChunks(mira, 413);
-  await sendMedia(mira, ['balloons']);
+  await sendPickedFiles(mira, ['balloons']);
   await expect(mira.getMessageRow('Retry')).toBeVisible();
   await captureState(mira, 'media/upload-failed');
 });

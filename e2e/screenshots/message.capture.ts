@@ -7,7 +7,7 @@ import {
   selectMessageAction,
 } from '../support/actionSteps';
 import { expect, test } from '../support/fixtures';
-import { sendMedia } from '../support/mediaSteps';
+import { sendPickedFiles } from '../support/mediaSteps';
 import type { Phone } from '../support/Phone';
 import { captureState } from './captureState';
 import { rewriteHistory } from './rewriteHistory';
@@ -69,7 +69,7 @@ test('message statuses', async ({ createPairedPhones }) => {
 
   await initiator.setAirplaneMode(false);
   await initiator.stallChunks();
-  await sendMedia(initiator, ['sunset'], 'From the deck');
+  await sendPickedFiles(initiator, ['sunset'], 'From the deck');
   await captureMenu(initiator, initiator.page.getByText('From the deck'), 'message/menu-uploading');
 });
 

@@ -29,7 +29,11 @@ export async function pickMedia(
 }
 
 /** Starts and ends at Chat. */
-export async function sendMedia(phone: Phone, files: PickerFiles, caption = ''): Promise<void> {
+export async function sendPickedFiles(
+  phone: Phone,
+  files: PickerFiles,
+  caption = '',
+): Promise<void> {
   await pickMedia(phone, files);
   await phone.getField('Caption').fill(caption);
   await phone.pressButton('Send');

@@ -1,4 +1,4 @@
-import { createMediaClients, createStalledUpload, loadMessages } from '../media/helpers';
+import { createMediaClients, createStalledUpload, loadTimelineMessages } from '../media/helpers';
 import {
   countRoomEnvelopes,
   readMessageColumn,
@@ -97,7 +97,10 @@ describe.each([EDIT, DELETION])("$name of the other person's message", ({ applyC
     await waitForEmptyQueues(peer);
 
     expect(alteredPayloads).toEqual([[expect.stringContaining(messageId)]]);
-    expect(await loadMessages(author)).toMatchObject([UNCHANGED_MESSAGE, UNCHANGED_MESSAGE]);
+    expect(await loadTimelineMessages(author)).toMatchObject([
+      UNCHANGED_MESSAGE,
+      UNCHANGED_MESSAGE,
+    ]);
   });
 });
 

@@ -6,7 +6,7 @@ import { getPeerRole } from '@/crypto';
 import { seed } from '@/crypto/__tests__/support/seed';
 import { hasContent } from '@/services';
 
-import { loadMessages } from '../media/helpers';
+import { loadTimelineMessages } from '../media/helpers';
 import {
   createPairedClients,
   startRelayProcess,
@@ -33,7 +33,7 @@ afterAll(() => relay.stop());
 async function loadContent(client: TestClient) {
   const { role } = client.conversation.pairing;
   const peerRole = getPeerRole(role);
-  const messages = await loadMessages(client);
+  const messages = await loadTimelineMessages(client);
   return Object.fromEntries(
     messages.filter(hasContent).map((message) => [
       message.id,

@@ -5,7 +5,7 @@ import {
   createStalledUpload,
   expectPolledValue,
   listPrivateFiles,
-  loadMessages,
+  loadTimelineMessages,
 } from '../media/helpers';
 import {
   countRoomEnvelopes,
@@ -141,7 +141,9 @@ describe('a deletion for both', () => {
     await deleteForBoth(sender, messageId);
     await waitForEmptyQueues(sender, recipient);
 
-    expect(await loadMessages(recipient)).toMatchObject([{ kind: 'deleted', attachment: null }]);
+    expect(await loadTimelineMessages(recipient)).toMatchObject([
+      { kind: 'deleted', attachment: null },
+    ]);
     await expectPolledValue(() => listPrivateFiles(recipient), []);
     await expectPolledValue(() => countRoomEnvelopes(relay, sender), 0);
     expect(await countRelayChunks(relay, recipient)).toBe(0);
@@ -195,6 +197,6 @@ describe('a recipient who deletes for me', () => {
     await sender.conversation.sender.retryMessage(messageId);
     await waitForOutgoingStatus(sender, 'delivered');
 
-    expect(await loadMessages(recipient)).toEqual([]);
+    expect(await loadTimelineMessages(recipient)).toEqual([]);
   });
 });

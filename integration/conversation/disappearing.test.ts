@@ -2,7 +2,7 @@ import {
   createMediaClients,
   expectPolledValue,
   listPrivateFiles,
-  loadMessages,
+  loadTimelineMessages,
   waitForMessageStatus,
 } from '../media/helpers';
 import {
@@ -43,7 +43,7 @@ async function createClientsWithHourTimer() {
 }
 
 async function displayMessages(client: TestClient): Promise<void> {
-  await client.conversation.disappearing.markDisplayed(await loadMessages(client));
+  await client.conversation.disappearing.markDisplayed(await loadTimelineMessages(client));
 }
 
 function getSetting({ conversation }: TestClient) {
@@ -67,7 +67,7 @@ describe('a timer change', () => {
       await deliverText(sender, setting);
     }
 
-    const texts = (await loadMessages(recipient)).filter(({ kind }) => kind === 'text');
+    const texts = (await loadTimelineMessages(recipient)).filter(({ kind }) => kind === 'text');
     const lifetimes = texts.map(({ lifetimeMs }) => lifetimeMs);
     expect(lifetimes).toEqual([null, HOUR_MS, DAY_MS, 7 * DAY_MS, null]);
   });
@@ -189,7 +189,7 @@ describe("the recipient's copy", () => {
   it('keeps its timer across a relaunch', async () => {
     const { recipient, messageId } = await createDisplayedPhoto();
     await recipient.relaunch();
-    await loadMessages(recipient);
+    await loadTimelineMessages(recipient);
 
     recipient.device.clock.advance(HOUR_MS);
 

@@ -1,6 +1,6 @@
 import type { Message } from '@/services';
 
-import { loadMessages, sendFiles } from '../media/helpers';
+import { loadTimelineMessages, sendFiles } from '../media/helpers';
 import { createPhoto } from '../media/sampleFiles';
 import { waitForOutgoingStatus, waitUntil, type TestClient } from '../support';
 
@@ -68,7 +68,7 @@ export async function sendFailedText(
 }
 
 export async function findMessage(client: TestClient, id: string): Promise<Message | undefined> {
-  return (await loadMessages(client)).find((message) => message.id === id);
+  return (await loadTimelineMessages(client)).find((message) => message.id === id);
 }
 
 export function listTablesContaining({ device }: TestClient, text: string): string[] {

@@ -23,7 +23,7 @@ import {
   deliverFiles,
   expectReceivedFile,
   loadFirstMediaMessage,
-  loadMessages,
+  loadTimelineMessages,
   readPlaintext,
   sendFiles,
 } from './helpers';
@@ -65,7 +65,7 @@ it('delivers several photos in order, with the caption on the first', async () =
     'the ferry',
   );
 
-  expect(await loadMessages(recipient)).toMatchObject([
+  expect(await loadTimelineMessages(recipient)).toMatchObject([
     { body: 'the ferry', attachment: { sizeBytes: MEBIBYTE } },
     { body: null, attachment: { sizeBytes: 20 } },
     { body: null, attachment: { sizeBytes: 10 } },

@@ -99,13 +99,13 @@ export function getSelection(client: TestClient) {
   return client.app.mediaSelection.state.get();
 }
 
-export async function loadMessages({ conversation }: TestClient): Promise<Message[]> {
+export async function loadTimelineMessages({ conversation }: TestClient): Promise<Message[]> {
   await conversation.timeline.open();
   return conversation.timeline.state.get().messages;
 }
 
 export async function loadFirstMediaMessage(client: TestClient): Promise<MediaMessage> {
-  const message = (await loadMessages(client)).find(isMediaMessage);
+  const message = (await loadTimelineMessages(client)).find(isMediaMessage);
   if (!message) throw new Error('timeline has no media message');
   return message;
 }

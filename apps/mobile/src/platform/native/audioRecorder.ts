@@ -57,19 +57,19 @@ function monitorRecorder(recorder: NativeRecorder, listener: RecordingListener) 
     if (isFinished) reportInterruption();
   });
 
-  function unsubscribe(): void {
+  function removeListeners(): void {
     clearInterval(timer);
     subscription.remove();
   }
 
   function reportInterruption(): void {
-    unsubscribe();
+    removeListeners();
     listener.onInterrupted();
   }
 
   return {
     stop(): number {
-      unsubscribe();
+      removeListeners();
       return recorder.isRecording ? recorder.getStatus().durationMillis : lastDurationMs;
     },
   };

@@ -75,14 +75,15 @@ describe('a batch statement that is planned while its tables are empty', () => {
     return rows.join('\n').match(/Scan.* on (envelopes|receipts) .*\n.*/g) ?? [];
   }
 
-  it.each([`insert_envelopes('[]', 1, 1)`, `acknowledge_envelopes('[]')`, `delete_receipts('[]')`])(
-    'finds rows by primary key or ctid in %s',
-    async (statementCall) => {
-      const keyLookup: unknown = expect.stringMatching(/Index Cond: .+ AND .+|TID Cond/);
+  it.each([
+    `insert_envelopes('[]', 1, 1, 1, 1)`,
+    `acknowledge_envelopes('[]')`,
+    `delete_receipts('[]')`,
+  ])('finds rows by primary key or ctid in %s', async (statementCall) => {
+    const keyLookup: unknown = expect.stringMatching(/Index Cond: .+ AND .+|TID Cond/);
 
-      const scans = await listScans(statementCall);
+    const scans = await listScans(statementCall);
 
-      expect(scans).toEqual([keyLookup, keyLookup]);
-    },
-  );
+    expect(scans).toEqual([keyLookup, keyLookup]);
+  });
 });

@@ -49,7 +49,6 @@ export function MessageList({ ref, timelineState, jumpRequest, isNewMessage }: M
     useAutoScroll({
       items,
       hasNewer,
-      unreadCount,
       isSuspended: isJumping,
     });
   const { highlightedId, highlightOpacity } = useJumpScroll(listRef, target, () => {

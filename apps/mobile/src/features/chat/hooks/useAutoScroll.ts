@@ -10,12 +10,16 @@ const ROUNDING_TOLERANCE = 1;
 interface AutoScrollOptions {
   items: ListItem[];
   hasNewer: boolean;
-  unreadCount: number;
   isSuspended: boolean;
 }
 
 function getEndOffset(list: FlashListRef<ListItem>): number {
   return list.getChildContainerDimensions().height - list.getWindowSize().height;
+}
+
+/** Several unread messages are read from their start. The timeline's count lags behind `items`. */
+function hasBacklog(items: ListItem[]): boolean {
+  return items.filter((item) => item.type === 'message' && item.message.readAt === null).length > 1;
 }
 
 /** The unread marker's offset, if scrolling to the end would move the marker out of view. */
@@ -30,7 +34,7 @@ function findMarkerStopOffset(list: FlashListRef<ListItem>, items: ListItem[]): 
  * Keeps the newest message in view until the reader scrolls up. FlashList's own
  * `autoscrollToBottomThreshold` loses the end during a burst and cannot stop at the unread marker.
  */
-export function useAutoScroll({ items, hasNewer, unreadCount, isSuspended }: AutoScrollOptions) {
+export function useAutoScroll({ items, hasNewer, isSuspended }: AutoScrollOptions) {
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const previousOffsetRef = useRef(0);
   const [isEnabled, setIsEnabled] = useState(() => findUnreadMarkerIndex(items) === undefined);
@@ -43,8 +47,7 @@ export function useAutoScroll({ items, hasNewer, unreadCount, isSuspended }: Aut
   function applyAutoScroll() {
     const list = listRef.current;
     if (!list || !isEnabled || hasNewer || isSuspended) return;
-    // Several unread messages are a backlog, which is read from its start.
-    const stopOffset = unreadCount > 1 ? findMarkerStopOffset(list, items) : null;
+    const stopOffset = hasBacklog(items) ? findMarkerStopOffset(list, items) : null;
     if (stopOffset === null) {
       scrollToEnd();
     } else {

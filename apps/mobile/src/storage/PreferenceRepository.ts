@@ -12,6 +12,9 @@ export type DisappearingSetting = (typeof DISAPPEARING_SETTINGS)[number];
 export interface UnpairRecord {
   outgoingRequest: { id: string; requestedAt: number } | null;
   incomingRequestId: string | null;
+  /** The highest `revision` among each phone's requests and declines. */
+  ownRevision: number;
+  peerRevision: number;
   /** `confirmed`: the peer agreed to this phone's request. `endedByPeer`: it erased on its own. */
   outcome: 'confirmed' | 'endedByPeer' | null;
 }
@@ -36,7 +39,13 @@ const DEFAULT_PREFERENCES: Preferences = {
   isTypingIndicatorEnabled: true,
   disappearing: { setting: 'off', revision: 0, authorRole: null },
   isNotificationReminderDismissed: false,
-  unpair: { outgoingRequest: null, incomingRequestId: null, outcome: null },
+  unpair: {
+    outgoingRequest: null,
+    incomingRequestId: null,
+    ownRevision: 0,
+    peerRevision: 0,
+    outcome: null,
+  },
 };
 
 /** Copies each write to `changes`, which LocalDatabase publishes after the commit. */

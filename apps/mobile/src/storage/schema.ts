@@ -99,7 +99,7 @@ export const outbox = sqliteTable('outbox', {
   acceptedAt: integer(),
   isSilent: integer({ mode: 'boolean' }).notNull().default(false),
   resendCount: integer().notNull().default(0),
-  /** JSON. After encryption only a silent payload keeps it, for an automatic resend. */
+  /** JSON. After encryption it is kept only for an automatic resend. */
   payload: text(),
   /** Null until the first transmission. Every later one repeats these bytes. */
   encryptedPayload: text({ mode: 'json' }).$type<{ ciphertext: string; nonce: string }>(),

@@ -24,14 +24,14 @@ export class DeviceEraser {
 
   constructor(private readonly options: DeviceEraserOptions) {}
 
-  /** Starts, or restarts, working through the records. */
+  /** Starts or restarts the deletion of every recorded device at the relay. */
   startRelayCleanup(): void {
     const { clock, networkMonitor } = this.options.adapters;
     this.stopRelayCleanup();
     this.cleanupController = new AbortController();
     const stopSignal = this.cleanupController.signal;
     const worker = new BackgroundWorker({ clock, stopSignal }, () =>
-      this.deleteNextDevice(stopSignal),
+      this.deleteRelayDevices(stopSignal),
     );
     runOnAbort(stopSignal, [networkMonitor.isConnected.subscribe(() => worker.schedule())]);
   }
@@ -76,15 +76,22 @@ export class DeviceEraser {
     await temporaryFiles.deleteAllFiles();
   }
 
-  private async deleteNextDevice(signal: AbortSignal): Promise<boolean> {
+  private async deleteRelayDevices(signal: AbortSignal): Promise<boolean> {
     if (!this.options.adapters.networkMonitor.isConnected.get()) return false;
-    const [record] = await this.mutex.runExclusive(() => this.readRecords());
+    const records = await this.mutex.runExclusive(() => this.readRecords());
     // An unfinished erase needs its record to resume.
-    if (!record || (await this.wasEraseInterrupted())) return false;
+    if (records.length === 0 || (await this.wasEraseInterrupted())) return false;
 
-    await deleteRelayDevice(this.options, record, signal);
-    await this.mutex.runExclusive(() => this.removeRecord(record.deviceId));
-    return true;
+    // A record can wait for days for the peer's quota, and must not block the others.
+    const results = await Promise.allSettled(
+      records.map(async (record) => {
+        await deleteRelayDevice(this.options, record, signal);
+        await this.mutex.runExclusive(() => this.removeRecord(record.deviceId));
+      }),
+    );
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+    return false;
   }
 
   private async readRecords(): Promise<ErasedDevice[]> {

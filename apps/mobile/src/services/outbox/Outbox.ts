@@ -2,7 +2,13 @@ import { invariant } from 'es-toolkit';
 import { v4 as generateUuid } from 'uuid';
 
 import { isRetryableError, type RequestResult } from '@/relay';
-import type { PayloadCiphertext, FinalEnvelope, NewOutboxEntry, Repositories } from '@/storage';
+import type {
+  FinalEnvelope,
+  NewOutboxEntry,
+  OutboxEntry,
+  PayloadCiphertext,
+  Repositories,
+} from '@/storage';
 
 import type { Payload } from '../payloads/payload';
 import { runWithCipher } from '../payloads/payloadCipher';
@@ -12,13 +18,12 @@ import { discardUpload } from '../shared/discardUpload';
 import { runOnAbort } from '../shared/runOnAbort';
 import { DeferredEnvelopes } from './DeferredEnvelopes';
 import { recordAcceptances, recordFailures } from './deliveryStatus';
-import { getEnvelopeRouting } from './envelopeRouting';
+import { getEnvelopeRouting, isResentAutomatically } from './envelopeRouting';
 
 const BATCH_SIZE = 25;
 
 interface Transmission {
-  envelopeId: string;
-  isSilent?: boolean;
+  entry: OutboxEntry;
   result: RequestResult<'envelope:send'>;
 }
 
@@ -83,10 +88,8 @@ export class Outbox {
     if (requests.length === 0) return this.deferredEnvelopes.clearIfDue();
 
     const transmissions = await Promise.all(
-      requests.map(async ({ eventName, envelope }) => ({
-        envelopeId: envelope.id,
-        attachmentId: envelope.attachmentId,
-        isSilent: envelope.isSilent,
+      requests.map(async ({ entry, eventName, envelope }) => ({
+        entry,
         result: await relay.request(eventName, envelope),
       })),
     );
@@ -94,13 +97,13 @@ export class Outbox {
       this.recordResults(repositories, transmissions),
     );
 
-    for (const { attachmentId, result } of transmissions) {
+    for (const { entry, result } of transmissions) {
       const isRefused = !result.ok && !isRetryableError(result.error);
-      if (attachmentId && isRefused) void discardUpload(this.context, attachmentId);
+      if (entry.attachmentId && isRefused) void discardUpload(this.context, entry.attachmentId);
     }
-    for (const { envelopeId, result } of transmissions) {
+    for (const { entry, result } of transmissions) {
       if (!result.ok && isRetryableError(result.error)) {
-        throw new Error(`envelope ${envelopeId} failed with retryable error ${result.error}`);
+        throw new Error(`envelope ${entry.envelopeId} failed with retryable error ${result.error}`);
       }
     }
     return true;
@@ -114,14 +117,17 @@ export class Outbox {
     return runWithCipher(repositories, this.context.pairing, async (cipher) => {
       const requests = [];
       for (const entry of entries) {
-        const { envelopeId, payload, isSilent } = entry;
+        const { envelopeId, payload } = entry;
         let { encryptedPayload } = entry;
         if (!encryptedPayload) {
           invariant(payload, `outbox entry ${envelopeId} has neither payload nor ciphertext`);
           encryptedPayload = cipher.encryptPayload(envelopeId, payload);
-          await outbox.update(envelopeId, { encryptedPayload, payload: isSilent ? payload : null });
+          await outbox.update(envelopeId, {
+            encryptedPayload,
+            payload: isResentAutomatically(entry) ? payload : null,
+          });
         }
-        requests.push(this.buildRequest(entry, encryptedPayload));
+        requests.push({ entry, ...this.buildRequest(entry, encryptedPayload) });
       }
       return requests;
     });
@@ -146,14 +152,14 @@ export class Outbox {
   private async recordResults(repositories: Repositories, transmissions: Transmission[]) {
     const acceptedIds = [];
     const failedIds = [];
-    for (const { envelopeId, isSilent, result } of transmissions) {
+    for (const { entry, result } of transmissions) {
       if (result.ok) {
-        acceptedIds.push(envelopeId);
-      } else if (isSilent && result.error === 'quota_exceeded') {
-        // A silent payload has no retry button, and an immediate resend would be refused too.
-        this.deferredEnvelopes.addId(envelopeId);
+        acceptedIds.push(entry.envelopeId);
+      } else if (result.error === 'quota_exceeded' && isResentAutomatically(entry)) {
+        // An immediate resend would be refused too.
+        this.deferredEnvelopes.addId(entry.envelopeId);
       } else if (!isRetryableError(result.error)) {
-        failedIds.push(envelopeId);
+        failedIds.push(entry.envelopeId);
       }
     }
     await recordAcceptances(repositories, acceptedIds, this.context.clock.now());

@@ -38,7 +38,7 @@ export class ReceiptProcessor {
     );
     this.receipts.splice(0, batch.length);
     for (const { envelopeId } of batch) void relay.acknowledge('receipt:ack', { envelopeId });
-    // A failed silent payload has been queued again.
+    // A failed payload may have been queued again.
     if (batch.some(({ status }) => status === 'failed')) this.outbox.scheduleSend();
     return true;
   }

@@ -3,6 +3,8 @@ import { v4 as generateUuid } from 'uuid';
 
 import type { OutboxEntry, Repositories } from '@/storage';
 
+import { isResentAutomatically } from './envelopeRouting';
+
 // A status changes only through the message's outbox entry, and a receipt deletes that entry.
 // A late acceptance or a repeated receipt therefore changes nothing, and `delivered` is final.
 
@@ -48,9 +50,7 @@ export async function recordFailures(
 ): Promise<void> {
   const entries = await repositories.outbox.deleteMany(envelopeIds);
   await repositories.messages.updateStatuses(getCarriedMessageIds(entries), { status: 'failed' });
-  for (const entry of entries) {
-    if (entry.isSilent) await resendSilentEntry(repositories, entry);
-  }
+  for (const entry of entries.filter(isResentAutomatically)) await resendEntry(repositories, entry);
 }
 
 async function recordDeliveries(
@@ -68,8 +68,8 @@ async function recordDeliveries(
   }
 }
 
-/** A silent payload has no retry button, so it goes out again in a new envelope. */
-async function resendSilentEntry({ outbox }: Repositories, entry: OutboxEntry): Promise<void> {
+/** Queues the payload in a new envelope. `payload` is null if its message was deleted meanwhile. */
+async function resendEntry({ outbox }: Repositories, entry: OutboxEntry): Promise<void> {
   const { eventName, messageId, isSilent, payload, resendCount } = entry;
   if (payload === null || resendCount >= MAX_RESEND_COUNT) return;
   await outbox.insert({

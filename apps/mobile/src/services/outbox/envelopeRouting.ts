@@ -7,6 +7,11 @@ type EnvelopeRouting = Pick<
   'eventName' | 'messageId' | 'attachmentId' | 'isSilent'
 >;
 
+/** True for silent and unpair payloads. A message has a retry button instead. */
+export function isResentAutomatically({ eventName, isSilent = false }: EnvelopeRouting): boolean {
+  return isSilent || eventName !== 'envelope:send';
+}
+
 /** The relay event that carries a payload, and the message that it concerns. */
 export function getEnvelopeRouting(payload: Payload): EnvelopeRouting {
   switch (payload.type) {

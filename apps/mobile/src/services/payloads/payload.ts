@@ -72,8 +72,12 @@ const disappearingSchema = headerSchema.extend({
 });
 
 const unpairSchemas = [
-  headerSchema.extend({ type: z.literal('unpairRequest') }),
-  headerSchema.extend({ type: z.literal('unpairDecline'), requestId: z.uuid() }),
+  headerSchema.extend({ type: z.literal('unpairRequest'), revision: revisionSchema }),
+  headerSchema.extend({
+    type: z.literal('unpairDecline'),
+    requestId: z.uuid(),
+    revision: revisionSchema,
+  }),
   headerSchema.extend({ type: z.literal('unpairConfirm'), requestId: z.uuid() }),
   headerSchema.extend({ type: z.literal('eraseNotice') }),
 ] as const;

@@ -4,7 +4,7 @@ import { computed, type ReadableAtom } from 'nanostores';
 import type { FinalEnvelope, Repositories, UnpairRecord } from '@/storage';
 
 import type { Outbox } from '../outbox/Outbox';
-import { insertNotice } from '../payloads/notices';
+import { insertNotice, type NoticeCode } from '../payloads/notices';
 import type { Payload } from '../payloads/payload';
 import { createPayloadHeader } from '../payloads/payloadBuilders';
 import type { ConversationContext } from '../shared/conversationContext';
@@ -43,36 +43,31 @@ export class UnpairService {
     return this.context.database.runTransaction(async (repositories) => {
       const record = await repositories.preferences.get('unpair');
       if (record.outgoingRequest) return;
-      const outgoingRequest = { id: header.id, requestedAt: header.sentAt };
-      await repositories.preferences.set('unpair', { ...record, outgoingRequest });
-      await this.outbox.enqueuePayload(repositories, { ...header, type: 'unpairRequest' });
+      const revision = record.ownRevision + 1;
+      await repositories.preferences.set('unpair', {
+        ...record,
+        outgoingRequest: { id: header.id, requestedAt: header.sentAt },
+        ownRevision: revision,
+      });
+      const payload = { ...header, type: 'unpairRequest', revision } as const;
+      await this.outbox.enqueuePayload(repositories, payload);
     });
   }
 
   withdrawRequest(): Promise<void> {
     return this.context.database.runTransaction(async (repositories) => {
-      const record = await repositories.preferences.get('unpair');
-      if (!record.outgoingRequest) return;
-      await repositories.preferences.set('unpair', { ...record, outgoingRequest: null });
-      const header = await this.enqueueDecline(repositories, record.outgoingRequest.id);
-      await insertNotice(repositories, header, { code: 'unpairWithdrawn', isOutgoing: true });
+      const { outgoingRequest } = await repositories.preferences.get('unpair');
+      if (outgoingRequest)
+        await this.sendDecline(repositories, outgoingRequest.id, 'unpairWithdrawn');
     });
   }
 
-  /** Also withdraws this phone's own request, if the two requests crossed. */
   declineRequest(): Promise<void> {
     return this.context.database.runTransaction(async (repositories) => {
-      const { incomingRequestId, outgoingRequest, outcome } =
-        await repositories.preferences.get('unpair');
-      if (!incomingRequestId) return;
-      await repositories.preferences.set('unpair', {
-        incomingRequestId: null,
-        outgoingRequest: null,
-        outcome,
-      });
-      const header = await this.enqueueDecline(repositories, incomingRequestId);
-      await insertNotice(repositories, header, { code: 'unpairDeclined', isOutgoing: true });
-      if (outgoingRequest) await this.enqueueDecline(repositories, outgoingRequest.id);
+      const record = await repositories.preferences.get('unpair');
+      if (!record.incomingRequestId) return;
+      await repositories.preferences.set('unpair', { ...record, incomingRequestId: null });
+      await this.sendDecline(repositories, record.incomingRequestId, 'unpairDeclined');
     });
   }
 
@@ -91,10 +86,19 @@ export class UnpairService {
     await this.eraseWithFinalPayload({ ...header, type: 'eraseNotice' });
   }
 
-  private async enqueueDecline(repositories: Repositories, requestId: string) {
+  /** Ends this phone's own request too, if it crossed the one that `requestId` names. */
+  private async sendDecline(repositories: Repositories, requestId: string, code: NoticeCode) {
+    const record = await repositories.preferences.get('unpair');
+    const revision = record.ownRevision + 1;
+    await repositories.preferences.set('unpair', {
+      ...record,
+      outgoingRequest: null,
+      ownRevision: revision,
+    });
     const header = createPayloadHeader(this.context.clock);
-    await this.outbox.enqueuePayload(repositories, { ...header, type: 'unpairDecline', requestId });
-    return header;
+    const payload = { ...header, type: 'unpairDecline', requestId, revision } as const;
+    await this.outbox.enqueuePayload(repositories, payload);
+    await insertNotice(repositories, header, { code, isOutgoing: true });
   }
 
   private async eraseWithFinalPayload(payload: Payload): Promise<void> {

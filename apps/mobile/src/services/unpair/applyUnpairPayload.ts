@@ -3,33 +3,43 @@ import type { Repositories, UnpairRecord } from '@/storage';
 import { insertNotice, type NoticeCode } from '../payloads/notices';
 import type { UnpairPayload } from '../payloads/payload';
 
-interface Transition {
-  changes: Partial<UnpairRecord>;
-  notice?: NoticeCode;
+/**
+ * Each request or decline replaces the peer's earlier request. A resend can change their order, so
+ * the highest revision wins.
+ */
+function replaceIncomingRequest(
+  record: UnpairRecord,
+  incomingRequestId: string | null,
+  revision: number,
+): UnpairRecord {
+  if (revision <= record.peerRevision) return record;
+  return { ...record, incomingRequestId, peerRevision: revision };
 }
 
-function getTransition(record: UnpairRecord, payload: UnpairPayload): Transition {
+function getNextRecord(record: UnpairRecord, payload: UnpairPayload): UnpairRecord {
+  const outgoingRequestId = record.outgoingRequest?.id;
   switch (payload.type) {
     case 'unpairRequest':
-      return { changes: { incomingRequestId: payload.id } };
+      return replaceIncomingRequest(record, payload.id, payload.revision);
     case 'unpairDecline':
-      if (payload.requestId === record.outgoingRequest?.id) {
-        return {
-          changes: { outgoingRequest: null, incomingRequestId: null },
-          notice: 'unpairDeclined',
-        };
-      }
-      if (payload.requestId === record.incomingRequestId) {
-        return { changes: { incomingRequestId: null }, notice: 'unpairWithdrawn' };
-      }
-      return { changes: {} };
-    case 'unpairConfirm': {
-      const isPendingRequest = payload.requestId === record.outgoingRequest?.id;
-      return { changes: { outcome: isPendingRequest ? 'confirmed' : 'endedByPeer' } };
-    }
+      return {
+        ...replaceIncomingRequest(record, null, payload.revision),
+        outgoingRequest: payload.requestId === outgoingRequestId ? null : record.outgoingRequest,
+      };
+    case 'unpairConfirm':
+      return {
+        ...record,
+        outcome: payload.requestId === outgoingRequestId ? 'confirmed' : 'endedByPeer',
+      };
     case 'eraseNotice':
-      return { changes: { outcome: 'endedByPeer' } };
+      return { ...record, outcome: 'endedByPeer' };
   }
+}
+
+function getNoticeCode(record: UnpairRecord, nextRecord: UnpairRecord): NoticeCode | null {
+  if (record.outgoingRequest && !nextRecord.outgoingRequest) return 'unpairDeclined';
+  if (record.incomingRequestId && !nextRecord.incomingRequestId) return 'unpairWithdrawn';
+  return null;
 }
 
 export async function applyUnpairPayload(
@@ -37,7 +47,8 @@ export async function applyUnpairPayload(
   payload: UnpairPayload,
 ): Promise<void> {
   const record = await repositories.preferences.get('unpair');
-  const { changes, notice } = getTransition(record, payload);
-  await repositories.preferences.set('unpair', { ...record, ...changes });
-  if (notice) await insertNotice(repositories, payload, { code: notice, isOutgoing: false });
+  const nextRecord = getNextRecord(record, payload);
+  await repositories.preferences.set('unpair', nextRecord);
+  const code = getNoticeCode(record, nextRecord);
+  if (code) await insertNotice(repositories, payload, { code, isOutgoing: false });
 }

@@ -30,8 +30,8 @@ const FIELDS_BY_TYPE: Record<Payload['type'], object> = {
   reaction: { targetId: ID, emoji: '👍', revision: 1 },
   deletion: { targetId: ID },
   disappearing: { setting: 'day', revision: 1 },
-  unpairRequest: {},
-  unpairDecline: { requestId: ID },
+  unpairRequest: { revision: 1 },
+  unpairDecline: { requestId: ID, revision: 1 },
   unpairConfirm: { requestId: ID },
   eraseNotice: {},
 };

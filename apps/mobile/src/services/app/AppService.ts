@@ -13,6 +13,7 @@ import { DeviceEraser } from '../erase/DeviceEraser';
 import { LockService } from '../lock/LockService';
 import { StoreKeyProtector } from '../lock/StoreKeyProtector';
 import { MediaSelection } from '../media/MediaSelection';
+import type { UnsavedRecordingStore } from '../media/VoiceRecorder';
 import { AppearanceService } from '../settings/AppearanceService';
 import { classifyLaunchError, type AppState, type EraseReason } from './appState';
 import { generateIdentity } from './identity';
@@ -40,6 +41,7 @@ export class AppService {
   private readonly protector: StoreKeyProtector;
   private readonly eraser: DeviceEraser;
   private readonly sessionManager: SessionManager;
+  private readonly unsavedRecording: UnsavedRecordingStore = atom(null);
   private unsubscribeFromVisibility: (() => void) | null = null;
 
   constructor(private readonly options: AppServiceOptions) {
@@ -55,6 +57,7 @@ export class AppService {
       ...options,
       secureItems: this.secureItems,
       mediaSelection: this.mediaSelection,
+      unsavedRecording: this.unsavedRecording,
       resetDevice: () => this.runTransition(['ready'], () => this.resetDevice()),
       eraseDevice: (finalEnvelope) =>
         this.runTransition(['ready', 'locked'], () => this.eraseDevice('unpaired', finalEnvelope)),
@@ -77,7 +80,7 @@ export class AppService {
         this.lockIfInBackground();
       });
       await Promise.all([this.lock.refreshBiometricType(), this.deleteUnusedPlaintext()]);
-      await this.reportFailure(() => this.restoreStoredState());
+      await this.catchLaunchFailure(() => this.restoreStoredState());
       this.eraser.startRelayCleanup();
     });
   }
@@ -123,7 +126,7 @@ export class AppService {
     });
   }
 
-  private async reportFailure(task: () => Promise<void>): Promise<void> {
+  private async catchLaunchFailure(task: () => Promise<void>): Promise<void> {
     try {
       await task();
     } catch (error) {
@@ -161,7 +164,7 @@ export class AppService {
 
     this.state.set({ status: 'locked' });
     void this.runTransition(['locked'], () =>
-      this.reportFailure(async () => {
+      this.catchLaunchFailure(async () => {
         // A removal of the passcode was in progress, and without one nothing could unlock the app.
         if (!this.lock.settings.get().hasPasscode) return this.state.set(state);
         await state.session.finishPendingWork(LOCK_SEND_TIMEOUT_MS);
@@ -181,13 +184,14 @@ export class AppService {
   private async eraseLocalData(finalEnvelope?: FinalEnvelope): Promise<void> {
     await this.sessionManager.closeSession();
     this.mediaSelection.clear();
+    this.unsavedRecording.set(null);
     await this.eraser.eraseLocalData(finalEnvelope);
     await Promise.all([this.protector.loadRecord(), this.appearance.loadSetting()]);
   }
 
   private async resetDevice(): Promise<void> {
     this.state.set({ status: 'launching' });
-    await this.reportFailure(() => this.openNewSession());
+    await this.catchLaunchFailure(() => this.openNewSession());
   }
 
   private async openNewSession(): Promise<void> {
@@ -206,7 +210,7 @@ export class AppService {
 
   /** A failure must not keep the user from their history. The next launch or lock tries again. */
   private async deleteUnusedPlaintext(): Promise<void> {
-    if (this.mediaSelection.holdsFiles) return;
+    if (this.mediaSelection.holdsFiles || this.unsavedRecording.get()) return;
     await this.options.adapters.temporaryFiles.deleteAllFiles().catch(() => {});
   }
 }

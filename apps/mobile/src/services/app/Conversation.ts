@@ -10,7 +10,7 @@ import { Inbox } from '../inbox/Inbox';
 import { MediaReader } from '../media/MediaReader';
 import type { MediaSelection } from '../media/MediaSelection';
 import { MediaSender } from '../media/MediaSender';
-import { VoiceRecorder } from '../media/VoiceRecorder';
+import { VoiceRecorder, type UnsavedRecordingStore } from '../media/VoiceRecorder';
 import { DraftStore } from '../messaging/DraftStore';
 import { SendService } from '../messaging/SendService';
 import { Timeline } from '../messaging/Timeline';
@@ -25,6 +25,7 @@ import { UnpairService } from '../unpair/UnpairService';
 interface ConversationOptions {
   envelopeQueue: EnvelopeQueue;
   mediaSelection: MediaSelection;
+  unsavedRecording: UnsavedRecordingStore;
   eraseDevice: (finalEnvelope?: FinalEnvelope) => Promise<void>;
 }
 
@@ -61,7 +62,7 @@ export class Conversation {
     this.transfers = new TransferService(context, this.outbox);
     this.mediaSender = new MediaSender(context, options.mediaSelection, this.sender);
     this.mediaReader = new MediaReader(context);
-    this.voiceRecorder = new VoiceRecorder(context, this.sender);
+    this.voiceRecorder = new VoiceRecorder(context, this.sender, options.unsavedRecording);
     this.unpair = new UnpairService(context, this.outbox, options.eraseDevice);
 
     const runningServices = [

@@ -6,6 +6,7 @@ import { KeyStore, LocalDatabase, type FinalEnvelope, type SecureItems } from '@
 
 import { EnvelopeQueue } from '../inbox/EnvelopeQueue';
 import type { MediaSelection } from '../media/MediaSelection';
+import type { UnsavedRecordingStore } from '../media/VoiceRecorder';
 import { NotificationService } from '../notifications/NotificationService';
 import { PairingService, type SealedPairing } from '../pairing';
 import { runOnAbort } from '../shared/runOnAbort';
@@ -20,6 +21,7 @@ export interface SessionOptions {
   secureItems: SecureItems;
   identity: Identity;
   mediaSelection: MediaSelection;
+  unsavedRecording: UnsavedRecordingStore;
   resetDevice: () => Promise<void>;
   eraseDevice: (finalEnvelope?: FinalEnvelope) => Promise<void>;
 }
@@ -118,7 +120,8 @@ export class Session {
 
   private openConversation(pairing: SealedPairing): void {
     if (this.conversation.get()) return;
-    const { adapters, relayUrl, identity, mediaSelection, eraseDevice } = this.options;
+    const { adapters, relayUrl, identity, mediaSelection, unsavedRecording, eraseDevice } =
+      this.options;
     const { database, relay, envelopeQueue } = this;
     const context = {
       pairing,
@@ -130,7 +133,7 @@ export class Session {
       stopSignal: this.stopController.signal,
     };
     this.conversation.set(
-      new Conversation(context, { envelopeQueue, mediaSelection, eraseDevice }),
+      new Conversation(context, { envelopeQueue, mediaSelection, unsavedRecording, eraseDevice }),
     );
   }
 

@@ -48,9 +48,13 @@ export class StoreKeyProtector {
   }
 
   async readBiometricCopy(): Promise<BiometricKeyResult> {
-    if (!this.getPasscodeRecord().isBiometricEnabled) return { status: 'invalidated' };
+    const { isBiometricEnabled, failedAttempts } = this.getPasscodeRecord();
+    if (!isBiometricEnabled) return { status: 'invalidated' };
     const result = await this.adapters.biometrics.readKey();
-    if (result.status === 'accepted') await this.updatePasscodeRecord({ failedAttempts: 0 });
+    // An unconditional write would fail the unlock on a full disk.
+    if (result.status === 'accepted' && failedAttempts > 0) {
+      await this.updatePasscodeRecord({ failedAttempts: 0 });
+    }
     if (result.status === 'invalidated') await this.deleteBiometricCopy();
     return result;
   }

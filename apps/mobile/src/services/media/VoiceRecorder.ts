@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { atom } from 'nanostores';
+import { atom, type WritableAtom } from 'nanostores';
 
 import type { ActiveRecording, EncodedFile } from '@/platform';
 import type { StoredFile } from '@/storage';
@@ -16,14 +16,20 @@ const MIN_DURATION_MS = 500;
 const RECENT_LEVEL_COUNT = 40;
 const { maxDurationMs } = MEDIA_LIMITS.voice;
 
-type Recording = EncodedFile & { durationMs: number };
+type Recording = EncodedFile & { durationMs: number; waveform: number[] };
+
+/**
+ * A plaintext recording that could not be saved as a draft. It belongs to the app and not to the
+ * session, because the user leaves the app to free space, which can lock it.
+ */
+export type UnsavedRecordingStore = WritableAtom<Recording | null>;
 
 /** In `review` the draft is encrypted and durable. In `unsaved` it could not be written. */
 export type VoiceRecorderState =
   | { status: 'idle' }
   | { status: 'recording'; durationMs: number; levels: number[] }
   | { status: 'review'; draft: StoredFile }
-  | ({ status: 'unsaved' } & Recording);
+  | { status: 'unsaved' };
 
 /** `permissionGranted`: the system prompt interrupted the press, so nothing is recording. */
 export type RecordingStartResult = 'started' | 'permissionGranted' | 'permissionDenied';
@@ -39,9 +45,11 @@ export class VoiceRecorder {
   constructor(
     private readonly context: ConversationContext,
     private readonly sender: SendService,
+    private readonly unsavedRecording: UnsavedRecordingStore,
   ) {
     const { voiceDraft } = context.database.preferences.get();
     if (voiceDraft) this.state.set({ status: 'review', draft: voiceDraft });
+    else if (unsavedRecording.get()) this.state.set({ status: 'unsaved' });
   }
 
   startRecording(): Promise<RecordingStartResult> {
@@ -75,8 +83,8 @@ export class VoiceRecorder {
 
   sendRecording(): Promise<'sent' | 'tooShort'> {
     return this.mutex.runExclusive(async () => {
-      const previousState = this.state.get();
-      if (previousState.status === 'unsaved') await this.saveDraft(previousState);
+      const unsavedRecording = this.unsavedRecording.get();
+      if (unsavedRecording) await this.saveDraft(unsavedRecording);
       else await this.finishRecording();
 
       const state = this.state.get();
@@ -99,9 +107,7 @@ export class VoiceRecorder {
         this.state.set({ status: 'idle' });
         await adapters.privateFiles.deleteDirectory(getFileDirectory(state.draft.id));
       } else {
-        await this.deleteRecording(
-          state.status === 'unsaved' ? state : await this.releaseMicrophone(),
-        );
+        await this.deleteRecording(this.unsavedRecording.get() ?? (await this.releaseMicrophone()));
       }
     });
   }
@@ -124,22 +130,26 @@ export class VoiceRecorder {
     else await this.saveDraft(recording);
   }
 
-  private async releaseMicrophone(): Promise<Recording | undefined> {
+  private async releaseMicrophone(): Promise<Recording | null> {
     const { activeRecording } = this;
+    if (!activeRecording) return null;
     this.activeRecording = null;
     try {
-      return await activeRecording?.stop();
+      return { ...(await activeRecording.stop()), waveform: computeWaveform(this.levels) };
     } catch (error) {
       this.state.set({ status: 'idle' });
       throw error;
     }
   }
 
-  private async deleteRecording(recording: Recording | undefined): Promise<void> {
+  private async deleteRecording(recording: Recording | null): Promise<void> {
     this.state.set({ status: 'idle' });
-    if (recording) {
-      await deleteTemporaryFiles(this.context.adapters.temporaryFiles, [recording.uri]);
-    }
+    if (recording) await this.deletePlaintext(recording);
+  }
+
+  private deletePlaintext({ uri }: Recording): Promise<void> {
+    this.unsavedRecording.set(null);
+    return deleteTemporaryFiles(this.context.adapters.temporaryFiles, [uri]);
   }
 
   private async saveDraft(recording: Recording): Promise<void> {
@@ -147,7 +157,7 @@ export class VoiceRecorder {
     const description = {
       mediaType: recording.mediaType,
       durationMs: Math.min(Math.round(recording.durationMs), maxDurationMs),
-      waveform: computeWaveform(this.levels),
+      waveform: recording.waveform,
     };
     const saveReference = async (draft: StoredFile) => {
       await database.runTransaction(({ preferences }) => preferences.set('voiceDraft', draft));
@@ -159,9 +169,10 @@ export class VoiceRecorder {
         storeFile(this.context, { kind: 'voice', content, description, saveReference }),
       );
     } catch (error) {
-      this.state.set({ ...recording, status: 'unsaved' });
+      this.unsavedRecording.set(recording);
+      this.state.set({ status: 'unsaved' });
       throw error;
     }
-    await deleteTemporaryFiles(adapters.temporaryFiles, [recording.uri]);
+    await this.deletePlaintext(recording);
   }
 }

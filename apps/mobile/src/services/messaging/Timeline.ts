@@ -163,20 +163,22 @@ export class Timeline {
       else if (isInWindow) messagesById.set(message.id, message);
       if (!message.isOutgoing) this.unreadCounter.schedule();
     }
-    const firstUnreadId = this.moveUnreadMarker(state.firstUnreadId, changes);
+    const firstUnreadId = this.moveUnreadMarker(state, changes);
     this.state.set({ ...state, messages: [...messagesById.values()], hasNewer, firstUnreadId });
     // Deletions emptied the window. If this load fails, the next `open` repeats it.
     if (messagesById.size === 0 && (state.hasOlder || hasNewer)) this.open().catch(() => {});
   }
 
   /** Messages written during the reader's absence arrive only after the window has loaded. */
-  private moveUnreadMarker(currentId: string | null, changes: MessageChange[]): string | null {
-    let firstUnreadId = currentId;
-    for (const { message } of changes.filter((change) => change.type === 'inserted')) {
+  private moveUnreadMarker(state: TimelineState, changes: MessageChange[]): string | null {
+    let { firstUnreadId } = state;
+    const hasUnreadBelowMarker = firstUnreadId !== null && state.unreadCount > 0;
+    for (const { type, message } of changes) {
+      if (type !== 'inserted' || message.kind === 'notice') continue;
       const wasWrittenDuringAbsence = message.createdAt < (this.returnedAt ?? 0);
       this.returnedAt = null;
       if (message.isOutgoing) firstUnreadId = null;
-      else if (wasWrittenDuringAbsence) firstUnreadId = message.id;
+      else if (wasWrittenDuringAbsence && !hasUnreadBelowMarker) firstUnreadId = message.id;
     }
     return firstUnreadId;
   }

@@ -18,7 +18,7 @@ import { serverEventSchemas } from './serverEventSchemas';
 import { waitForDelay, waitForValue } from './waiting';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
-/** One dropped connection is routine on a phone and does not deserve a banner. */
+/** One dropped connection is routine on a phone, so it does not set `unreachable`. */
 const UNREACHABLE_FAILURE_COUNT = 2;
 
 /** `offline`: the phone has no network. `unreachable`: it has, but the relay does not answer. */

@@ -2,7 +2,7 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import type { paths } from './api.generated';
 
-/** 401 passes when the device has registered again. */
+/** 401 is transient, because the socket connection registers the device again. */
 const RETRYABLE_STATUSES = [401, 408, 429];
 
 export type HttpClient = Client<paths>;

@@ -3,7 +3,7 @@ import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { orphanCandidates } from './schema';
 
-/** Spares a launch from listing every stored file, which blocks JavaScript on the phone. */
+/** Avoids listing every stored file at launch, which blocks JavaScript on the phone. */
 export class OrphanCandidateRepository {
   constructor(private readonly orm: SqliteRemoteDatabase) {}
 

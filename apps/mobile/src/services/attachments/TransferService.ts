@@ -7,7 +7,7 @@ import type { ConversationContext } from '../shared/conversationContext';
 import { runOnAbort } from '../shared/runOnAbort';
 import { TransferWorker, type ProgressStore } from './TransferWorker';
 
-/** Videos have their own queues, so that a long one does not hold up a photo or a voice note. */
+/** Videos have their own queues, so that a long one does not block a photo or a voice note. */
 const QUEUES: TransferQueue[] = [
   { isOutgoing: true, isVideo: false },
   { isOutgoing: true, isVideo: true },
@@ -74,7 +74,7 @@ export class TransferService {
     if (message.kind === 'text') return;
     const isTransferring = type !== 'deleted' && message.status === 'queued';
     for (const worker of this.workers) {
-      if (!isTransferring) worker.abortAttempt(message.id);
+      if (!isTransferring) worker.abortAttemptForMessage(message.id);
       worker.schedule();
     }
   }

@@ -19,7 +19,7 @@ export interface TransferProgress {
 
 export type ProgressStore = MapStore<Record<string, TransferProgress | undefined>>;
 
-/** Runs the transfers of one queue in order, and resumes each until it succeeds or fails for good. */
+/** Runs the transfers of one queue in order, and resumes each until it succeeds or fails permanently. */
 export class TransferWorker {
   private readonly worker: BackgroundWorker;
   private activeAttempt: { messageId: string; abortController: AbortController } | null = null;
@@ -41,9 +41,12 @@ export class TransferWorker {
     return this.worker.waitUntilIdle();
   }
 
-  /** Aborts the running attempt, or only one that belongs to `messageId`. */
-  abortAttempt(messageId = this.activeAttempt?.messageId): void {
-    if (this.activeAttempt?.messageId === messageId) this.activeAttempt?.abortController.abort();
+  abortAttempt(): void {
+    this.activeAttempt?.abortController.abort();
+  }
+
+  abortAttemptForMessage(messageId: string): void {
+    if (this.activeAttempt?.messageId === messageId) this.abortAttempt();
   }
 
   private async runNextTransfer(): Promise<boolean> {
@@ -79,11 +82,11 @@ export class TransferWorker {
   }
 
   private async copyFile(transfer: Transfer, message: StoredFile, signal: AbortSignal) {
-    let transferredBytes = this.progress.get()[message.id]?.transferredBytes ?? -1;
+    const getReportedBytes = () => this.progress.get()[message.id]?.transferredBytes;
     const onProgress = (fraction: number) => {
-      const currentBytes = Math.round(fraction * message.attachment.sizeBytes);
-      if (currentBytes === transferredBytes) return;
-      transferredBytes = currentBytes;
+      const transferredBytes = Math.round(fraction * message.attachment.sizeBytes);
+      // A retry first reports the same value, which resets neither isStorageFull nor the backoff.
+      if (transferredBytes === getReportedBytes()) return;
       this.progress.setKey(message.id, { transferredBytes, isStorageFull: false });
       this.worker.resetBackoff();
     };
@@ -99,6 +102,7 @@ export class TransferWorker {
       });
     } catch (error) {
       if (error instanceof ChunkWriteError) {
+        const transferredBytes = getReportedBytes() ?? 0;
         this.progress.setKey(message.id, { transferredBytes, isStorageFull: true });
       }
       throw error;

@@ -73,9 +73,9 @@ export class MessageChanger {
   deleteForBoth(messageId: string): Promise<void> {
     return this.runWithMessage(messageId, async (repositories, message) => {
       if (!message.isOutgoing || !hasContent(message)) return;
-      const mustTellPeer = await couldReachPeer(repositories, message);
+      const mustNotifyPeer = await couldReachPeer(repositories, message);
       await dropUnsentPayloads(repositories, messageId);
-      if (!mustTellPeer) return repositories.messages.delete(messageId);
+      if (!mustNotifyPeer) return repositories.messages.delete(messageId);
 
       const header = this.createHeader(messageId);
       await removeContent(repositories, message, header.sentAt);

@@ -21,7 +21,7 @@ interface MediaImportOptions {
   saveReference: (file: StoredFile) => Promise<void>;
 }
 
-/** One picked item's way to an encrypted file without metadata. */
+/** Converts one picked item to an encrypted file without metadata. */
 export class MediaImport {
   private readonly intermediateUris: string[] = [];
 

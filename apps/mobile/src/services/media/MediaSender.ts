@@ -10,7 +10,7 @@ import type { MediaSelection, SelectedItem } from './MediaSelection';
 
 const WRITE_CHECK_SIZE = 4 * 1024 * 1024;
 
-/** A full disk can pass. Every other error is a property of the file. */
+/** A full disk is transient. Every other error is a property of the file. */
 export function isSendableItem({ error }: SelectedItem): boolean {
   return error === null || error.cause === 'storageFull';
 }

@@ -6,7 +6,11 @@ test('gallery and viewer', async ({ createDemoPhones }) => {
   const { theo } = await createDemoPhones();
   const tiles = theo.page.getByTestId('gallery-tile');
 
+  await theo.setFault('isDatabaseStalled', true);
   await openStorage(theo);
+  await captureState(theo, 'storage/loading');
+
+  await theo.setFault('isDatabaseStalled', false);
   await expect(tiles.getByTestId('thumbnail')).toHaveCount(6);
   await captureState(theo, 'storage/gallery');
 

@@ -8,7 +8,12 @@ test('search', async ({ createDemoPhones }) => {
   await expect(theo.page.getByRole('heading', { name: 'Search your messages' })).toBeVisible();
   await captureState(theo, 'search/no-query');
 
+  await theo.setFault('isDatabaseStalled', true);
   await theo.getField('Search messages').fill('the');
+  await expect(theo.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureState(theo, 'search/loading');
+
+  await theo.setFault('isDatabaseStalled', false);
   await expect(theo.page.getByTestId('history-row').first()).toBeVisible();
   await captureState(theo, 'search/results');
 

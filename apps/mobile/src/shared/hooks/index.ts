@@ -6,6 +6,7 @@ export { useDateFormat } from './useDateFormat';
 export { useDayLabel } from './useDayLabel';
 export { useDeletionListener } from './useDeletionListener';
 export { useDisplayTracking } from './useDisplayTracking';
+export { useFadeProgress } from './useFadeProgress';
 export { useHistoryQuery } from './useHistoryQuery';
 export { useIconScale } from './useIconScale';
 export { useIsNarrowWindow } from './useIsNarrowWindow';

@@ -1,28 +1,18 @@
-import { ActivityIndicator } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { StatusPanel } from '@/shared/components';
-import { useTheme } from '@/theme';
 
-import { styles } from './styles/QueryStatus.styles';
+import { Skeleton } from './Skeleton';
 
 interface QueryStatusProps {
   status: 'loading' | 'failed';
+  /** The shape of the content, shown while it loads. */
+  placeholder: ReactNode;
   onRetry: () => void;
 }
 
-export function QueryStatus({ status, onRetry }: QueryStatusProps) {
-  const { colors } = useTheme();
-
-  if (status === 'loading') {
-    return (
-      <ActivityIndicator
-        aria-label="Loading"
-        size="large"
-        color={colors.primary}
-        style={styles.spinner}
-      />
-    );
-  }
+export function QueryStatus({ status, placeholder, onRetry }: QueryStatusProps) {
+  if (status === 'loading') return <Skeleton>{placeholder}</Skeleton>;
 
   return (
     <StatusPanel

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useFadeProgress } from '../hooks/useFadeProgress';
+import { useFadeProgress } from '@/shared/hooks';
 
 interface FadeInViewProps {
   delayMs?: number;

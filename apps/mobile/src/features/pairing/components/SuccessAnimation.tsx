@@ -9,9 +9,9 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Halo, SealLogo } from '@/shared/components';
+import { useFadeProgress } from '@/shared/hooks';
 import { triggerSuccessHaptic } from '@/shared/utils';
 
-import { useFadeProgress } from '../hooks/useFadeProgress';
 import { RingPair } from './RingPair';
 import { styles } from './styles/SuccessAnimation.styles';
 

@@ -33,6 +33,10 @@ export function useSearchResults(text: string) {
     if (data?.hasMore && data.query === query) setRequest({ query, pageCount: data.pageCount + 1 });
   }
 
+  // Earlier results stay visible during a search, but an empty query has none to show.
+  const isFirstSearchPending = request.query !== '' && results.data?.query === '';
+  if (isFirstSearchPending) return { ...results, status: 'loading' as const, loadNextPage };
+
   return { ...results, loadNextPage };
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { HistoryScreen, QueryStatus } from '@/features/history';
+import { HistoryScreen, QueryStatus, SkeletonRows } from '@/features/history';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { ResultList } from '../components/ResultList';
@@ -20,7 +20,11 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
         {search.status === 'loaded' ? (
           <ResultList results={search.data} onEndReached={search.loadNextPage} />
         ) : (
-          <QueryStatus status={search.status} onRetry={search.retryQuery} />
+          <QueryStatus
+            status={search.status}
+            placeholder={<SkeletonRows variant="row" />}
+            onRetry={search.retryQuery}
+          />
         )}
       </KeyboardAvoidingView>
     </HistoryScreen>

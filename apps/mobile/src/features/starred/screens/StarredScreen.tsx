@@ -1,4 +1,4 @@
-import { HistoryScreen, QueryStatus } from '@/features/history';
+import { HistoryScreen, QueryStatus, SkeletonRows } from '@/features/history';
 import type { RootScreenProps } from '@/navigation/routes';
 import { TopBar } from '@/shared/components';
 
@@ -14,7 +14,11 @@ export function StarredScreen({ navigation }: RootScreenProps<'Starred'>) {
       {starred.status === 'loaded' ? (
         <StarredList messages={starred.data} onUnstar={starred.removeStar} />
       ) : (
-        <QueryStatus status={starred.status} onRetry={starred.retryQuery} />
+        <QueryStatus
+          status={starred.status}
+          placeholder={<SkeletonRows variant="card" />}
+          onRetry={starred.retryQuery}
+        />
       )}
     </HistoryScreen>
   );

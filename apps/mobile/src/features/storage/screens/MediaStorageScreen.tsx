@@ -4,6 +4,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 import { TopBar } from '@/shared/components';
 
 import { SelectionBar } from '../components/SelectionBar';
+import { SkeletonGallery } from '../components/SkeletonGallery';
 import { StorageList } from '../components/StorageList';
 import { useItemSelection } from '../hooks/useItemSelection';
 
@@ -25,7 +26,11 @@ export function MediaStorageScreen({ navigation }: RootScreenProps<'MediaStorage
       {media.status === 'loaded' ? (
         <StorageList messages={messages} selection={selection} />
       ) : (
-        <QueryStatus status={media.status} onRetry={media.retryQuery} />
+        <QueryStatus
+          status={media.status}
+          placeholder={<SkeletonGallery />}
+          onRetry={media.retryQuery}
+        />
       )}
       {selection.isActive && (
         <SelectionBar messages={selection.messages} onDeleted={selection.endSelection} />

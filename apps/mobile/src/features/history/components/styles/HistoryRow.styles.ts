@@ -32,6 +32,7 @@ export const buildStyles = ({ colors }: Theme) =>
       backgroundColor: colors.outline,
     },
     text: { flex: 1, gap: 2 },
+    skeletonText: { flex: 1, justifyContent: 'center', gap: 10 },
     textBesideAction: { marginEnd: sizes.touchTarget - spacing.sm },
     // The date wraps below the title on a narrow screen or at a large text size.
     heading: {

@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { delay } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import { atom } from 'nanostores';
 
 import { useSearchResults } from '../useSearchResults';
@@ -30,6 +30,23 @@ describe('useSearchResults', () => {
 
     expect(result.current.data?.messages).toEqual([{ body: 'latest' }]);
   });
+
+  it.each([
+    { previousText: '', expectedStatus: 'loading' },
+    { previousText: 'fer', expectedStatus: 'loaded' },
+  ])(
+    'is $expectedStatus during a search that follows "$previousText"',
+    async ({ previousText, expectedStatus }) => {
+      const { result, rerender } = renderHook(useSearchResults, { initialProps: previousText });
+      await runTimers();
+      searchMessages.mockReturnValue(new Promise(noop));
+
+      rerender('ferry');
+      await runTimers();
+
+      expect(result.current.status).toBe(expectedStatus);
+    },
+  );
 
   it('reports a failed read', async () => {
     searchMessages.mockRejectedValue(new Error('disk I/O error'));

@@ -9,6 +9,7 @@ const TILE_PADDING = 2;
 export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     header: { gap: spacing.lg, paddingVertical: spacing.sm, paddingHorizontal: gutters.settings },
+    skeletonCard: { gap: spacing.xl, paddingHorizontal: spacing.lg },
     emptyGallery: { alignItems: 'center', padding: spacing.xxl },
     emptyTitle: { marginTop: spacing.md },
     month: {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { ReduceMotion, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 
-import { FADE_TIMING } from '@/shared/animations';
+import { FADE_TIMING } from '../animations';
 
 /** Runs from 0 to 1 after `delayMs`. Under Reduce Motion, it is the only animation that remains. */
 export function useFadeProgress(delayMs: number) {

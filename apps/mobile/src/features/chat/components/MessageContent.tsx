@@ -45,6 +45,7 @@ export function MessageContent({ message, timeLabel }: MessageFooterProps): Reac
           quote={quote}
           caption={text ? textContent : null}
           overlayFooter={<MessageFooter message={message} timeLabel={timeLabel} isOverMedia />}
+          footer={footer}
         />
       ) : null;
     case 'voice':

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { MediaMessage } from '@/services';
@@ -5,40 +6,41 @@ import { AppText } from '@/shared/components';
 import { useStyles } from '@/shared/hooks';
 import { formatByteSize } from '@/shared/utils';
 
-import type { TransferStatus } from '../utils/transferStatus';
 import { buildStyles } from './styles/TransferError.styles';
+
+type ErrorStatus = 'storageFull' | 'downloadFailed';
 
 interface TransferErrorProps {
   message: MediaMessage;
-  status: TransferStatus;
+  status: ErrorStatus;
+  footer: ReactNode;
 }
 
-/** Renders nothing unless `status` is a download error. */
-export function TransferError({ message, status }: TransferErrorProps) {
+export function TransferError({ message, status, footer }: TransferErrorProps) {
   const styles = useStyles(buildStyles);
-  const error = describeDownloadError(message, status);
-  if (!error) return null;
+  const { title, description } = describeDownloadError(message, status);
 
   return (
-    <View accessible style={styles.container}>
-      <AppText variant="secondaryStrong" color="danger">
-        {error.title}
-      </AppText>
-      <AppText variant="caption">{error.description}</AppText>
+    <View style={styles.container}>
+      <View accessible style={styles.text}>
+        <AppText variant="secondaryStrong" color="danger">
+          {title}
+        </AppText>
+        <AppText variant="caption">{description}</AppText>
+      </View>
+      {footer}
     </View>
   );
 }
 
-function describeDownloadError({ kind, attachment }: MediaMessage, status: TransferStatus) {
+function describeDownloadError({ kind, attachment }: MediaMessage, status: ErrorStatus) {
   switch (status) {
     case 'storageFull':
       return {
         title: 'This phone is full',
-        description: `Free up ${formatByteSize(attachment.sizeBytes)} to receive it.`,
+        description: `Free up ${formatByteSize(attachment.sizeBytes)} first.`,
       };
     case 'downloadFailed':
       return { title: `This ${kind} didn't arrive`, description: 'Ask for it to be sent again.' };
-    default:
-      return null;
   }
 }

@@ -24,6 +24,8 @@ interface VisualMediaContentProps {
   caption: ReactNode;
   /** Drawn over the picture when `caption` is null. */
   overlayFooter: ReactNode;
+  /** Replaces `overlayFooter` beside a download error, which leaves the picture too low for it. */
+  footer: ReactNode;
   /** Drawn above the picture, at its width. */
   quote?: ReactNode;
 }
@@ -32,6 +34,7 @@ export function VisualMediaContent({
   message,
   caption,
   overlayFooter,
+  footer,
   quote,
 }: VisualMediaContentProps) {
   const styles = useStyles(buildStyles);
@@ -39,6 +42,8 @@ export function VisualMediaContent({
   const size = computeBubbleSize(getAspectRatio(message), useWindowDimensions().width);
   const transfer = useTransfer(message);
   const isVideo = message.kind === 'video';
+  const { status } = transfer;
+  const hasError = status === 'storageFull' || status === 'downloadFailed';
   const badgeText = buildBadgeText(message, transfer);
 
   function openViewer() {
@@ -72,23 +77,25 @@ export function VisualMediaContent({
                 </AppText>
               </View>
             )}
-            {isVideo && transfer.status === 'idle' && (
+            {isVideo && status === 'idle' && (
               <View style={[styles.circle, styles.playCircle]}>
                 <Icon name="play" size={24} color="onPrimary" />
               </View>
             )}
           </Pressable>
           <TransferButton transfer={transfer} sizeBytes={message.attachment.sizeBytes} />
-          {transfer.status === 'downloadFailed' && (
+          {status === 'downloadFailed' && (
             <View style={styles.circle}>
               <Icon name="cloud-offline-outline" size={24} color="onPrimary" />
             </View>
           )}
-          {caption === null && (
+          {caption === null && !hasError && (
             <View style={[styles.badge, styles.footerBadge]}>{overlayFooter}</View>
           )}
         </View>
-        <TransferError message={message} status={transfer.status} />
+        {hasError && (
+          <TransferError message={message} status={status} footer={caption === null && footer} />
+        )}
       </View>
       {caption}
     </View>

@@ -11,6 +11,11 @@ import {
 import { RelaySocketInterceptor } from '../support/RelaySocketInterceptor';
 import { captureState, captureStateWithText } from './captureState';
 
+/** Unlike the `isDiskFull` fault, this lets the provisional pairing be written first. */
+const REJECT_SEALED_AT_SQL = `
+  CREATE TRIGGER reject_sealed_at BEFORE UPDATE OF sealed_at ON pairing
+  BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`;
+
 test('Pair Choice and Show Code', async ({ relay, createPhone }) => {
   const phone = await createPhone('initiator');
   await phone.pressButton('Begin');
@@ -113,7 +118,11 @@ test('Shared Secret and Sealed', async ({ joinedPhones: { initiator, joiner } })
   await submitSecret(joiner, SHARED_SECRET);
   await captureStateWithText(joiner, 'shared-secret/comparing', 'Both phones are checking');
 
+  await joiner.queryDatabase(REJECT_SEALED_AT_SQL);
   await joiner.setFault('isKeyDerivationStalled', false);
+  await captureStateWithText(joiner, 'shared-secret/storage-full', 'Almost sealed');
+
+  await joiner.queryDatabase('DROP TRIGGER reject_sealed_at');
   await captureStateWithText(joiner, 'sealed/fingerprint', 'This space now belongs');
 });
 

@@ -10,9 +10,27 @@ import { RingPair } from './RingPair';
 import { StepHeader } from './StepHeader';
 import { styles } from './styles/ComparisonProgress.styles';
 
+const PHASES = {
+  waiting: {
+    title: 'Comparing…',
+    description: 'Waiting for your person to type the shared secret. Keep Sotto open.',
+    ringPosition: 'apart',
+  },
+  comparing: {
+    title: 'Comparing…',
+    description: 'Both phones are checking for a match, without revealing either secret.',
+    ringPosition: 'touching',
+  },
+  saving: {
+    title: 'Almost sealed',
+    description: 'Your secrets match. Only one step is left on this phone.',
+    ringPosition: 'interlocked',
+  },
+} as const;
+
 const SAVE_FAILURE_NOTICE = {
   title: "Your pairing isn't saved yet",
-  message: 'The secrets match. Free up some space and Sotto will finish by itself.',
+  message: 'Free up some space and Sotto will finish by itself.',
 };
 
 interface ComparisonProgressProps {
@@ -30,9 +48,8 @@ export function ComparisonProgress({
 }: ComparisonProgressProps) {
   const { isNarrow } = useLayoutSize();
   const isPeerPending = peerSecretExpiresAt !== null;
-  const description = isPeerPending
-    ? 'Waiting for your person to type the shared secret. Keep Sotto open.'
-    : 'Both phones are checking for a match, without revealing either secret.';
+  const comparisonPhase = isPeerPending ? PHASES.waiting : PHASES.comparing;
+  const { title, description, ringPosition } = hasSaveFailed ? PHASES.saving : comparisonPhase;
   useAnnouncement(description);
 
   return (
@@ -42,11 +59,11 @@ export function ComparisonProgress({
         hasSaveFailed ? <Notice tone="danger" {...SAVE_FAILURE_NOTICE} /> : <ConnectionNotice />
       }
     >
-      <StepHeader step={3} title="Comparing…" description={description} />
+      <StepHeader step={3} title={title} description={description} />
       <View style={styles.illustration}>
         <RingPair
           ringSize={isNarrow ? 104 : 128}
-          position={isPeerPending ? 'apart' : 'touching'}
+          position={ringPosition}
           isPeerPending={isPeerPending}
           isDrifting
         />

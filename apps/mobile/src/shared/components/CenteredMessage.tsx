@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
-import { AppText } from './AppText';
+import { HeadingBlock } from './HeadingBlock';
 import { styles } from './styles/CenteredMessage.styles';
 
 interface CenteredMessageProps extends Pick<
@@ -29,12 +29,7 @@ export function CenteredMessage({
       contentContainerStyle={styles.content}
     >
       {illustration}
-      <AppText role="heading" variant="subtitle" align="center" style={styles.title}>
-        {title}
-      </AppText>
-      <AppText color="textMuted" align="center" style={styles.description}>
-        {description}
-      </AppText>
+      <HeadingBlock size="small" title={title} description={description} style={styles.heading} />
       {action ? <View style={styles.action}>{action}</View> : null}
     </ScrollView>
   );

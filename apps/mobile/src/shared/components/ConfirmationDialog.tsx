@@ -2,8 +2,8 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles } from '../hooks/useStyles';
-import { AppText } from './AppText';
 import { Button } from './Button';
+import { HeadingBlock } from './HeadingBlock';
 import { buildStyles } from './styles/ConfirmationDialog.styles';
 
 interface ConfirmationDialogProps {
@@ -49,12 +49,7 @@ export function ConfirmationDialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            <AppText role="heading" variant="subtitle" align="center">
-              {title}
-            </AppText>
-            <AppText color="textMuted" align="center" style={styles.message}>
-              {message}
-            </AppText>
+            <HeadingBlock size="small" title={title} description={message} style={styles.heading} />
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'danger' : 'primary'}

@@ -3,11 +3,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Icon, IconButton } from '@/shared/components';
+import { AppText, IconButton, PeerAvatar } from '@/shared/components';
 import { useConversation, usePeerName, useStyles } from '@/shared/hooks';
 import { useTheme } from '@/theme';
 
-import { getInitial } from '../utils/getInitial';
 import { ConversationSubtitle } from './ConversationSubtitle';
 import { buildStyles } from './styles/ConversationHeader.styles';
 
@@ -31,15 +30,7 @@ export function ConversationHeader({ onOpenSearch, onOpenSettings }: Conversatio
       style={{ paddingTop: insets.top }}
     >
       <View style={styles.bar}>
-        <View aria-hidden testID="peer-avatar" style={styles.avatar}>
-          {nickname ? (
-            <AppText variant="headline" color="primary" allowFontScaling={false}>
-              {getInitial(nickname)}
-            </AppText>
-          ) : (
-            <Icon name="heart" size={20} color="primary" />
-          )}
-        </View>
+        <PeerAvatar nickname={nickname} />
         <View style={styles.titles}>
           <AppText
             role="heading"

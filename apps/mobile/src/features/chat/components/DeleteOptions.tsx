@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { Message } from '@/services';
-import { AppText, Button } from '@/shared/components';
+import { Button, HeadingBlock } from '@/shared/components';
 import { usePeerName } from '@/shared/hooks';
 
 import { useIsReadOnly } from '../hooks/useIsReadOnly';
@@ -14,6 +14,9 @@ export function DeleteOptions({ message, onClose }: { message: Message; onClose:
   const { deleteForMe, deleteForBoth } = useMessageMutations(message);
   const isReadOnly = useIsReadOnly();
   const canDeleteForBoth = message.isOutgoing && canRespondTo(message, isReadOnly);
+  const description = canDeleteForBoth
+    ? `If you delete it for both, ${midSentencePeerName} sees that a message was deleted. There is no undo.`
+    : 'It is erased from this phone only.\nThere is no undo.';
 
   function confirmDeletion(deleteMessage: () => void) {
     onClose();
@@ -22,14 +25,12 @@ export function DeleteOptions({ message, onClose }: { message: Message; onClose:
 
   return (
     <View style={styles.options}>
-      <AppText role="heading" variant="subtitle" align="center">
-        Delete this message?
-      </AppText>
-      <AppText color="textMuted" align="center" style={styles.explanation}>
-        {canDeleteForBoth
-          ? `If you delete it for both, ${midSentencePeerName} sees that a message was deleted. There is no undo.`
-          : 'It is erased from this phone only.\nThere is no undo.'}
-      </AppText>
+      <HeadingBlock
+        size="small"
+        title="Delete this message?"
+        description={description}
+        style={styles.heading}
+      />
       {canDeleteForBoth && (
         <Button
           label="Delete for both"

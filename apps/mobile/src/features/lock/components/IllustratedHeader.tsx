@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText, Halo, Icon, type IconName } from '@/shared/components';
+import { Halo, HeadingBlock, Icon, type IconName } from '@/shared/components';
 import { useIsShortWindow } from '@/shared/hooks';
 
 import { styles } from './styles/IllustratedHeader.styles';
@@ -19,14 +19,7 @@ export function IllustratedHeader({ icon, title, description }: IllustratedHeade
       <Halo size={isShortWindow ? 96 : 168}>
         <Icon name={icon} size={isShortWindow ? 36 : 60} color="primary" />
       </Halo>
-      <View style={styles.text}>
-        <AppText role="heading" variant={isShortWindow ? 'subtitle' : 'title'} align="center">
-          {title}
-        </AppText>
-        <AppText variant={isShortWindow ? 'secondary' : 'body'} color="textMuted" align="center">
-          {description}
-        </AppText>
-      </View>
+      <HeadingBlock title={title} description={description} />
     </View>
   );
 }

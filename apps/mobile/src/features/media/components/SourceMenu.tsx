@@ -30,7 +30,7 @@ const OPTIONS = [
 export function SourceMenu({ onSelect }: { onSelect: (source: MediaSource) => void }) {
   return (
     <View>
-      <AppText role="heading" variant="headline" style={styles.title}>
+      <AppText role="heading" variant="subtitle" style={styles.title}>
         Send a photo or video
       </AppText>
       {OPTIONS.map(({ source, ...rowProps }) => (

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 
 import type { RootScreenProps } from '@/navigation/routes';
-import { AppText, Button, FeatureRow, Screen, SealLogo } from '@/shared/components';
+import { Button, FeatureRow, HeadingBlock, Screen, SealLogo } from '@/shared/components';
 import { useIsShortWindow } from '@/shared/hooks';
 
 import { useIdentityCreation } from '../hooks/useIdentityCreation';
@@ -30,22 +30,13 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
     <Animated.View entering={ENTERING_ANIMATION} style={styles.container}>
       <Screen footer={footer}>
         <View style={[styles.content, isShortWindow && styles.compactGap]}>
-          <View style={styles.header}>
+          <View style={[styles.header, isShortWindow && styles.compactGap]}>
             <SealLogo size={isShortWindow ? 72 : 112} />
-            <AppText
-              role="heading"
-              variant={isShortWindow ? 'title' : 'display'}
-              style={!isShortWindow && styles.title}
-            >
-              Sotto
-            </AppText>
-            <AppText
-              variant={isShortWindow ? 'secondary' : 'body'}
-              color="textMuted"
-              align="center"
-            >
-              One person. One private conversation.
-            </AppText>
+            <HeadingBlock
+              size="large"
+              title="Sotto"
+              description="One person. One private conversation."
+            />
           </View>
           <View style={[styles.features, isShortWindow && styles.compactGap]}>
             <FeatureRow

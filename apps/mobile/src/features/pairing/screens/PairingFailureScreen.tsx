@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { AppText, Button, Flame, Halo, Screen } from '@/shared/components';
+import { Button, Flame, Halo, HeadingBlock, Screen } from '@/shared/components';
 import { useAnnouncement } from '@/shared/hooks';
 import { triggerErrorHaptic } from '@/shared/utils';
 import { ThemeProvider } from '@/theme';
@@ -43,7 +43,6 @@ export function PairingFailureScreen() {
   useAnnouncement(message?.title);
   if (!message) return null;
 
-  const { title, description } = message;
   const haloSize = isShort ? 190 : 260;
 
   return (
@@ -58,17 +57,7 @@ export function PairingFailureScreen() {
           </Halo>
         </FadeInView>
         <FadeInView delayMs={TEXT_FADE_DELAY_MS} style={styles.summary}>
-          <AppText role="heading" variant={isShort ? 'subtitle' : 'title'} align="center">
-            {title}
-          </AppText>
-          <AppText
-            variant={isShort ? 'secondary' : 'body'}
-            color="textMuted"
-            align="center"
-            style={styles.description}
-          >
-            {description}
-          </AppText>
+          <HeadingBlock {...message} />
         </FadeInView>
       </Screen>
     </ThemeProvider>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { RootScreenProps } from '@/navigation/routes';
-import { AppText, Button, FingerprintCard, Screen } from '@/shared/components';
+import { Button, FingerprintCard, HeadingBlock, Screen } from '@/shared/components';
 import { useAnnouncement } from '@/shared/hooks';
 
 import { FadeInView } from '../components/FadeInView';
@@ -32,17 +32,11 @@ export function PairingSuccessScreen({ navigation }: RootScreenProps<'PairingSuc
         <SuccessAnimation size={isShort ? 164 : 260} />
       </View>
       <FadeInView delayMs={TEXT_FADE_DELAY_MS} style={styles.summary}>
-        <AppText role="heading" variant={isShort ? 'title' : 'display'} align="center">
-          Sealed
-        </AppText>
-        <AppText
-          variant={isShort ? 'secondary' : 'body'}
-          color="textMuted"
-          align="center"
-          style={styles.description}
-        >
-          This space now belongs to the&nbsp;two&nbsp;of&nbsp;you.
-        </AppText>
+        <HeadingBlock
+          size="large"
+          title="Sealed"
+          description={'This space now belongs to the\u00A0two\u00A0of\u00A0you.'}
+        />
         <FingerprintCard fingerprint={state.pairing.fingerprint} />
       </FadeInView>
     </Screen>

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Flame } from '@/shared/components';
+import { Flame, HeadingBlock } from '@/shared/components';
 import { useAnnouncement } from '@/shared/hooks';
 
 import { ActionFailureNotice } from './ActionFailureNotice';
@@ -32,12 +32,7 @@ export function SheetPrompt({ title, description, hasActionFailed, children }: S
       {/* Takes the initial focus, so that a hardware key cannot press the first button. */}
       <View tabIndex={0} style={styles.summary}>
         {!hasActionFailed && <Flame size={72} />}
-        <AppText role="heading" variant="subtitle" align="center" style={styles.title}>
-          {title}
-        </AppText>
-        <AppText color="textMuted" align="center">
-          {description}
-        </AppText>
+        <HeadingBlock size="small" title={title} description={description} />
       </View>
       {hasActionFailed && <ActionFailureNotice />}
       <View style={[styles.buttons, !acceptsInput && styles.inert]}>{children}</View>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentType, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AppText, Flame, Halo, Screen } from '@/shared/components';
+import { Flame, Halo, HeadingBlock, Screen } from '@/shared/components';
 import { useAnnouncement, useIsShortWindow } from '@/shared/hooks';
 
 import { ActionFailureNotice } from './ActionFailureNotice';
@@ -60,17 +60,7 @@ export function UnpairLayout({
           <Illustration size={52} />
         </View>
       )}
-      <AppText role="heading" variant={isShort ? 'subtitle' : 'title'} align="center">
-        {title}
-      </AppText>
-      <AppText
-        variant={isShort ? 'secondary' : 'body'}
-        color="textMuted"
-        align="center"
-        style={styles.description}
-      >
-        {description}
-      </AppText>
+      <HeadingBlock title={title} description={description} />
       <View style={[styles.rows, isShort && styles.compactRows]}>{children}</View>
     </Screen>
   );

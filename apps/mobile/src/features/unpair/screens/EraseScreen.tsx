@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Flame } from '@/shared/components';
+import { Flame, HeadingBlock } from '@/shared/components';
 import { useAnnouncement, useIsShortWindow, useStyles } from '@/shared/hooks';
 import { spacing, ThemeProvider } from '@/theme';
 
@@ -79,12 +79,7 @@ function EraseAnimation({ reason }: EraseScreenProps) {
       <StatusBar style="light" />
       <Animated.View style={[styles.summary, centeringStyle]}>
         <Flame size={isShort ? 64 : 96} />
-        <AppText role="heading" variant={isShort ? 'subtitle' : 'title'} align="center">
-          {title}
-        </AppText>
-        <AppText color="textMuted" align="center">
-          {description}
-        </AppText>
+        <HeadingBlock title={title} description={description} />
       </Animated.View>
       {hasScene && <EraseScene width={width} height={sceneHeight} progress={progress} />}
     </Animated.View>

@@ -4,7 +4,6 @@ import { gutters, spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: gutters.form },
-  title: { marginTop: spacing.lg, marginBottom: spacing.sm },
-  description: { maxWidth: 272 },
+  heading: { maxWidth: 272, marginTop: spacing.lg },
   action: { minWidth: 180, marginTop: spacing.xl },
 });

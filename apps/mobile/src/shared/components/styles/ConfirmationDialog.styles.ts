@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { gutters, radii, spacing, type Theme } from '@/theme';
+import { radii, spacing, type Theme } from '@/theme';
 
 export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
@@ -8,17 +8,17 @@ export const buildStyles = ({ colors }: Theme) =>
       flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingHorizontal: gutters.form,
+      paddingHorizontal: spacing.lg,
       backgroundColor: colors.scrim,
     },
     dialog: {
       width: '100%',
-      maxWidth: 360,
+      maxWidth: 342,
       maxHeight: '90%',
       borderRadius: radii.sheet,
       overflow: 'hidden',
       backgroundColor: colors.surface,
     },
     content: { gap: spacing.sm, padding: spacing.xl },
-    message: { marginBottom: spacing.lg },
+    heading: { marginBottom: spacing.lg },
   });

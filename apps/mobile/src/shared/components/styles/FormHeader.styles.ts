@@ -3,6 +3,6 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
-  header: { gap: spacing.sm, marginBottom: spacing.xl },
-  compactHeader: { gap: spacing.xs, marginBottom: spacing.md },
+  header: { marginBottom: spacing.xl },
+  compactHeader: { marginBottom: spacing.md },
 });

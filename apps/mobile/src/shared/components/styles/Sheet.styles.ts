@@ -11,7 +11,7 @@ export const buildStyles = ({ colors }: Theme) =>
       backgroundColor: colors.surface,
       pointerEvents: 'none',
     },
-    content: { paddingTop: spacing.xl, paddingHorizontal: gutters.form },
+    content: { paddingTop: spacing.xl + spacing.xs, paddingHorizontal: gutters.form },
     handle: {
       position: 'absolute',
       top: spacing.sm,

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { radii, spacing, type Theme } from '@/theme';
+import { spacing, type Theme } from '@/theme';
 
 export const buildStyles = ({ colors, colorScheme }: Theme) =>
   StyleSheet.create({
@@ -14,14 +14,6 @@ export const buildStyles = ({ colors, colorScheme }: Theme) =>
       // The dark header has the colour of the incoming bubbles that scroll under it.
       borderBottomWidth: colorScheme === 'dark' ? 1 : 0,
       borderBottomColor: colors.outline,
-    },
-    avatar: {
-      width: 40,
-      height: 40,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: radii.pill,
-      backgroundColor: colors.primaryContainer,
     },
     titles: { flex: 1, marginStart: spacing.md },
   });

@@ -4,5 +4,5 @@ import { spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   options: { gap: spacing.sm },
-  explanation: { marginBottom: spacing.lg },
+  heading: { marginBottom: spacing.lg },
 });

@@ -4,6 +4,5 @@ import { spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   illustration: { alignItems: 'center' },
-  summary: { gap: spacing.sm, marginTop: spacing.xl },
-  description: { marginBottom: spacing.lg },
+  summary: { gap: spacing.xl, marginTop: spacing.xl },
 });

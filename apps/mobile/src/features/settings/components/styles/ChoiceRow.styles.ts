@@ -4,7 +4,7 @@ import { PRESSED_OPACITY, radii, sizes, spacing, type Theme } from '@/theme';
 
 export const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    content: { gap: spacing.lg, paddingTop: spacing.xs },
+    content: { gap: spacing.lg },
     header: { gap: spacing.sm },
     option: {
       minHeight: sizes.touchTarget + spacing.sm,

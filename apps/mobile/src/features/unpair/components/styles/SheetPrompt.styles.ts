@@ -4,8 +4,7 @@ import { spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   container: { gap: spacing.md },
-  buttons: { gap: spacing.md },
+  buttons: { gap: spacing.sm },
   inert: { pointerEvents: 'none' },
-  summary: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.md },
-  title: { marginTop: spacing.xs },
+  summary: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.md },
 });

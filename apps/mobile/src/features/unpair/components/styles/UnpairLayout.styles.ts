@@ -4,8 +4,7 @@ import { spacing } from '@/theme';
 
 export const styles = StyleSheet.create({
   illustration: { marginBottom: spacing.lg },
-  compactIllustration: { alignItems: 'center', marginBottom: spacing.xs },
-  description: { marginTop: spacing.sm },
+  compactIllustration: { alignItems: 'center', marginBottom: spacing.sm },
   rows: { gap: 20, marginTop: spacing.xxl },
   compactRows: { gap: spacing.lg, marginTop: 20 },
 });

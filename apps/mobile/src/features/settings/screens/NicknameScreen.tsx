@@ -1,17 +1,28 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
 
 import type { RootScreenProps } from '@/navigation/routes';
-import { Button, ConfirmationDialog, FormHeader, Screen, TextField } from '@/shared/components';
-import { useConversation, useLeaveConfirmation, useToast } from '@/shared/hooks';
+import {
+  Button,
+  ConfirmationDialog,
+  Halo,
+  HeadingBlock,
+  PeerAvatar,
+  Screen,
+  TextField,
+} from '@/shared/components';
+import { useConversation, useIsShortWindow, useLeaveConfirmation, useToast } from '@/shared/hooks';
 import { triggerErrorHaptic } from '@/shared/utils';
 
 import { nicknameSchema } from '../utils/nicknameSchema';
+import { styles } from './styles/NicknameScreen.styles';
 
 export function NicknameScreen({ navigation }: RootScreenProps<'Nickname'>) {
   const { settings } = useConversation();
   const { showErrorToast } = useToast();
+  const isShortWindow = useIsShortWindow();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(nicknameSchema),
     defaultValues: { nickname: settings.nickname.get() ?? '' },
@@ -20,6 +31,7 @@ export function NicknameScreen({ navigation }: RootScreenProps<'Nickname'>) {
   const { field, fieldState } = useController({ control, name: 'nickname' });
   const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
   const leaveConfirmation = useLeaveConfirmation(isDirty && !isSubmitSuccessful);
+  const typedNickname = field.value.trim();
 
   // Runs after the render that turns the leave confirmation off.
   useEffect(() => {
@@ -37,16 +49,30 @@ export function NicknameScreen({ navigation }: RootScreenProps<'Nickname'>) {
       onBack={() => navigation.goBack()}
       footer={<Button label="Save" isLoading={isSubmitting} onPress={saveNickname} />}
     >
-      <FormHeader
-        title="What do you call them?"
-        description="It stays on this phone, so only you see it."
-      />
+      <View style={isShortWindow ? styles.compactHeader : styles.header}>
+        {!isShortWindow && (
+          <Halo size={124}>
+            <PeerAvatar nickname={typedNickname} size="large" />
+          </Halo>
+        )}
+        <HeadingBlock
+          title="What do you call them?"
+          description="It stays on this phone, so only you see it."
+        />
+      </View>
       <TextField
         label="Nickname"
         value={field.value}
         placeholder="Your person"
         hint="Leave it empty to use “Your person”."
         errorMessage={fieldState.error?.message}
+        leading={
+          isShortWindow && (
+            <View style={styles.fieldAvatar}>
+              <PeerAvatar nickname={typedNickname} />
+            </View>
+          )
+        }
         autoFocus
         autoCapitalize="words"
         returnKeyType="done"
@@ -59,6 +85,7 @@ export function NicknameScreen({ navigation }: RootScreenProps<'Nickname'>) {
         message="This nickname hasn't been saved."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
+        isDestructive
         onConfirm={leaveConfirmation.confirmLeave}
         onCancel={leaveConfirmation.cancelLeave}
       />

@@ -3,14 +3,12 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { CHUNK, createSentAttachment, createUpload } from './support/attachments.js';
 import { setUpRelay } from './support/TestRelay.js';
 
-const relay = setUpRelay();
+/** Enough for one envelope, but not for another CHUNK. */
+const REMAINING_BYTES = 80;
+
+const relay = setUpRelay({ limits: { maxPendingBytes: CHUNK.length + REMAINING_BYTES } });
 
 describe('the attachment quota', () => {
-  // Enough for one envelope, but not for another CHUNK.
-  const REMAINING_BYTES = 80;
-
-  beforeEach(() => relay.restart({ limits: { maxPendingBytes: CHUNK.length + REMAINING_BYTES } }));
-
   it('accepts a chunk that reaches it exactly', async () => {
     const { senderApi, attachmentId } = await createUpload(relay);
 

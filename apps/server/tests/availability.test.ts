@@ -12,10 +12,10 @@ import {
   sendEnvelope,
 } from './support/fixtures.js';
 import { TestClient } from './support/TestClient.js';
-import { setUpRelay } from './support/TestRelay.js';
+import { setUpRelayPerTest } from './support/TestRelay.js';
 import { connectUnresponsiveClient } from './support/unresponsiveClient.js';
 
-const relay = setUpRelay();
+const relay = setUpRelayPerTest();
 
 describe('HTTP routes', () => {
   it.each(['/health/live', '/health/ready'])('answers %s without a token', async (path) => {

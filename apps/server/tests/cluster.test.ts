@@ -17,11 +17,11 @@ import {
   sendEnvelope,
   sendEnvelopes,
 } from './support/fixtures.js';
-import { setUpRelay, TestRelay } from './support/TestRelay.js';
+import { setUpRelayPerTest, TestRelay } from './support/TestRelay.js';
 
 const notify = jest.fn<PushGateway['notify']>();
 const createPushGateway = () => ({ register: () => Promise.resolve(), notify });
-const firstRelay = setUpRelay(createPushGateway);
+const firstRelay = setUpRelayPerTest(createPushGateway);
 const { database } = firstRelay;
 const secondRelay = new TestRelay(createPushGateway, database);
 

@@ -14,12 +14,12 @@ import {
   DAY_MS,
   sendEnvelope,
 } from './support/fixtures.js';
-import { setUpRelay } from './support/TestRelay.js';
+import { setUpRelayPerTest } from './support/TestRelay.js';
 
 /** Of an envelope from `buildEnvelope`. */
 const CIPHERTEXT_LENGTH = 64;
 
-const relay = setUpRelay();
+const relay = setUpRelayPerTest();
 
 afterEach(() => {
   jest.restoreAllMocks();

@@ -1,4 +1,3 @@
-import { prepareDatabase } from '../dev/database.js';
 import { pairAcrossRelays, waitForListeners } from './support/cluster.js';
 import { buildEnvelope, sendEnvelopes } from './support/fixtures.js';
 import { spawnServer, type ServerProcess } from './support/serverProcess.js';
@@ -12,7 +11,7 @@ const COUNT_BEFORE_KILL = 10;
 const database = new TestDatabase();
 const processes: ServerProcess[] = [];
 
-beforeAll(() => prepareDatabase(database.url));
+beforeAll(() => database.create());
 afterEach(() => Promise.all(processes.splice(0).map(killProcess)));
 afterAll(() => database.drop());
 

@@ -5,12 +5,12 @@ import {
   fetchRoomState,
 } from './support/fixtures.js';
 import type { TestClient } from './support/TestClient.js';
-import { setUpRelay } from './support/TestRelay.js';
+import { setUpRelayPerTest } from './support/TestRelay.js';
 
 const RATE_LIMITED = { ok: false, error: 'rate_limited' };
 const CODE_UNKNOWN = { ok: false, error: 'code_unknown' };
 
-const relay = setUpRelay();
+const relay = setUpRelayPerTest();
 
 function joinUnknownRoom(client: TestClient) {
   return client.emitWithAck('room:join', { codeHash: createCodeHash() });

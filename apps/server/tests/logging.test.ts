@@ -6,9 +6,9 @@ import {
   createPairedRoom,
   sendEnvelope,
 } from './support/fixtures.js';
-import { setUpRelay } from './support/TestRelay.js';
+import { setUpRelayPerTest } from './support/TestRelay.js';
 
-const relay = setUpRelay();
+const relay = setUpRelayPerTest();
 
 describe('logs', () => {
   it('hold no identifier or content of a conversation, even when a query fails', async () => {

@@ -1,4 +1,3 @@
-import { prepareDatabase } from '../dev/database.js';
 import { applyMigrations } from '../src/shared/database/migrations.js';
 import { TestDatabase } from './support/TestDatabase.js';
 
@@ -9,7 +8,7 @@ const database = new TestDatabase();
 afterAll(() => database.drop());
 
 it('applies each migration once when several connections migrate an empty database', async () => {
-  await prepareDatabase(database.url);
+  await database.create();
   const expectedCount = await database.countRows(JOURNAL_TABLE);
   await database.queryRows('drop schema public, drizzle cascade; create schema public');
 

@@ -14,10 +14,10 @@ import {
   sendEnvelope,
   sendEnvelopes,
 } from './support/fixtures.js';
-import { setUpRelay } from './support/TestRelay.js';
+import { setUpRelayPerTest } from './support/TestRelay.js';
 
 const notify = jest.fn<PushGateway['notify']>();
-const relay = setUpRelay(() => ({ register: () => Promise.resolve(), notify }));
+const relay = setUpRelayPerTest(() => ({ register: () => Promise.resolve(), notify }));
 
 beforeEach(() => {
   notify.mockReset().mockResolvedValue();

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { jest } from '@jest/globals';
 import { drizzle } from 'drizzle-orm/node-postgres';
 
-import { prepareDatabase } from '../dev/database.js';
 import { FakePushGateway } from '../dev/FakePushGateway.js';
 import { NotificationLog } from '../dev/NotificationLog.js';
 import type { PushToken } from '../src/contract/http.js';
@@ -23,7 +22,7 @@ const pool = createPool(testDatabase.url, createLogger('silent'));
 const database = drizzle(pool);
 const tokens = new PushTokenStore(database);
 
-beforeAll(() => prepareDatabase(testDatabase.url));
+beforeAll(() => testDatabase.create());
 afterAll(async () => {
   await pool.end();
   await testDatabase.drop();

@@ -1,7 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 
-import { prepareDatabase } from '../dev/database.js';
 import { selectBinaryValue } from '../src/shared/database/binaryValue.js';
 import { createPool, runTransaction } from '../src/shared/database/client.js';
 import { createLogger } from '../src/shared/utils/logger.js';
@@ -10,7 +9,7 @@ import { TestDatabase } from './support/TestDatabase.js';
 const database = new TestDatabase();
 const pool = createPool(database.url, createLogger('silent'));
 
-beforeAll(() => prepareDatabase(database.url));
+beforeAll(() => database.create());
 
 afterAll(async () => {
   await pool.end();

@@ -17,7 +17,7 @@ import { APNS_CREDENTIALS } from './pushCredentials.js';
 
 const HOST = 'localhost';
 
-const { cert, private: key } = await generateCertificate([{ name: 'commonName', value: HOST }], {
+const pendingCertificate = generateCertificate([{ name: 'commonName', value: HOST }], {
   keyType: 'ec',
   algorithm: 'sha256',
 });
@@ -28,11 +28,15 @@ export class MockApnsServer {
   /** Null leaves requests unanswered. */
   response: { status: number; reason?: string } | null = { status: 200 };
   private readonly sessions: Http2Session[] = [];
-  private readonly server = createSecureServer({ cert, key })
+  private certificate = '';
+  private readonly server = createSecureServer()
     .on('session', (session) => this.sessions.push(session))
     .on('request', (request, response) => void this.handleRequest(request, response));
 
   async start(): Promise<void> {
+    const { cert, private: key } = await pendingCertificate;
+    this.certificate = cert;
+    this.server.setSecureContext({ cert, key });
     await once(this.server.listen(0, HOST), 'listening');
   }
 
@@ -50,7 +54,7 @@ export class MockApnsServer {
       port,
       manageChannelsAddress: `${HOST}:${port}`,
       manageChannelsPort: port,
-      ca: [cert],
+      ca: [this.certificate],
       ...options,
     });
   }

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
-import type pg from 'pg';
+import pg from 'pg';
 
-import { DEFAULT_DATABASE_URL, replaceDatabaseName } from '../../dev/database.js';
+import { DEFAULT_DATABASE_URL, prepareDatabase, replaceDatabaseName } from '../../dev/database.js';
 import { runWithClient } from '../../src/shared/database/client.js';
+
+export const POLL_INTERVAL_MS = 10;
 
 const SERVER_URL = process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
 
@@ -17,10 +20,25 @@ async function runAdminQuery(statement: string): Promise<void> {
 export class TestDatabase {
   private readonly name = `sotto_test_${randomUUID().replaceAll('-', '')}`;
   readonly url = replaceDatabaseName(SERVER_URL, this.name);
+  // An outage terminates the idle connection, which the pool then replaces.
+  private readonly pool = new pg.Pool({ connectionString: this.url }).on('error', () => {});
+
+  /** Creates and migrates the database. Its commits do not wait for the disk. */
+  async create(): Promise<void> {
+    await prepareDatabase(this.url);
+    await runAdminQuery(`alter database ${this.name} set synchronous_commit = off`);
+  }
 
   async queryRows<Row extends pg.QueryResultRow>(statement: string): Promise<Row[]> {
-    const { rows } = await runWithClient(this.url, (client) => client.query<Row>(statement));
+    const { rows } = await this.pool.query<Row>(statement);
     return rows;
+  }
+
+  /** The other tables follow by cascade. */
+  async deleteAllRows(): Promise<void> {
+    await this.queryRows('delete from envelopes; delete from rooms');
+    // Locks the rows in the order of a running relay's presence update, which avoids a deadlock.
+    await this.queryRows('select from devices order by id for update; delete from devices');
   }
 
   async countRows(tableName: string): Promise<number> {
@@ -74,7 +92,10 @@ export class TestDatabase {
     const [backend] = await this.queryRows<{ pid: number }>(
       `select pid from pg_stat_activity where datname = '${this.name}' and wait_event_type = 'Lock'`,
     );
-    return backend?.pid ?? this.waitForBlockedStatement();
+    if (backend) return backend.pid;
+
+    await setTimeout(POLL_INTERVAL_MS);
+    return this.waitForBlockedStatement();
   }
 
   async terminateBlockedStatement(): Promise<void> {
@@ -94,7 +115,8 @@ export class TestDatabase {
     }
   }
 
-  drop(): Promise<void> {
-    return runAdminQuery(`drop database if exists ${this.name} with (force)`);
+  async drop(): Promise<void> {
+    await this.pool.end();
+    await runAdminQuery(`drop database if exists ${this.name} with (force)`);
   }
 }

@@ -1,12 +1,13 @@
+import { jest } from '@jest/globals';
 import supertest from 'supertest';
 
 import { AdjustableClock } from '../../dev/AdjustableClock.js';
-import { prepareDatabase } from '../../dev/database.js';
 import { FakePushGateway } from '../../dev/FakePushGateway.js';
 import { NotificationLog } from '../../dev/NotificationLog.js';
 import type { PushGatewayFactory } from '../../src/features/push/PushGateway.js';
 import { createRelay, type Relay } from '../../src/relay.js';
 import { parseLimits, type Limits } from '../../src/shared/config/limits.js';
+import { JobScheduler } from '../../src/shared/utils/JobScheduler.js';
 import { createLogger } from '../../src/shared/utils/logger.js';
 import { TestClient, type Credentials } from './TestClient.js';
 import { TestDatabase } from './TestDatabase.js';
@@ -26,12 +27,17 @@ interface StartOptions {
   trustedProxyCount?: number;
 }
 
+function createStoppedClock(): AdjustableClock {
+  return new AdjustableClock({ now: () => START_TIME });
+}
+
 /** An in-process relay whose clock moves only when a test advances it. */
 export class TestRelay {
-  clock = new AdjustableClock({ now: () => START_TIME });
+  clock = createStoppedClock();
   logLines: string[] = [];
   url = '';
   private relay?: Relay;
+  private readonly clients: TestClient[] = [];
 
   constructor(
     private readonly createPushGateway: PushGatewayFactory,
@@ -43,12 +49,14 @@ export class TestRelay {
   }
 
   async start({ limits, trustedProxyCount = 0 }: StartOptions = {}): Promise<void> {
+    // Jobs run only in `advanceTime`, so that their timers cannot interleave with a test.
+    jest.spyOn(JobScheduler.prototype, 'start').mockReturnValue();
     const logger = createLogger('trace', { write: (line) => this.logLines.push(line) });
     this.relay = createRelay({
       databaseUrl: this.database.url,
       limits: { ...TEST_LIMITS, ...limits },
       trustedProxyCount,
-      clock: this.clock,
+      clock: { now: () => this.clock.now() },
       logger,
       createPushGateway: this.createPushGateway,
     });
@@ -66,9 +74,10 @@ export class TestRelay {
   }
 
   async resetState(): Promise<void> {
-    this.clock = new AdjustableClock({ now: () => START_TIME });
+    await this.database.deleteAllRows();
+    for (const client of this.clients.splice(0)) client.socket.disconnect();
+    this.clock = createStoppedClock();
     this.logLines = [];
-    await this.database.queryRows('delete from envelopes; delete from rooms; delete from devices');
   }
 
   /** Advances the clock and runs the scheduled jobs. */
@@ -92,6 +101,7 @@ export class TestRelay {
   /** Resolves once the connection has received its first `room:state`. */
   async connectDevice(credentials: Credentials): Promise<TestClient> {
     const client = new TestClient(this.url, credentials);
+    this.clients.push(client);
     await client.waitForConnection();
     await client.waitForPayloads('room:state');
     return client;
@@ -101,15 +111,31 @@ export class TestRelay {
 export const createFakePushGateway: PushGatewayFactory = (tokens) =>
   new FakePushGateway(tokens, new NotificationLog());
 
-/** Registers Jest hooks that give each test of a file a running relay with empty tables. */
-export function setUpRelay(createPushGateway = createFakePushGateway): TestRelay {
+function setUpStoppedRelay(createPushGateway: PushGatewayFactory): TestRelay {
   const relay = new TestRelay(createPushGateway);
-  beforeAll(() => prepareDatabase(relay.database.url));
+  beforeAll(() => relay.database.create());
+  afterAll(async () => {
+    await relay.stop();
+    await relay.database.drop();
+  });
+  return relay;
+}
+
+/** Registers Jest hooks that run one relay for a file. Each test starts with empty tables. */
+export function setUpRelay(options?: StartOptions): TestRelay {
+  const relay = setUpStoppedRelay(createFakePushGateway);
+  beforeAll(() => relay.start(options));
+  beforeEach(() => relay.resetState());
+  return relay;
+}
+
+/** A slower `setUpRelay`, for tests that change limits, inject outages or depend on relay memory. */
+export function setUpRelayPerTest(createPushGateway = createFakePushGateway): TestRelay {
+  const relay = setUpStoppedRelay(createPushGateway);
   beforeEach(async () => {
     await relay.resetState();
     await relay.start();
   });
   afterEach(() => relay.stop());
-  afterAll(() => relay.database.drop());
   return relay;
 }

@@ -1,5 +1,7 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { commitRoom, connectClient, createWaitingRoom } from './fixtures.js';
-import type { TestDatabase } from './TestDatabase.js';
+import { POLL_INTERVAL_MS, type TestDatabase } from './TestDatabase.js';
 import type { TestRelay } from './TestRelay.js';
 
 /** Resolves once `processCount` relays receive each other's signals. */
@@ -11,7 +13,10 @@ export async function waitForListeners(
     `select from pg_stat_activity
      where datname = current_database() and state = 'idle' and query like 'LISTEN%'`,
   );
-  if (listeners.length !== processCount) await waitForListeners(database, processCount);
+  if (listeners.length === processCount) return;
+
+  await setTimeout(POLL_INTERVAL_MS);
+  await waitForListeners(database, processCount);
 }
 
 /** The initiator is connected to `firstRelay`, and the joiner to `secondRelay`. */

@@ -2,9 +2,8 @@ import { createMediaClients, createStalledUpload, loadTimelineMessages } from '.
 import {
   countRoomEnvelopes,
   readMessageColumn,
-  startRelayProcess,
+  setUpDedicatedRelay,
   waitUntil,
-  type RelayProcess,
   type TestClient,
 } from '../support';
 import {
@@ -17,11 +16,7 @@ import {
   waitForEmptyQueues,
 } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpDedicatedRelay();
 
 const EDIT = {
   name: 'an edit',

@@ -7,12 +7,7 @@ import { seed } from '@/crypto/__tests__/support/seed';
 import { hasContent } from '@/services';
 
 import { loadTimelineMessages } from '../media/helpers';
-import {
-  createPairedClients,
-  startRelayProcess,
-  type RelayProcess,
-  type TestClient,
-} from '../support';
+import { createPairedClients, setUpSharedRelay, type TestClient } from '../support';
 import { ConversationModel } from './ConversationModel';
 import { OperationRunner } from './OperationRunner';
 import { operationArbitrary } from './operations';
@@ -23,11 +18,7 @@ const OPERATION_COUNT = 80;
 // All runs share one test's timeout.
 jest.setTimeout(RUN_COUNT * 60_000);
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 /** Omits deletion markers, because a phone has none for a message that never reached it. */
 async function loadContent(client: TestClient) {

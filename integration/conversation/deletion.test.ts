@@ -10,9 +10,8 @@ import {
 import {
   countRoomEnvelopes,
   readMessageColumn,
-  startRelayProcess,
+  setUpSharedRelay,
   waitForOutgoingStatus,
-  type RelayProcess,
   type TestClient,
 } from '../support';
 import {
@@ -25,11 +24,7 @@ import {
   waitForEmptyQueues,
 } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 function deleteForMe({ conversation }: TestClient, messageId: string): Promise<void> {
   return conversation.actions.deleteForMe([messageId]);

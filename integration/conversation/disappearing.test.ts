@@ -8,10 +8,9 @@ import {
 import {
   createPairedClients,
   readMessageColumn,
-  startRelayProcess,
+  setUpSharedRelay,
   waitForOutgoingStatus,
   waitUntil,
-  type RelayProcess,
   type TestClient,
 } from '../support';
 import {
@@ -29,11 +28,7 @@ import {
 
 const MINUTE_MS = 60_000;
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 async function createClientsWithHourTimer() {
   const clients = await createMediaClients(relay);

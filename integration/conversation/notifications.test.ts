@@ -5,21 +5,16 @@ import {
   ACKNOWLEDGEMENT_TIMEOUT_MS,
   readNotifications,
   readPushToken,
-  startRelayProcess,
+  setUpDedicatedRelay,
   waitForNotification,
   waitForPushToken,
-  type RelayProcess,
   type TestClient,
 } from '../support';
 import { deliverText } from './helpers';
 
 type Action = (conversation: Conversation, messageId: string) => Promise<void> | void;
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpDedicatedRelay();
 
 /** Runs `action` against a closed app, and returns its client once the relay has answered `event`. */
 async function sendToClosedApp(event: string, action: Action): Promise<TestClient> {

@@ -7,20 +7,11 @@ import {
   sendFiles,
 } from '../media/helpers';
 import { createPhoto } from '../media/sampleFiles';
-import {
-  createPairedClients,
-  startRelayProcess,
-  waitForOutgoingStatus,
-  type RelayProcess,
-} from '../support';
+import { createPairedClients, setUpDedicatedRelay, waitForOutgoingStatus } from '../support';
 import { getUnpairStatus, waitForUnpairStatus } from '../unpair/helpers';
 import { findMessage, queueText, waitForEmptyQueues } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess({ environment: { MAX_PENDING_ENVELOPES: '1' } });
-});
-afterAll(() => relay.stop());
+const relay = setUpDedicatedRelay({ environment: { MAX_PENDING_ENVELOPES: '1' } });
 
 /** One text fills the offline recipient's quota, so the relay has refused its edit. */
 async function createRefusedEdit() {

@@ -1,20 +1,10 @@
 import { PAGE_SIZE } from '@/services/messaging/Timeline';
 
 import { createMediaClients, expectPolledValue } from '../media/helpers';
-import {
-  createTexts,
-  sendTexts,
-  startRelayProcess,
-  waitUntil,
-  type RelayProcess,
-} from '../support';
+import { createTexts, sendTexts, setUpSharedRelay, waitUntil } from '../support';
 import { deliverText, findMessage, queueText, waitForEmptyQueues } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 async function createReplyDraft() {
   const { sender: author, recipient: replier } = await createMediaClients(relay);

@@ -1,9 +1,8 @@
 import {
   createPairedClients,
-  startRelayProcess,
+  setUpSharedRelay,
   waitUntil,
   type ClientPair,
-  type RelayProcess,
   type TestClient,
 } from '../support';
 import { deliverText } from './helpers';
@@ -11,11 +10,7 @@ import { deliverText } from './helpers';
 const REPEAT_INTERVAL_MS = 3_000;
 const DISPLAY_TIMEOUT_MS = 6_000;
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 function isPeerTyping({ conversation }: TestClient): boolean {
   return conversation.typing.isPeerTyping.get();

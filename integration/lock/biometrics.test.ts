@@ -1,4 +1,4 @@
-import { createClient, readStorageKeys, startRelayProcess, type RelayProcess } from '../support';
+import { createClient, readStorageKeys, setUpSharedRelay } from '../support';
 import {
   createClientWithPasscode,
   createLockedClient,
@@ -8,11 +8,7 @@ import {
   readPasscodeRecord,
 } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 it('unlocks with one prompt while lock-on-switch is on', async () => {
   const client = await createClientWithPasscode(relay);

@@ -4,14 +4,10 @@ import {
   loadFirstMediaMessage,
   recordVoice,
 } from '../media/helpers';
-import { startRelayProcess, type RelayProcess, type TestClient } from '../support';
+import { setUpSharedRelay, type TestClient } from '../support';
 import { createLockedClient, enableLockOnSwitch, returnAndUnlock } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 it('unlocks with biometrics on a full disk', async () => {
   const client = await createLockedClient(relay, { isBiometricEnabled: true });

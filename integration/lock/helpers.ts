@@ -1,11 +1,11 @@
-import { createClient, type RelayProcess, type TestClient } from '../support';
+import { createClient, type Relay, type TestClient } from '../support';
 
 export const PASSCODE = 'abc123';
 export const NEW_PASSCODE = 'def456';
 export const WRONG_PASSCODE = 'abc124';
 
 export async function createClientWithPasscode(
-  relay: RelayProcess,
+  relay: Relay,
   passcode = PASSCODE,
 ): Promise<TestClient> {
   const client = await createClient(relay);
@@ -14,7 +14,7 @@ export async function createClientWithPasscode(
 }
 
 export async function createLockedClient(
-  relay: RelayProcess,
+  relay: Relay,
   { passcode = PASSCODE, isBiometricEnabled = false, failedAttempts = 0 } = {},
 ): Promise<TestClient> {
   const client = await createClientWithPasscode(relay, passcode);

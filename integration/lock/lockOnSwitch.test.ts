@@ -1,21 +1,16 @@
 import {
+  createClient,
   createPairedClients,
   readMessageColumn,
   sendTexts,
-  startRelayProcess,
+  setUpSharedRelay,
   waitForMessageCount,
   waitForOutgoingStatus,
   waitUntil,
-  type RelayProcess,
-  createClient,
 } from '../support';
 import { createClientWithPasscode, enableLockOnSwitch, PASSCODE, returnAndUnlock } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 it.each([
   { visibility: 'background', expectedStatus: 'locked' },

@@ -3,10 +3,9 @@ import { MAX_PASSCODE_ATTEMPTS } from '@/services';
 import {
   finishErase,
   readStorageKeys,
-  startRelayProcess,
+  setUpSharedRelay,
   waitForRelayCleanup,
   waitUntil,
-  type RelayProcess,
 } from '../support';
 import {
   createClientWithPasscode,
@@ -18,11 +17,7 @@ import {
   WRONG_PASSCODE,
 } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 async function repeatAttempt(count: number, attempt: () => Promise<string>): Promise<string[]> {
   const results: string[] = [];

@@ -10,11 +10,10 @@ import {
   readDeviceId,
   readStorageKeys,
   sendTexts,
-  startRelayProcess,
+  setUpSharedRelay,
   waitForOutgoingStatus,
   waitForRelayCleanup,
   waitUntil,
-  type RelayProcess,
   type TestClient,
 } from '../support';
 import { createLockedClient, PASSCODE } from './helpers';
@@ -23,11 +22,7 @@ const MESSAGE_TEXT = 'meet me at the lighthouse';
 /** The erase record, five keys and items, the database, and the removal of the record. */
 const ERASE_WRITE_COUNT = 9;
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 async function relaunchWithout(client: TestClient, storageKey: string): Promise<void> {
   const entries = await client.device.readStorage();

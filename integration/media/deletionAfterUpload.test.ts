@@ -1,4 +1,4 @@
-import { startRelayProcess, sendTexts, waitUntil, type RelayProcess } from '../support';
+import { sendTexts, setUpSharedRelay, waitUntil } from '../support';
 import {
   countRelayChunks,
   createMediaClients,
@@ -8,11 +8,7 @@ import {
 } from './helpers';
 import { createPhoto } from './sampleFiles';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 /** The photo is on the relay, and its envelope waits in the outbox behind an unanswered text. */
 async function createUploadWithUnsentEnvelope() {

@@ -10,11 +10,10 @@ import {
   readMessageColumn,
   readNotifications,
   readPushToken,
-  startRelayProcess,
+  setUpSharedRelay,
   waitForNotification,
   waitForOutgoingStatus,
   waitForPushToken,
-  type RelayProcess,
 } from '../support';
 import {
   countRelayChunks,
@@ -29,11 +28,7 @@ import {
 } from './helpers';
 import { createPhoto, createVideo, MEBIBYTE, PHOTO_CHUNK_COUNT } from './sampleFiles';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 it.each([1, CHUNK_SIZE, CHUNK_SIZE + 1])(
   'delivers a photo of %i bytes unchanged',

@@ -1,10 +1,9 @@
 import {
   readMessageColumn,
   sendTexts,
-  startRelayProcess,
+  setUpDedicatedRelay,
   waitForOutgoingStatus,
   waitUntil,
-  type RelayProcess,
   type TestClient,
 } from '../support';
 import {
@@ -16,11 +15,7 @@ import {
 } from './helpers';
 import { createPhoto } from './sampleFiles';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpDedicatedRelay();
 
 function findAcknowledgements(client: TestClient) {
   return client.proxy.findPackets({ kind: 'request', event: 'envelope:ack' });

@@ -10,7 +10,7 @@ import {
   readMessageColumn,
   waitForOutgoingStatus,
   waitUntil,
-  type RelayProcess,
+  type Relay,
   type TestClient,
 } from '../support';
 import { computeDigest, createPhoto } from './sampleFiles';
@@ -18,14 +18,14 @@ import { computeDigest, createPhoto } from './sampleFiles';
 /** A stalled transfer has copied this many chunks. */
 export const STALL_CHUNK_INDEX = 2;
 
-export async function createMediaClients(relay: RelayProcess) {
+export async function createMediaClients(relay: Relay) {
   const { initiator: sender, joiner: recipient } = await createPairedClients(relay);
   sender.device.permissions.statuses.set(GRANTED_PERMISSIONS);
   return { sender, recipient };
 }
 
 /** The relay holds the first STALL_CHUNK_INDEX chunks of `photo`. */
-export async function createStalledUpload(relay: RelayProcess) {
+export async function createStalledUpload(relay: Relay) {
   const { sender, recipient } = await createMediaClients(relay);
   const photo = createPhoto();
   sender.proxy.chunks.stallFrom(STALL_CHUNK_INDEX);
@@ -36,7 +36,7 @@ export async function createStalledUpload(relay: RelayProcess) {
 }
 
 /** The recipient holds the first STALL_CHUNK_INDEX chunks of `photo`. */
-export async function createStalledDownload(relay: RelayProcess) {
+export async function createStalledDownload(relay: Relay) {
   const { sender, recipient } = await createMediaClients(relay);
   const photo = createPhoto();
   recipient.proxy.chunks.stallFrom(STALL_CHUNK_INDEX);
@@ -148,10 +148,7 @@ export async function expectPolledValue<Value>(
   expect(await readValue()).toEqual(expected);
 }
 
-export async function countRelayChunks(
-  relay: RelayProcess,
-  recipient: TestClient,
-): Promise<number> {
+export async function countRelayChunks(relay: Relay, recipient: TestClient): Promise<number> {
   const sql = 'SELECT 1 FROM attachment_chunks WHERE recipient_device_id = $1';
   return (await relay.queryDatabase(sql, [await readDeviceId(recipient)])).length;
 }

@@ -5,10 +5,9 @@ import { enableLockOnSwitch, returnAndUnlock } from '../lock/helpers';
 import {
   createClient,
   readMessageColumn,
-  startRelayProcess,
+  setUpDedicatedRelay,
   waitForOutgoingStatus,
   waitUntil,
-  type RelayProcess,
 } from '../support';
 import {
   createMediaClients,
@@ -26,11 +25,7 @@ import { createPhoto, createVideo, MEBIBYTE } from './sampleFiles';
 const QUOTA_BYTES = 3 * MEBIBYTE;
 const CAPTION = 'the view from the top';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess({ environment: { MAX_PENDING_BYTES: String(QUOTA_BYTES) } });
-});
-afterAll(() => relay.stop());
+const relay = setUpDedicatedRelay({ environment: { MAX_PENDING_BYTES: String(QUOTA_BYTES) } });
 
 function createTextFile(mediaType: string, text: string): MediaFile {
   return { mediaType, bytes: Buffer.from(text) };

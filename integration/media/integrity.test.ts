@@ -5,9 +5,8 @@ import { MEDIA_LIMITS } from '@/services';
 import {
   readMessageColumn,
   sendTexts,
-  startRelayProcess,
+  setUpSharedRelay,
   waitForOutgoingStatus,
-  type RelayProcess,
   type TestClient,
 } from '../support';
 import {
@@ -19,11 +18,7 @@ import {
 } from './helpers';
 import { createPhoto, PHOTO_CHUNK_COUNT } from './sampleFiles';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 describe('chunks that change on the relay', () => {
   // In each statement, $1 is the attachment id of the first of two photos.

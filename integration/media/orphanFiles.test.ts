@@ -1,12 +1,8 @@
 import { deliverPhoto } from '../conversation/helpers';
-import { startRelayProcess, waitUntil, type RelayProcess, type TestClient } from '../support';
+import { setUpSharedRelay, waitUntil, type TestClient } from '../support';
 import { createMediaClients, listPrivateFiles } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 async function relaunchAndWaitForCleanup(client: TestClient): Promise<void> {
   await client.relaunch();

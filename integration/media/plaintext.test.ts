@@ -3,9 +3,8 @@ import {
   finishErase,
   readDeviceId,
   readStorageKeys,
-  startRelayProcess,
+  setUpSharedRelay,
   waitForRelayCleanup,
-  type RelayProcess,
   type TestClient,
 } from '../support';
 import { waitForUnpairStatus } from '../unpair/helpers';
@@ -26,11 +25,7 @@ import { createPhoto, createVideo } from './sampleFiles';
 
 const MARKER = Buffer.from('plaintext marker');
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 /** The recipient has received a photo that consists of MARKER, and is viewing it. */
 async function createOpenViewer() {

@@ -1,11 +1,10 @@
 import {
   readMessageColumn,
   sendTexts,
-  startRelayProcess,
+  setUpDedicatedRelay,
   waitForMessageCount,
   waitForOutgoingStatus,
   waitUntil,
-  type RelayProcess,
 } from '../support';
 import {
   countRelayChunks,
@@ -22,11 +21,7 @@ import {
 } from './helpers';
 import { createPhoto, createVideo, MEBIBYTE, PHOTO_CHUNK_COUNT } from './sampleFiles';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpDedicatedRelay();
 
 describe('a stalled video upload', () => {
   async function createStalledVideoUpload() {

@@ -3,10 +3,9 @@ import { MEDIA_LIMITS } from '@/services';
 import { enableLockOnSwitch, returnAndUnlock } from '../lock/helpers';
 import {
   readMessageColumn,
-  startRelayProcess,
+  setUpSharedRelay,
   waitForOutgoingStatus,
   waitUntil,
-  type RelayProcess,
   type TestClient,
 } from '../support';
 import {
@@ -22,11 +21,7 @@ import {
 /** What the simulated microphone records. */
 const RECORDED_FILE = { mediaType: 'audio/mp4', bytes: Buffer.from('recorded audio') };
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 function waitForDraft(client: TestClient) {
   return waitUntil(() => {

@@ -3,21 +3,16 @@ import {
   createTexts,
   readMessageColumn,
   sendTexts,
-  startRelayProcess,
+  setUpDedicatedRelay,
   waitForMessageCount,
   waitForOutgoingStatus,
-  type RelayProcess,
 } from '../support';
 
 const BACKLOG_SIZE = 5_000;
 const BACKLOG_TEST_TIMEOUT_MS = 180_000;
 const ENVELOPE_LIFETIME_MS = 30 * 24 * 60 * 60_000;
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpDedicatedRelay();
 
 /** Returns a pair whose joiner is offline, with `texts` waiting on the relay. */
 async function createBacklog(texts: string[]) {

@@ -6,17 +6,12 @@ import {
   createTexts,
   readMessageColumn,
   sendTexts,
-  startRelayProcess,
+  setUpSharedRelay,
   waitForMessageCount,
   waitUntil,
-  type RelayProcess,
 } from '../support';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 describe('one batch of envelopes', () => {
   /** The joiner is stalled on a first envelope, so that all later ones form its next batch. */

@@ -5,17 +5,12 @@ import {
   createPairedClients,
   readMessageColumn,
   sendTexts,
-  startRelayProcess,
+  setUpSharedRelay,
   waitForMessageCount,
   waitForOutgoingStatus,
-  type RelayProcess,
 } from '../support';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 it('leaves no envelope on the relay after delivery', async () => {
   const { initiator } = await createPairedClients(relay);

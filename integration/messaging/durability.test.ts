@@ -2,17 +2,12 @@ import {
   createPairedClients,
   readMessageColumn,
   sendTexts,
-  startRelayProcess,
+  setUpSharedRelay,
   waitForOutgoingStatus,
   waitUntil,
-  type RelayProcess,
 } from '../support';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 it.each([
   { role: 'initiator', writeCount: 1, step: 'storing the message' },

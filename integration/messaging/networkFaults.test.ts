@@ -5,18 +5,13 @@ import {
   createPairedClients,
   readMessageColumn,
   sendTexts,
-  startRelayProcess,
+  setUpSharedRelay,
   waitForOutgoingStatus,
   waitUntil,
-  type RelayProcess,
   type TestClient,
 } from '../support';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 async function sendWithSecondCorrupted(sender: TestClient, recipient: TestClient): Promise<void> {
   await sendTexts(sender, ['first']);

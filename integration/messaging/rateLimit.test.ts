@@ -3,10 +3,9 @@ import {
   createTexts,
   readMessageColumn,
   sendTexts,
-  startRelayProcess,
+  setUpDedicatedRelay,
   waitForOutgoingStatus,
   waitUntil,
-  type RelayProcess,
 } from '../support';
 
 const ENVELOPES_PER_MINUTE = 5;
@@ -14,12 +13,9 @@ const MINUTE_MS = 60_000;
 const ACCEPTED_TEXTS = createTexts(ENVELOPES_PER_MINUTE);
 const LIMITED_TEXTS = ['limited 1', 'limited 2', 'limited 3'];
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  const environment = { RATE_LIMIT_ENVELOPES_PER_MINUTE: String(ENVELOPES_PER_MINUTE) };
-  relay = await startRelayProcess({ environment });
+const relay = setUpDedicatedRelay({
+  environment: { RATE_LIMIT_ENVELOPES_PER_MINUTE: String(ENVELOPES_PER_MINUTE) },
 });
-afterAll(() => relay.stop());
 
 /** The initiator has used up its limit, and has processed the refusal of LIMITED_TEXTS. */
 async function createRateLimitedClients() {

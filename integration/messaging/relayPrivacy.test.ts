@@ -1,19 +1,14 @@
 import {
   pairClientsByHandshake,
   sendTexts,
+  setUpDedicatedRelay,
   SHARED_SECRET,
-  startRelayProcess,
   waitForOutgoingStatus,
-  type RelayProcess,
 } from '../support';
 
 const MESSAGE_TEXT = 'meet me at the lighthouse';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess({ environment: { LOG_LEVEL: 'trace' } });
-});
-afterAll(() => relay.stop());
+const relay = setUpDedicatedRelay({ environment: { LOG_LEVEL: 'trace' } });
 
 /** Every value in every table, as stored and as decoded from base64. */
 async function dumpTables(): Promise<string> {

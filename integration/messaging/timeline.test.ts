@@ -5,21 +5,16 @@ import {
   createTexts,
   readMessageColumn,
   sendTexts,
-  startRelayProcess,
+  setUpSharedRelay,
   waitForMessageCount,
   waitForOutgoingStatus,
   waitUntil,
-  type RelayProcess,
   type TestClient,
 } from '../support';
 
 const HISTORY = createTexts(PAGE_SIZE * 2 + 10);
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 /** The initiator has written HISTORY, the joiner has not read it, and both timelines are open. */
 async function createOpenTimelines() {

@@ -1,16 +1,7 @@
 import { deliverText, waitForEmptyQueues } from '../conversation/helpers';
-import {
-  createPairedClients,
-  startRelayProcess,
-  type ClientPair,
-  type RelayProcess,
-} from '../support';
+import { createPairedClients, setUpSharedRelay, type ClientPair } from '../support';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 /** The joiner is in the background while `send` runs, and then receives what was sent. */
 async function deliverAfterAbsence({ initiator, joiner }: ClientPair, send: () => Promise<void>) {

@@ -10,20 +10,15 @@ import {
   readPushToken,
   sendNotification,
   sendTexts,
-  startRelayProcess,
+  setUpDedicatedRelay,
   waitForNotification,
   waitForOutgoingStatus,
   waitForPushToken,
   waitUntil,
-  type RelayProcess,
   type TestClient,
 } from '../support';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpDedicatedRelay();
 
 /** Changes the permission as the system settings do, while the app is in the background. */
 async function changePermission(client: TestClient, status: 'granted' | 'denied'): Promise<void> {

@@ -3,11 +3,10 @@ import {
   createCode,
   createIdleClients,
   createJoinedClients,
+  setUpSharedRelay,
   SHARED_SECRET,
-  startRelayProcess,
   submitSecrets,
   waitForPairingStatus,
-  type RelayProcess,
 } from '../support';
 import {
   createHalfCommittedClients,
@@ -18,11 +17,7 @@ import {
   waitForPacket,
 } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 it.each([
   ['initiator', 'joiner'],

@@ -9,11 +9,10 @@ import {
   createIdleClients,
   createJoinedClients,
   joinClients,
+  setUpSharedRelay,
   SHARED_SECRET,
-  startRelayProcess,
   waitForPairingStatus,
   waitUntil,
-  type RelayProcess,
 } from '../support';
 import {
   CREATE_RESPONSE,
@@ -25,11 +24,7 @@ import {
   waitForPacket,
 } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 describe('creating a code', () => {
   it('shows six words from the word list', async () => {

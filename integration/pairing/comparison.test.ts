@@ -1,12 +1,11 @@
 import {
   createJoinedClients,
-  pairClientsByHandshake,
   joinClients,
+  pairClientsByHandshake,
+  setUpDedicatedRelay,
   SHARED_SECRET,
-  startRelayProcess,
   submitSecrets,
   waitForPairingStatus,
-  type RelayProcess,
 } from '../support';
 import {
   createHalfCommittedClients,
@@ -22,11 +21,7 @@ import {
   waitForPacket,
 } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpDedicatedRelay();
 
 async function createMismatchedClients() {
   const clients = await createJoinedClients(relay);

@@ -1,10 +1,9 @@
 import {
   createJoinedClients,
+  setUpSharedRelay,
   SHARED_SECRET,
-  startRelayProcess,
   submitSecrets,
   type PacketFilter,
-  type RelayProcess,
 } from '../support';
 import {
   COMMIT_REQUEST,
@@ -18,11 +17,7 @@ import {
   waitForPacket,
 } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 const DISCONNECTION_CASES: { description: string; filters: PacketFilter[] }[] = [
   { description: 'request', filters: [...STEP_INDEXES.map(matchOutgoingStep), COMMIT_REQUEST] },

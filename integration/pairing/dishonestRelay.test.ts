@@ -2,14 +2,13 @@ import { base64 } from '@scure/base';
 
 import {
   createJoinedClients,
-  pairClientsByHandshake,
   joinClients,
+  pairClientsByHandshake,
+  setUpDedicatedRelay,
   SHARED_SECRET,
-  startRelayProcess,
   submitSecrets,
   waitForPairingStatus,
   type Payload,
-  type RelayProcess,
 } from '../support';
 import {
   createHalfCommittedClients,
@@ -28,11 +27,7 @@ import {
 } from './helpers';
 import { createManInTheMiddle, interceptHandshake } from './manInTheMiddle';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpDedicatedRelay();
 
 function flipLastBit(step: Payload): Payload {
   const bytes = base64.decode(String(step.payload));

@@ -7,7 +7,7 @@ import {
   waitUntil,
   type ClientPair,
   type PacketFilter,
-  type RelayProcess,
+  type Relay,
   type TestClient,
 } from '../support';
 
@@ -63,7 +63,7 @@ export async function readPairingStorage({ device }: TestClient) {
 }
 
 /** Both sides have matched. The relay has the initiator's commit; the joiner's is held. */
-export async function createHalfCommittedClients(relay: RelayProcess) {
+export async function createHalfCommittedClients(relay: Relay) {
   const clients = await createJoinedClients(relay);
   const joinerCommit = clients.joiner.proxy.holdNext(COMMIT_REQUEST);
   submitSecrets(clients);

@@ -3,11 +3,10 @@ import {
   createIdleClients,
   createJoinedClients,
   pairClientsByHandshake,
-  startRelayProcess,
+  setUpDedicatedRelay,
   submitSecrets,
   waitForPairingStatus,
   waitUntil,
-  type RelayProcess,
 } from '../support';
 import {
   createHalfCommittedClients,
@@ -23,11 +22,7 @@ import {
   waitForPacket,
 } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpDedicatedRelay();
 
 it('invalidates the code of an initiator that was killed while showing it', async () => {
   const { initiator, joiner } = await createIdleClients(relay);

@@ -6,11 +6,10 @@ import {
   createCode,
   createIdleClients,
   createJoinedClients,
+  setUpDedicatedRelay,
   SHARED_SECRET,
-  startRelayProcess,
   waitForPairingStatus,
   waitUntil,
-  type RelayProcess,
 } from '../support';
 import {
   createHalfCommittedClients,
@@ -20,11 +19,7 @@ import {
   waitForPacket,
 } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpDedicatedRelay();
 
 describe('by the relay clock', () => {
   it('expires a code after 10 minutes', async () => {

@@ -3,7 +3,7 @@ import { createSecureItems } from '@/storage';
 
 import { createNodeDevice } from '../../dev/adapters/createNodeDevice';
 import { registerCleanup } from './cleanup';
-import type { RelayProcess } from './relayProcess';
+import type { Relay } from './relay';
 import { RelayProxy } from './RelayProxy';
 import { waitUntil } from './waitUntil';
 
@@ -77,7 +77,7 @@ export class TestClient {
 }
 
 /** Returns a client with empty storage, whose app is not running. `runCleanups` ends it. */
-export async function createStoppedClient(relay: Pick<RelayProcess, 'url'>): Promise<TestClient> {
+export async function createStoppedClient(relay: Relay): Promise<TestClient> {
   const proxy = new RelayProxy(relay.url);
   const client = new TestClient(proxy, await proxy.start());
   registerCleanup(async () => {
@@ -88,7 +88,7 @@ export async function createStoppedClient(relay: Pick<RelayProcess, 'url'>): Pro
 }
 
 /** Returns a connected client with a new identity. `runCleanups` ends it. */
-export async function createClient(relay: Pick<RelayProcess, 'url'>): Promise<TestClient> {
+export async function createClient(relay: Relay): Promise<TestClient> {
   const client = await createStoppedClient(relay);
   await client.launch();
   await client.app.createIdentity();

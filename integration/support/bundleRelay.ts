@@ -8,7 +8,7 @@ import { build } from 'esbuild';
 const SERVER_DIRECTORY = path.join(__dirname, '../../apps/server');
 const MIGRATIONS_MODULE_PATH = path.join(SERVER_DIRECTORY, 'src/shared/database/migrations.ts');
 
-/** Global set-up: every test file starts a relay, and a bundle loads faster than the source. */
+/** Makes later relay processes load a bundle, which is faster than the source. */
 export default async function bundleRelay(): Promise<void> {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'sotto-relay-'));
   process.once('exit', () => rmSync(outputDirectory, { recursive: true }));

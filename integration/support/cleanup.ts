@@ -2,7 +2,7 @@ type Cleanup = () => Promise<void>;
 
 const cleanups: Cleanup[] = [];
 
-/** Schedules `cleanup` for the end of the current test. */
+/** Schedules `cleanup` for the end of the current test, or of the run if called by `globalSetup`. */
 export function registerCleanup(cleanup: Cleanup): void {
   cleanups.push(cleanup);
 }

@@ -1,4 +1,4 @@
-import type { RelayProcess } from './relayProcess';
+import type { Relay } from './relay';
 import type { TestClient } from './TestClient';
 import { waitUntil } from './waitUntil';
 
@@ -12,7 +12,7 @@ export async function readDeviceId(client: TestClient): Promise<string> {
   return credentials.deviceId;
 }
 
-export async function isDeviceRegistered(relay: RelayProcess, deviceId: string): Promise<boolean> {
+export async function isDeviceRegistered(relay: Relay, deviceId: string): Promise<boolean> {
   const rows = await relay.queryDatabase('SELECT 1 FROM devices WHERE id = $1', [deviceId]);
   return rows.length > 0;
 }

@@ -1,5 +1,7 @@
 export { runCleanups } from './cleanup';
 export * from './pairingSteps';
+export type { Relay } from './relay';
+export * from './relayHooks';
 export { startRelayProcess, type RelayProcess } from './relayProcess';
 export type { PacketFilter } from './RelayProxy';
 export type { Payload } from './SocketTunnel';

@@ -1,6 +1,6 @@
 import type { Message } from '@/services';
 
-import type { RelayProcess } from './relayProcess';
+import type { Relay } from './relay';
 import type { TestClient } from './TestClient';
 import { waitUntil } from './waitUntil';
 
@@ -34,7 +34,7 @@ export async function waitForOutgoingStatus(
   await waitUntil(() => client.device.queryDatabase(query, statuses).length === 0, 60_000);
 }
 
-export async function countRoomEnvelopes(relay: RelayProcess, client: TestClient): Promise<number> {
+export async function countRoomEnvelopes(relay: Relay, client: TestClient): Promise<number> {
   const { roomId } = client.conversation.pairing;
   const rows = await relay.queryDatabase('SELECT 1 FROM envelopes WHERE room_id = $1', [roomId]);
   return rows.length;

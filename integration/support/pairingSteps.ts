@@ -1,7 +1,7 @@
 import type { PairingState } from '@/services';
 
 import { readPushToken, waitForPushToken } from './notificationSteps';
-import type { RelayProcess } from './relayProcess';
+import type { Relay } from './relay';
 import { seedPairing } from './seedPairing';
 import { createClient, createStoppedClient, type TestClient } from './TestClient';
 import { waitUntil } from './waitUntil';
@@ -54,22 +54,20 @@ export function submitSecrets(
   joiner.pairing.submitSecret(joinerSecret);
 }
 
-export async function createIdleClients(relay: RelayProcess): Promise<ClientPair> {
+export async function createIdleClients(relay: Relay): Promise<ClientPair> {
   const [initiator, joiner] = await Promise.all([createClient(relay), createClient(relay)]);
   return { initiator, joiner };
 }
 
 /** Returns two clients in `enteringSecret`, with their code. */
-export async function createJoinedClients(
-  relay: RelayProcess,
-): Promise<ClientPair & { words: string[] }> {
+export async function createJoinedClients(relay: Relay): Promise<ClientPair & { words: string[] }> {
   const clients = await createIdleClients(relay);
   return { ...clients, words: await joinClients(clients) };
 }
 
 /** Returns two clients in `sealed`, with the code that paired them. */
 export async function pairClientsByHandshake(
-  relay: RelayProcess,
+  relay: Relay,
 ): Promise<ClientPair & { words: string[] }> {
   const clients = await createJoinedClients(relay);
   submitSecrets(clients);
@@ -81,7 +79,7 @@ export async function pairClientsByHandshake(
 }
 
 /** Returns two connected clients in `sealed`. Skips the handshake, which costs more than most tests. */
-export async function createPairedClients(relay: RelayProcess): Promise<ClientPair> {
+export async function createPairedClients(relay: Relay): Promise<ClientPair> {
   const initiator = await createStoppedClient(relay);
   const joiner = await createStoppedClient(relay);
   await seedPairing(relay, { initiator, joiner });

@@ -4,7 +4,9 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { Client, Pool, type QueryResultRow } from 'pg';
+import { Client, type QueryResultRow } from 'pg';
+
+import { createPool, type Relay } from './relay';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../apps/server');
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/sotto';
@@ -16,62 +18,80 @@ const RAISED_RATE_LIMITS = {
   RATE_LIMIT_REGISTRATIONS_PER_HOUR: '1000000000',
 };
 
-interface RelayProcessOptions {
+export interface RelayProcessOptions {
   /** Overrides the server's environment variables, such as PORT or a limit. */
   environment?: Record<string, string>;
   /** Options for Node itself, such as --cpu-prof. */
   nodeArguments?: string[];
 }
 
-export interface RelayProcess {
-  url: string;
-  pid: number;
-  databaseUrl: string;
+/** The server's dev entry point, on a free port and with a database of its own. */
+export class RelayProcess implements Relay {
   /** Every line that the server has written to stdout or stderr. */
-  logs: string[];
-  queryDatabase: <Row extends QueryResultRow>(
-    sql: string,
-    parameters?: unknown[],
-  ) => Promise<Row[]>;
-  advanceClock: (durationMs: number) => Promise<void>;
+  readonly logs: string[] = [];
+
+  private readonly databaseName = `sotto_test_${randomBytes(8).toString('hex')}`;
+  readonly databaseUrl = buildDatabaseUrl(this.databaseName);
+  private readonly pool = createPool(this.databaseUrl);
+  private server: Awaited<ReturnType<typeof spawnServer>> | null = null;
+
+  constructor(private readonly options: RelayProcessOptions = {}) {}
+
+  get url(): string {
+    return `http://127.0.0.1:${this.getServer().port}`;
+  }
+
+  get pid(): number {
+    return this.getServer().pid;
+  }
+
+  async start(): Promise<void> {
+    this.server = await spawnServer(this.databaseUrl, this.options, this.logs);
+  }
+
   /** Sends SIGKILL, then starts a new process on the same port and database. */
-  restart: () => Promise<void>;
+  async restart(): Promise<void> {
+    const { port, kill } = this.getServer();
+    await kill('SIGKILL');
+    const environment = { ...this.options.environment, PORT: String(port) };
+    this.server = await spawnServer(this.databaseUrl, { ...this.options, environment }, this.logs);
+  }
+
   /** Ends the process and drops its database. */
-  stop: () => Promise<void>;
+  async stop(): Promise<void> {
+    await this.getServer().kill('SIGTERM');
+    await this.pool.end();
+    await dropDatabase(this.databaseName);
+  }
+
+  async queryDatabase<Row extends QueryResultRow>(sql: string, parameters?: unknown[]) {
+    return (await this.pool.query<Row>(sql, parameters)).rows;
+  }
+
+  /** For tests only. A commit is then lost if PostgreSQL crashes, but not if the relay does. */
+  async disableSynchronousCommit(): Promise<void> {
+    await this.queryDatabase(`ALTER DATABASE ${this.databaseName} SET synchronous_commit = off`);
+  }
+
+  async advanceClock(durationMs: number): Promise<void> {
+    const response = await fetch(`${this.url}/dev/clock/advance`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ durationMs }),
+    });
+    if (!response.ok) throw new Error(`POST /dev/clock/advance returned status ${response.status}`);
+  }
+
+  private getServer() {
+    if (!this.server) throw new Error('relay process is not running: call start()');
+    return this.server;
+  }
 }
 
-/** Starts the server's dev entry point on a free port, with a database of its own. */
-export async function startRelayProcess(options: RelayProcessOptions = {}): Promise<RelayProcess> {
-  const databaseName = `sotto_test_${randomBytes(8).toString('hex')}`;
-  const databaseUrl = buildDatabaseUrl(databaseName);
-  const logs: string[] = [];
-  let server = await spawnServer(databaseUrl, options, logs);
-  const url = `http://127.0.0.1:${server.port}`;
-  const pool = new Pool({ connectionString: databaseUrl });
-  // A fault test can terminate an idle connection, which the pool then replaces.
-  pool.on('error', () => {});
-
-  return {
-    url,
-    get pid() {
-      return server.pid;
-    },
-    databaseUrl,
-    logs,
-    queryDatabase: async <Row extends QueryResultRow>(sql: string, parameters?: unknown[]) =>
-      (await pool.query<Row>(sql, parameters)).rows,
-    advanceClock: (durationMs) => advanceServerClock(url, durationMs),
-    restart: async () => {
-      await server.kill('SIGKILL');
-      const environment = { ...options.environment, PORT: String(server.port) };
-      server = await spawnServer(databaseUrl, { ...options, environment }, logs);
-    },
-    stop: async () => {
-      await server.kill('SIGTERM');
-      await pool.end();
-      await dropDatabase(databaseName);
-    },
-  };
+export async function startRelayProcess(options?: RelayProcessOptions): Promise<RelayProcess> {
+  const relay = new RelayProcess(options);
+  await relay.start();
+  return relay;
 }
 
 async function spawnServer(databaseUrl: string, options: RelayProcessOptions, logs: string[]) {
@@ -132,13 +152,4 @@ async function dropDatabase(databaseName: string): Promise<void> {
   } finally {
     await client.end();
   }
-}
-
-async function advanceServerClock(relayUrl: string, durationMs: number): Promise<void> {
-  const response = await fetch(`${relayUrl}/dev/clock/advance`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ durationMs }),
-  });
-  if (!response.ok) throw new Error(`POST /dev/clock/advance returned status ${response.status}`);
 }

@@ -13,14 +13,14 @@ import { generateIdentity } from '@/services/app/identity';
 import { PairingStore } from '@/services/pairing/PairingStore';
 import { KeyStore, LocalDatabase } from '@/storage';
 
-import type { RelayProcess } from './relayProcess';
+import type { Relay } from './relay';
 import type { TestClient } from './TestClient';
 
 const FINGERPRINT = '7K2M9QXD';
 
 /** Writes the result of a pairing, with new keys, to the relay and to two empty devices. */
 export async function seedPairing(
-  relay: RelayProcess,
+  relay: Relay,
   clients: Record<PairingRole, TestClient>,
 ): Promise<void> {
   const identities = {
@@ -51,7 +51,7 @@ export async function seedPairing(
   }
 }
 
-async function registerIdentity(relay: RelayProcess, { secureItems }: TestClient) {
+async function registerIdentity(relay: Relay, { secureItems }: TestClient) {
   const { credentials, storeKey } = await generateIdentity(secureItems);
   await new DeviceApi(relay.url, credentials).registerDevice(null, new AbortController().signal);
   const keyStore = new KeyStore(secureItems, storeKey);
@@ -60,7 +60,7 @@ async function registerIdentity(relay: RelayProcess, { secureItems }: TestClient
 }
 
 /** Resolves to the id of a new room in the `paired` state. */
-async function insertRoom(relay: RelayProcess, initiatorId: string, joinerId: string) {
+async function insertRoom(relay: Relay, initiatorId: string, joinerId: string) {
   const roomId = randomUUID();
   await relay.queryDatabase(
     "INSERT INTO rooms (id, state, created_at, expires_at) VALUES ($1, 'paired', now(), now())",

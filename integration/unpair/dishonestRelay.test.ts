@@ -5,10 +5,9 @@ import {
   readDeviceId,
   readMessageColumn,
   sendTexts,
-  startRelayProcess,
+  setUpSharedRelay,
   waitUntil,
   type Payload,
-  type RelayProcess,
   type TestClient,
 } from '../support';
 import {
@@ -19,11 +18,7 @@ import {
   waitForUnpairStatus,
 } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 /** Resolves to the client's acknowledgement. */
 async function injectEnvelope(client: TestClient, event: string, envelope: Payload) {

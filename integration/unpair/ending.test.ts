@@ -5,10 +5,9 @@ import {
   readDeviceId,
   readMessageColumn,
   readStorageKeys,
-  startRelayProcess,
+  setUpDedicatedRelay,
   waitForRelayCleanup,
   waitUntil,
-  type RelayProcess,
   type TestClient,
 } from '../support';
 import {
@@ -19,11 +18,7 @@ import {
   waitForUnpairStatus,
 } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpDedicatedRelay();
 
 async function completeErase(client: TestClient): Promise<void> {
   await finishErase(client);

@@ -6,7 +6,7 @@ import {
   waitForOutgoingStatus,
   waitUntil,
   type ClientPair,
-  type RelayProcess,
+  type Relay,
   type TestClient,
 } from '../support';
 
@@ -30,7 +30,7 @@ export async function deliverText(sender: TestClient, text = HISTORY_TEXT): Prom
 }
 
 /** Returns a pair with HISTORY_TEXT delivered, the initiator `pending` and the joiner `incoming`. */
-export async function createClientsWithRequest(relay: RelayProcess): Promise<ClientPair> {
+export async function createClientsWithRequest(relay: Relay): Promise<ClientPair> {
   const clients = await createPairedClients(relay);
   await deliverText(clients.initiator);
   await clients.initiator.conversation.unpair.requestUnpair();

@@ -1,8 +1,7 @@
 import {
   createPairedClients,
   readMessageColumn,
-  startRelayProcess,
-  type RelayProcess,
+  setUpSharedRelay,
   type TestClient,
 } from '../support';
 import {
@@ -13,11 +12,7 @@ import {
   waitForUnpairStatus,
 } from './helpers';
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 function readBodies(client: TestClient): string[] {
   return readMessageColumn(client, 'body');

@@ -7,9 +7,8 @@ import {
   finishErase,
   isDeviceRegistered,
   readDeviceId,
-  startRelayProcess,
+  setUpSharedRelay,
   waitUntil,
-  type RelayProcess,
   type TestClient,
 } from '../support';
 import {
@@ -22,11 +21,7 @@ import {
 /** Exceeds MAX_PENDING_ENVELOPES and the allowance for unpair envelopes together. */
 const EXCESS_ENVELOPE_COUNT = 1_000_000;
 
-let relay: RelayProcess;
-beforeAll(async () => {
-  relay = await startRelayProcess();
-});
-afterAll(() => relay.stop());
+const relay = setUpSharedRelay();
 
 /** Runs `action` with the peer's quota exceeded. Resolves to the function that frees the quota. */
 async function runUntilRefused(sender: TestClient, action: () => Promise<void>) {

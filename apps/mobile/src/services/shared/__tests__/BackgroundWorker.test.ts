@@ -1,14 +1,24 @@
-import { FakeClock } from '../../../../../../dev/adapters/FakeClock';
+import type { Clock } from '@/platform';
+
 import { BackgroundWorker } from '../BackgroundWorker';
 
 const LONGEST_RETRY_DELAY_MS = 15_000;
 
+const clock: Clock = {
+  now: () => Date.now(),
+  startTimer(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
+
+jest.useFakeTimers();
+
 function createWorker() {
-  const clock = new FakeClock();
   const processBatch = jest.fn<Promise<boolean>, []>().mockResolvedValue(false);
   const stopController = new AbortController();
   const worker = new BackgroundWorker({ clock, stopSignal: stopController.signal }, processBatch);
-  return { clock, processBatch, stopController, worker };
+  return { processBatch, stopController, worker };
 }
 
 it('processes batches until one finds nothing', async () => {
@@ -35,25 +45,25 @@ it('runs again when work is scheduled during a batch', async () => {
 });
 
 it('retries a failed batch after a delay', async () => {
-  const { worker, processBatch, clock } = createWorker();
+  const { worker, processBatch } = createWorker();
   processBatch.mockRejectedValueOnce(new Error('disk is full'));
   worker.schedule();
   await worker.waitUntilIdle();
 
-  clock.advance(LONGEST_RETRY_DELAY_MS);
+  jest.advanceTimersByTime(LONGEST_RETRY_DELAY_MS);
   await worker.waitUntilIdle();
 
   expect(processBatch).toHaveBeenCalledTimes(2);
 });
 
 it('does not retry after it is stopped', async () => {
-  const { worker, processBatch, clock, stopController } = createWorker();
+  const { worker, processBatch, stopController } = createWorker();
   processBatch.mockRejectedValueOnce(new Error('disk is full'));
   worker.schedule();
   await worker.waitUntilIdle();
 
   stopController.abort();
-  clock.advance(LONGEST_RETRY_DELAY_MS);
+  jest.advanceTimersByTime(LONGEST_RETRY_DELAY_MS);
   await worker.waitUntilIdle();
 
   expect(processBatch).toHaveBeenCalledTimes(1);

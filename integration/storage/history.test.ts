@@ -1,8 +1,8 @@
 import { generateSymmetricKey } from '@/crypto';
+import { HistoryService } from '@/services/history/HistoryService';
 import { LocalDatabase, type NewMessage, type Repositories } from '@/storage';
 
-import { createNodeDevice } from '../../../../../../dev/adapters/createNodeDevice';
-import { HistoryService } from '../HistoryService';
+import { createNodeDevice } from '../../dev/adapters/createNodeDevice';
 
 /** Stores one message for each of `bodies`, with its index as its id. */
 async function createHistory(bodies: string[], kind: NewMessage['kind'] = 'text') {

@@ -1,5 +1,6 @@
-import { createNodeDevice } from '../../../../../../dev/adapters/createNodeDevice';
-import { AppService } from '../AppService';
+import { AppService } from '@/services';
+
+import { createNodeDevice } from '../../dev/adapters/createNodeDevice';
 
 const PASSCODE = 'abc123';
 

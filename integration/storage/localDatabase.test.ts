@@ -1,9 +1,8 @@
 import { generateSymmetricKey } from '@/crypto';
+import { LocalDatabase, type NewMessage } from '@/storage';
+import { MIGRATIONS } from '@/storage/migrations';
 
-import { createNodeDevice } from '../../../../../dev/adapters/createNodeDevice';
-import { LocalDatabase } from '../LocalDatabase';
-import type { NewMessage } from '../message';
-import { MIGRATIONS } from '../migrations';
+import { createNodeDevice } from '../../dev/adapters/createNodeDevice';
 
 const MESSAGE: NewMessage = {
   id: '3f0c8a52-6d0e-4c55-9a53-0b6d1c1f7a10',

@@ -1,0 +1,1 @@
+export { runCleanups as default } from './cleanup';

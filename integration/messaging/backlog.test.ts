@@ -7,6 +7,7 @@ import {
   waitForMessageCount,
   waitForOutgoingStatus,
 } from '../support';
+import { seedOutbox } from './seedOutbox';
 
 const BACKLOG_SIZE = 5_000;
 const BACKLOG_TEST_TIMEOUT_MS = 180_000;
@@ -18,7 +19,9 @@ const relay = setUpDedicatedRelay();
 async function createBacklog(texts: string[]) {
   const clients = await createPairedClients(relay);
   await clients.joiner.goOffline();
-  await sendTexts(clients.initiator, texts);
+  await clients.initiator.goOffline();
+  seedOutbox(clients.initiator, texts);
+  await clients.initiator.goOnline();
   await waitForOutgoingStatus(clients.initiator, 'sent');
   return clients;
 }
@@ -31,6 +34,9 @@ it(
 
     await joiner.goOnline();
     await sendTexts(initiator, ['newest']);
+    await waitForOutgoingStatus(initiator, 'sent', 'delivered');
+    // Its receipts would only slow the test.
+    initiator.kill();
     await waitForMessageCount(joiner, BACKLOG_SIZE + 1);
 
     expect(readMessageColumn(joiner, 'body')).toEqual([...texts, 'newest']);

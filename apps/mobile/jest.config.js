@@ -27,6 +27,8 @@ function createComponentProject(platform) {
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
       '/node_modules/.+/lib/commonjs/.+\\.js$',
     ],
+    // With real timers, a busy machine can time out a query or turn a press into a long press.
+    fakeTimers: { enableGlobally: true },
     setupFilesAfterEnv: ['<rootDir>/test-support/setupComponentTests.ts'],
   };
 }

@@ -15,7 +15,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
 }));
-jest.useFakeTimers();
 
 function MockChatScreen({ navigation }: RootScreenProps<'Chat'>) {
   return <Button label="Open privacy" onPress={() => navigation.navigate('Privacy')} />;

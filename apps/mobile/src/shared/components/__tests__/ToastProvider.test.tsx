@@ -18,9 +18,6 @@ function advanceTime(durationMs: number) {
 }
 
 describe('ToastProvider', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   it('displays the message as an alert', () => {
     renderWithProviders(<ToastTrigger />);
 

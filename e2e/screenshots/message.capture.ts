@@ -9,7 +9,7 @@ import {
 import { expect, test } from '../support/fixtures';
 import { sendPickedFiles } from '../support/mediaSteps';
 import type { Phone } from '../support/Phone';
-import { captureState } from './captureState';
+import { applyVariant, captureState, getScreenshotPath, VARIANTS } from './captureState';
 import { rewriteHistory } from './rewriteHistory';
 
 async function captureMenu(phone: Phone, target: Locator, name: string) {
@@ -83,6 +83,20 @@ test('message menu', async ({ createDemoPhones }) => {
   await theo.pressButton('Cancel');
 
   await captureMenu(theo, theo.page.getByText('guesthouse sent this'), 'message/menu-video');
+});
+
+test('message toast', async ({ createDemoPhones }) => {
+  const { theo } = await createDemoPhones();
+
+  // A toast ends sooner than `captureState`, so each variant has a toast of its own.
+  for (const variant of VARIANTS) {
+    await applyVariant(theo.page, variant);
+    await selectMessageAction(getBubble(theo, 'three times'), 'Copy');
+    await expect(theo.page.getByText('Copied')).toBeVisible();
+    await expect(theo.getButton('Close menu')).toBeHidden();
+    const path = getScreenshotPath(variant.name, 'message/copied');
+    await theo.page.screenshot({ path, animations: 'disabled' });
+  }
 });
 
 test('message emoji picker', async ({ createDemoPhones }) => {

@@ -6,10 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastContext, type ToastActions } from '../context/ToastContext';
 import { useStyles } from '../hooks/useStyles';
 import { triggerErrorHaptic, triggerSuccessHaptic } from '../utils/haptics';
+import { AppText } from './AppText';
+import { InlineIcon } from './InlineIcon';
 import { Notice } from './Notice';
 import { buildStyles } from './styles/ToastProvider.styles';
 
-const DURATION_MS_BY_TONE = { danger: 5000, info: 2500 };
+const DURATION_MS_BY_TONE = { danger: 5000, success: 2500 };
 
 interface Toast {
   tone: keyof typeof DURATION_MS_BY_TONE;
@@ -33,9 +35,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       },
       showSuccessToast: (message) => {
         triggerSuccessHaptic();
-        // Notice announces only warnings and errors.
+        // An error is announced by its Notice.
         AccessibilityInfo.announceForAccessibility(message);
-        setToast({ tone: 'info', message });
+        setToast({ tone: 'success', message });
       },
     }),
     [],
@@ -56,13 +58,18 @@ export function ToastProvider({ children }: { children: ReactNode }) {
             <Animated.View
               entering={FadeIn}
               exiting={FadeOut}
-              style={[styles.toast, { top: insets.top }]}
+              style={[styles.toast, styles[toast.tone], { top: insets.top }]}
             >
-              <Notice
-                tone={toast.tone}
-                icon={toast.tone === 'info' ? 'checkmark-circle-outline' : undefined}
-                message={toast.message}
-              />
+              {toast.tone === 'danger' ? (
+                <Notice tone="danger" message={toast.message} />
+              ) : (
+                <>
+                  <InlineIcon name="checkmark-circle" size={20} color="background" />
+                  <AppText variant="secondaryStrong" color="background" style={styles.successText}>
+                    {toast.message}
+                  </AppText>
+                </>
+              )}
             </Animated.View>
           )}
         </View>

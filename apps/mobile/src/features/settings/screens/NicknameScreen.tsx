@@ -82,7 +82,7 @@ export function NicknameScreen({ navigation }: RootScreenProps<'Nickname'>) {
       <ConfirmationDialog
         isVisible={leaveConfirmation.isPending}
         title="Discard your changes?"
-        message="This nickname hasn't been saved."
+        message="This nickname isn't saved yet."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         isDestructive

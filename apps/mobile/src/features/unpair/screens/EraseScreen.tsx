@@ -25,7 +25,7 @@ const CENTERING_EASING = Easing.inOut(Easing.cubic);
 const ERASE_TEXTS = {
   attemptsExhausted: {
     title: 'Ten wrong passcodes',
-    description: 'The conversation is erased from this phone.',
+    description: 'The conversation is erased from\u00A0this\u00A0phone.',
   },
   userRequested: { title: 'Conversation erased', description: 'Sotto starts again from nothing.' },
   unpaired: {

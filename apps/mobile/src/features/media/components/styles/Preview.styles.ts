@@ -20,6 +20,7 @@ export const buildStyles = ({ colors }: Theme) =>
     preparationBar: {
       minHeight: sizes.control,
       paddingStart: spacing.lg,
+      paddingEnd: spacing.sm,
       borderRadius: radii.field,
       backgroundColor: colors.surface,
     },

@@ -129,7 +129,7 @@ export function setUpRelay(options?: StartOptions): TestRelay {
   return relay;
 }
 
-/** A slower `setUpRelay`, for tests that change limits, inject outages or depend on relay memory. */
+/** A slower `setUpRelay`, for tests that stop the relay, change its limits or read its logs. */
 export function setUpRelayPerTest(createPushGateway = createFakePushGateway): TestRelay {
   const relay = setUpStoppedRelay(createPushGateway);
   beforeEach(async () => {

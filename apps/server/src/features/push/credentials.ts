@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import { z } from 'zod';
 
+import { parseVariables, readVariable } from '../../shared/config/environment.js';
 import { formatIssues, StartupError } from '../../shared/utils/errors.js';
 
 export interface ApnsCredentials {
@@ -64,22 +65,14 @@ function readCredentialFile(variableName: string, path: string): Promise<string>
   });
 }
 
-/** A blank value counts as unset, because deployment templates often define empty variables. */
-function readVariable(variables: NodeJS.ProcessEnv, name: string): string | undefined {
-  return variables[name]?.trim() || undefined;
-}
-
 /** Resolves with undefined if no APNS_ variable is set. */
 export async function loadApnsCredentials(
   variables: NodeJS.ProcessEnv,
 ): Promise<ApnsCredentials | undefined> {
   const names = Object.keys(apnsEnvironmentSchema.shape);
-  const values = Object.fromEntries(names.map((name) => [name, readVariable(variables, name)]));
-  if (names.every((name) => values[name] === undefined)) return undefined;
+  if (!names.some((name) => readVariable(variables, name))) return undefined;
 
-  const { data, error } = apnsEnvironmentSchema.safeParse(values);
-  if (error) throw new StartupError(`Invalid environment: ${formatIssues(error)}`);
-
+  const data = parseVariables(apnsEnvironmentSchema, variables);
   const key = await readCredentialFile('APNS_KEY_FILE', data.APNS_KEY_FILE);
   if (parsePrivateKey(key)?.asymmetricKeyDetails?.namedCurve !== 'prime256v1') {
     throw new StartupError('APNS_KEY_FILE does not contain a P-256 private key (.p8)');

@@ -16,11 +16,17 @@ export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
   return parseVariables(environmentSchema, variables);
 }
 
+/** A blank value counts as unset, because deployment templates often define empty variables. */
+export function readVariable(variables: NodeJS.ProcessEnv, name: string): string | undefined {
+  return variables[name]?.trim() || undefined;
+}
+
 export function parseVariables<Values>(
   schema: z.ZodType<Values>,
   variables: NodeJS.ProcessEnv,
 ): Values {
-  const result = schema.safeParse(variables);
+  const entries = Object.keys(variables).map((name) => [name, readVariable(variables, name)]);
+  const result = schema.safeParse(Object.fromEntries(entries));
   if (!result.success) {
     throw new StartupError(`Invalid environment: ${formatIssues(result.error)}`);
   }

@@ -30,7 +30,7 @@ import {
   EXPIRY_INTERVAL_MS,
   RECONCILIATION_INTERVAL_MS,
 } from './shared/config/timeouts.js';
-import { createBatchPool, createPool } from './shared/database/client.js';
+import { createBatchPool, createQueryPool } from './shared/database/client.js';
 import type { Clock } from './shared/utils/clock.js';
 import { StartupError } from './shared/utils/errors.js';
 import { JobScheduler } from './shared/utils/JobScheduler.js';
@@ -65,7 +65,7 @@ export function createRelay({
   createPushGateway,
   middleware = [],
 }: RelayOptions): Relay {
-  const pool = createPool(databaseUrl, logger);
+  const pool = createQueryPool(databaseUrl, logger);
   const database = drizzle(pool);
   const batchPool = createBatchPool(databaseUrl, logger);
   const socketServer = buildRealtimeServer();

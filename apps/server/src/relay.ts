@@ -72,7 +72,7 @@ export function createRelay({
   const cluster = new ClusterChannel(socketServer, databaseUrl, logger);
   const connections = new ConnectionRegistry(database, batchPool, cluster, clock, logger);
   const pushGateway = createPushGateway(new PushTokenStore(database));
-  const pushDispatcher = new PushDispatcher(pushGateway, database, clock, logger);
+  const pushDispatcher = new PushDispatcher(pushGateway, batchPool, clock, logger);
 
   const devices = new DeviceService(database, connections, pushGateway, clock, limits);
   const rooms = new RoomService(database, connections, clock);
@@ -103,7 +103,7 @@ export function createRelay({
   ];
 
   const handlers = {
-    ...createRoomHandlers(rooms, pairing, limits),
+    ...createRoomHandlers(rooms, pairing, pool, limits),
     ...createEnvelopeHandlers(envelopes, limits),
     ...createTypingHandlers(database, connections, limits),
   };

@@ -59,6 +59,15 @@ describe('a limit of 2 joins per minute', () => {
     expect(await joinUnknownRoom(client)).toEqual(RATE_LIMITED);
   });
 
+  it('is not reset by a change of relay process', async () => {
+    const credentials = await connectClientAtLimit();
+    await relay.restart({ limits: { joinsPerMinute: 2 } });
+
+    const client = await relay.connectDevice(credentials);
+
+    expect(await joinUnknownRoom(client)).toEqual(RATE_LIMITED);
+  });
+
   it('applies to each device separately', async () => {
     await connectClientAtLimit();
 

@@ -81,6 +81,7 @@ describe('deleting both devices of a pair', () => {
       devices: 2,
       rooms: 1,
       room_members: 2,
+      join_attempts: 2,
       envelopes: 4,
       receipts: 2,
     });
@@ -118,6 +119,7 @@ describe('a control envelope whose sender is deleted', () => {
       devices: 1,
       rooms: 1,
       room_members: 1,
+      join_attempts: 1,
     });
   });
 });

@@ -36,6 +36,7 @@ export class DeviceService {
     private readonly limits: Limits,
   ) {
     this.findDeviceByTokenHash = repository.prepareDeviceLookup(database);
+    // In memory, so that no client address reaches the database.
     this.registrationLimiter = new RateLimiter(limits.registrationsPerHour, secondsInHour);
   }
 

@@ -52,16 +52,12 @@ export class EnvelopeService {
       createdAt: this.clock.now(),
     };
 
-    const results = await this.batchers.insertions.submitWrite(envelope).catch((error: unknown) => {
-      // If only the database's reply was lost, the resend is a duplicate and causes no notification.
-      this.pushDispatcher.scheduleNotification(envelope);
-      throw error;
-    });
+    const results = await this.batchers.insertions.submitWrite(envelope);
     const result = results.get(senderDeviceId);
     if (result) {
-      this.connections.deliverEnvelope({ sequence: result.sequence, ...envelope });
-      if (result.isRecipientConnected) this.pushDispatcher.scheduleNotification(envelope);
-      else this.pushDispatcher.notifyRecipient(envelope);
+      const storedEnvelope = { sequence: result.sequence, ...envelope };
+      this.connections.deliverEnvelope(storedEnvelope);
+      if (!result.isRecipientConnected) this.pushDispatcher.notifyRecipient(storedEnvelope);
     } else {
       await this.assertDuplicate(envelope);
       // The first insert may have committed without delivery, if the database's reply was lost.
@@ -74,10 +70,7 @@ export class EnvelopeService {
     const acknowledgement = { recipientDeviceId: deviceId, id, isRejected };
     const receipts = await this.batchers.acknowledgements.submitWrite(acknowledgement);
     const receipt = receipts.get(deviceId);
-    if (!receipt) return;
-
-    this.pushDispatcher.cancelNotification(acknowledgement);
-    this.connections.deliverReceipts([receipt]);
+    if (receipt) this.connections.deliverReceipts([receipt]);
   }
 
   async acknowledgeReceipt(deviceId: string, envelopeId: string): Promise<void> {

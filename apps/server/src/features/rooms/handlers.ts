@@ -1,11 +1,21 @@
+import { getTableName } from 'drizzle-orm';
+import type pg from 'pg';
+
 import type { EventHandlers } from '../../realtime/EventDispatcher.js';
 import { createEventRateLimit } from '../../realtime/eventRateLimit.js';
 import type { Limits } from '../../shared/config/limits.js';
+import { joinAttempts } from '../../shared/database/schema.js';
 import type { PairingService } from './PairingService.js';
 import type { RoomService } from './RoomService.js';
 
-export function createRoomHandlers(rooms: RoomService, pairing: PairingService, limits: Limits) {
-  const enforceJoinLimit = createEventRateLimit(limits.joinsPerMinute);
+export function createRoomHandlers(
+  rooms: RoomService,
+  pairing: PairingService,
+  pool: pg.Pool,
+  limits: Limits,
+) {
+  const counterTable = { pool, tableName: getTableName(joinAttempts) };
+  const enforceJoinLimit = createEventRateLimit(limits.joinsPerMinute, counterTable);
 
   return {
     'room:create': async ({ deviceId }, { codeHash }) => {

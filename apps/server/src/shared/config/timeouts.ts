@@ -12,6 +12,8 @@ export const COMPARISON_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 /** From storing an envelope for a connected recipient to notifying it by push. */
 export const ACKNOWLEDGEMENT_TIMEOUT_MS = 5_000;
 export const PUSH_REQUEST_TIMEOUT_MS = 10_000;
+/** The maximum age of an envelope for which a starting process sends a missed notification. */
+export const PUSH_RECOVERY_WINDOW_MS = HOUR_MS;
 
 export const ACKNOWLEDGEMENT_CHECK_INTERVAL_MS = 500;
 export const EXPIRY_INTERVAL_MS = 5_000;

@@ -46,6 +46,10 @@ export const devices = pgTable(
     /** The device's current connection, on any process. A killed process leaves it set. */
     connectionId: uuid('connection_id'),
     lastEnvelopeSequence: bigint('last_envelope_sequence', { mode: 'number' }).notNull().default(0),
+    /** A push notification has been started for the envelopes up to this sequence. */
+    notifiedEnvelopeSequence: bigint('notified_envelope_sequence', { mode: 'number' })
+      .notNull()
+      .default(0),
     /**
      * The quota usage of the device as a recipient. `insertEnvelopes` adds envelopes; triggers,
      * which Drizzle cannot declare, add chunks and subtract every deleted row.
@@ -198,6 +202,15 @@ export const receipts = pgTable(
       .where(sql`${table.sequence} > 0`),
   ],
 );
+
+/** The join limit's counters. rate-limiter-flexible requires these column names, in this order. */
+export const joinAttempts = pgTable('join_attempts', {
+  deviceId: uuid('key')
+    .primaryKey()
+    .references(() => devices.id, { onDelete: 'cascade' }),
+  attemptCount: integer('points').notNull(),
+  expiresAtMs: bigint('expire', { mode: 'number' }).notNull(),
+});
 
 /** Required by @socket.io/postgres-adapter for messages above 8,000 bytes. The relay sends none. */
 export const socketIoAttachments = pgTable('socket_io_attachments', {

@@ -20,4 +20,5 @@ export { useSettingToggle } from './useSettingToggle';
 export { useStyles } from './useStyles';
 export { useTimeFormat } from './useTimeFormat';
 export { useToast } from './useToast';
+export { useWakeLock } from './useWakeLock';
 export { useWriteFailureReporter } from './useWriteFailureReporter';

@@ -1,11 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { atom } from 'nanostores';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createMockConversation, renderChatScreen } from '../test-support/renderChatScreen';
 
-jest.useFakeTimers();
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(() => Promise.resolve()),
+  deactivateKeepAwake: jest.fn(() => Promise.resolve()),
+}));
+
+beforeEach(() => jest.clearAllMocks());
 
 async function renderComposer() {
   const state = atom<object>({ status: 'idle' });
@@ -54,6 +60,23 @@ it('keeps the recording for review when the system cancels the hold', async () =
 
   expect(voiceRecorder.stopRecording).toHaveBeenCalledTimes(1);
   expect(voiceRecorder.sendRecording).not.toHaveBeenCalled();
+});
+
+it('keeps the screen on during a recording', async () => {
+  const { state } = await renderComposer();
+
+  act(() => state.set({ status: 'recording', durationMs: 0, levels: [] }));
+
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+});
+
+it('restores the screen timeout when the recording ends', async () => {
+  const { state } = await renderComposer();
+  act(() => state.set({ status: 'recording', durationMs: 0, levels: [] }));
+
+  act(() => state.set({ status: 'idle' }));
+
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
 
 it('explains a microphone that cannot start', async () => {

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useConversation } from '@/shared/hooks';
+import { useConversation, useWakeLock } from '@/shared/hooks';
 
 /** Cancelling keeps every item that is not queued yet. */
 export function useSelectionSending() {
@@ -9,6 +9,7 @@ export function useSelectionSending() {
   const controllerRef = useRef<AbortController>(null);
   const [isSending, setIsSending] = useState(false);
 
+  useWakeLock(isSending);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   function startSending() {
@@ -16,7 +17,7 @@ export function useSelectionSending() {
     controllerRef.current = new AbortController();
     Keyboard.dismiss();
     setIsSending(true);
-    void mediaSender.sendSelection(controllerRef.current.signal).then(() => {
+    void mediaSender.sendSelection(controllerRef.current.signal).finally(() => {
       controllerRef.current = null;
       setIsSending(false);
     });

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ConfirmationDialog } from '@/shared/components';
-import { useAndroidBackButton } from '@/shared/hooks';
+import { useAndroidBackButton, useWakeLock } from '@/shared/hooks';
 
 import { ComparisonProgress } from '../components/ComparisonProgress';
 import { SharedSecretForm } from '../components/SharedSecretForm';
@@ -17,6 +17,8 @@ export function SharedSecretScreen() {
     setIsCancelDialogVisible(true);
   }, []);
   useAndroidBackButton(showCancelDialog);
+  // Every other status of this screen ends by a timeout.
+  useWakeLock(state.status !== 'waitingForStorage');
 
   return (
     <>

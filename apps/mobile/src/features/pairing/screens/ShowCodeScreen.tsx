@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import type { RootScreenProps } from '@/navigation/routes';
 import { PAIRING_CODE_WORD_COUNT } from '@/services';
 import { Button, Screen } from '@/shared/components';
+import { useWakeLock } from '@/shared/hooks';
 
 import { CodeStatus } from '../components/CodeStatus';
 import { ConnectionNotice } from '../components/ConnectionNotice';
@@ -30,6 +31,7 @@ export function ShowCodeScreen({ navigation }: RootScreenProps<'ShowCode'>) {
 
   useEffect(() => pairing.createCode(), [pairing]);
   useCancelPairingOnLeave();
+  useWakeLock(state.status === 'waiting');
 
   return (
     <Screen

@@ -1,7 +1,8 @@
+import { useStore } from '@nanostores/react';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, type ReactNode } from 'react';
 
-import { useAppService, useConversation, useToast } from '@/shared/hooks';
+import { useAppService, useConversation, useToast, useWakeLock } from '@/shared/hooks';
 
 import { VoicePlayerContext } from '../context/VoicePlayerContext';
 import { useStopOnDeletion } from '../hooks/useStopOnDeletion';
@@ -20,6 +21,7 @@ export function VoicePlayerProvider({ children }: { children: ReactNode }) {
     [mediaReader, showErrorToast],
   );
   useStopOnDeletion(voicePlayer);
+  useWakeLock(useStore(voicePlayer.playingFileId) !== undefined);
 
   useFocusEffect(
     useCallback(() => {

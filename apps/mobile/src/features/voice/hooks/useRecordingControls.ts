@@ -3,7 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { computed } from 'nanostores';
 import { useCallback, useMemo, useRef, useState } from 'react';
 
-import { useConversation, useToast } from '@/shared/hooks';
+import { useConversation, useToast, useWakeLock } from '@/shared/hooks';
 import { triggerSelectionHaptic } from '@/shared/utils';
 
 import { useRecordGesture, type HoldResult } from './useRecordGesture';
@@ -41,6 +41,8 @@ export function useRecordingControls(onSent: () => void) {
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
   const startPromiseRef = useRef<Promise<void>>(null);
 
+  useWakeLock(status === 'recording');
+
   // The microphone must not stay on while the composer is covered or unmounted.
   useFocusEffect(useCallback(() => () => void voiceRecorder.interruptRecording(), [voiceRecorder]));
 
@@ -67,7 +69,6 @@ export function useRecordingControls(onSent: () => void) {
     voiceRecorder.stopRecording().catch(() => showErrorToast(ERROR_MESSAGES.stop));
   }
 
-  // iOS suppresses haptics while the microphone is on, so they follow the recorder's result.
   function discardRecording() {
     voiceRecorder
       .discardRecording()

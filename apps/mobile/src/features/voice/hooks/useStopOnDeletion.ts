@@ -1,5 +1,4 @@
 import { useStore } from '@nanostores/react';
-import { findKey } from 'es-toolkit';
 import { computed } from 'nanostores';
 import { useMemo } from 'react';
 
@@ -12,8 +11,7 @@ export function useStopOnDeletion(voicePlayer: VoicePlayer): void {
   const { voiceRecorder } = useConversation();
   const playingMessageId = useMemo(
     () =>
-      computed([voicePlayer.playbackById, voiceRecorder.state], (playbackById, recorderState) => {
-        const fileId = findKey(playbackById, (playback) => playback?.isPlaying === true);
+      computed([voicePlayer.playingFileId, voiceRecorder.state], (fileId, recorderState) => {
         const isDraft = recorderState.status === 'review' && recorderState.draft.id === fileId;
         return isDraft ? undefined : fileId;
       }),

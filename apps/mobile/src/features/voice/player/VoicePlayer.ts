@@ -1,6 +1,7 @@
 import { millisecondsInSecond } from 'date-fns/constants';
+import { findKey } from 'es-toolkit';
 import type { AudioPlayer } from 'expo-audio';
-import { atom, map } from 'nanostores';
+import { atom, computed, map } from 'nanostores';
 
 import type { Conversation, StoredFile } from '@/services';
 
@@ -26,6 +27,9 @@ const END_TOLERANCE_SECONDS = 0.1;
  */
 export class VoicePlayer {
   readonly playbackById = map<Record<string, Playback | undefined>>({});
+  readonly playingFileId = computed(this.playbackById, (playbackById) =>
+    findKey(playbackById, (playback) => playback?.isPlaying === true),
+  );
   readonly rate = atom(1);
 
   private activeFile: { id: string; controller: AbortController } | null = null;

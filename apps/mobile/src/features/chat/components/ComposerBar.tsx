@@ -1,10 +1,11 @@
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { Pressable, TextInput, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AttachButton, CameraButton } from '@/features/media';
 import { RecordButton, RecordingPanel, useRecordingControls } from '@/features/voice';
 import { FieldError, SendButton } from '@/shared/components';
 import { useIsShortWindow, usePeerName, useStyles } from '@/shared/hooks';
+import { focusInput } from '@/shared/utils/focusInput';
 import { spacing, useTheme } from '@/theme';
 
 import { useComposer } from '../hooks/useComposer';
@@ -83,7 +84,13 @@ export function ComposerBar({ onSent }: { onSent: () => void }) {
           ]}
         >
           {!editor && <AttachButton />}
-          <View style={[styles.field, errorMessage !== null && styles.invalidField]}>
+          {/* The input is one line high, and Android ignores `hitSlop` on a TextInput. */}
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => focusInput(inputRef.current)}
+            style={[styles.field, errorMessage !== null && styles.invalidField]}
+          >
             <TextInput
               ref={inputRef}
               multiline
@@ -95,12 +102,11 @@ export function ComposerBar({ onSent }: { onSent: () => void }) {
               autoComplete="off"
               value={text}
               onChangeText={changeText}
-              hitSlop={spacing.md}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={[styles.input, { maxHeight: maxInputHeight }]}
             />
             <View style={styles.fieldAccessory}>{!hasText && !editor && <CameraButton />}</View>
-          </View>
+          </Pressable>
         </View>
         {recording.hasRecording && <RecordingPanel controls={recording} />}
         {renderPrimaryButton()}

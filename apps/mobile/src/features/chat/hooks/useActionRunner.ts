@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 
 import type { Message } from '@/services';
 import { useConversation, useToast } from '@/shared/hooks';
+import { focusInput } from '@/shared/utils/focusInput';
 
 import type { ActionName } from '../utils/availableActions';
 import { useInteractionState } from './useInteractionState';
@@ -28,14 +29,14 @@ export function useActionRunner(message: Message): (name: ActionName) => void {
     if (hasUnsavedEdit()) return showErrorToast(UNSAVED_EDIT_MESSAGE);
     pendingEdit.set(null);
     setAsReplyTarget();
-    if (!hasRecording()) inputRef.current?.focus();
+    if (!hasRecording()) focusInput(inputRef.current);
   }
 
   function startEdit() {
     if (hasUnsavedEdit()) return showErrorToast(UNSAVED_EDIT_MESSAGE);
     if (hasRecording()) return showErrorToast('Finish your recording to edit this message.');
     pendingEdit.set({ message, text });
-    inputRef.current?.focus();
+    focusInput(inputRef.current);
   }
 
   async function copyText() {

@@ -6,6 +6,7 @@ import { View, type TextInput } from 'react-native';
 import type { RootScreenProps } from '@/navigation/routes';
 import { AppText, Button, Notice, Screen, SealLogo } from '@/shared/components';
 import { useAppService, useIsShortWindow } from '@/shared/hooks';
+import { focusInput } from '@/shared/utils/focusInput';
 
 import { BiometricButton } from '../components/BiometricButton';
 import { PasscodeField } from '../components/PasscodeField';
@@ -25,7 +26,7 @@ export function UnlockScreen({ navigation }: RootScreenProps<'Unlock'>) {
 
   // `autoFocus` would open the keyboard in the background, where this screen usually mounts.
   useEffect(() => {
-    if (shouldFocusInput) inputRef.current?.focus();
+    if (shouldFocusInput) focusInput(inputRef.current);
   }, [shouldFocusInput]);
 
   const footer = (

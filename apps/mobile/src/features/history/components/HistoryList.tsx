@@ -1,11 +1,14 @@
 import { FlashList, type FlashListProps, type ViewToken } from '@shopify/flash-list';
 import { isNotNil } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Message } from '@/services';
 import { useDisplayTracking } from '@/shared/hooks';
 import { spacing } from '@/theme';
+
+import { styles } from './styles/HistoryList.styles';
 
 /** By default, FlashList would leave a new first item above the viewport. */
 const CONTENT_POSITION = { disabled: true };
@@ -37,14 +40,17 @@ export function HistoryList<Item>({ data, getMessages, ...listProps }: HistoryLi
     [],
   );
 
+  // On a phone, FlashList shifts its viewable range by its position in its parent, so that must be 0.
   return (
-    <FlashList
-      {...listProps}
-      data={data}
-      maintainVisibleContentPosition={CONTENT_POSITION}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
-      onViewableItemsChanged={handleViewableItemsChanged}
-    />
+    <View style={styles.container}>
+      <FlashList
+        {...listProps}
+        data={data}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+        onViewableItemsChanged={handleViewableItemsChanged}
+      />
+    </View>
   );
 }

@@ -12,7 +12,9 @@ interface SheetWindowProps {
 
 /** A layer above every screen, outside which a screen reader cannot move. */
 export function SheetWindow({ label, onRequestClose, children }: SheetWindowProps) {
-  const content = <GestureHandlerRootView>{children}</GestureHandlerRootView>;
+  // FullWindowOverlay ignores the order of its native children. If this view were flattened, a
+  // backdrop that mounts again, as on a change of theme, would cover the sheet.
+  const content = <GestureHandlerRootView collapsable={false}>{children}</GestureHandlerRootView>;
 
   // iOS refuses to present a Modal while another one, or a system picker, is presented.
   if (Platform.OS === 'ios') {

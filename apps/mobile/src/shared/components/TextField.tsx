@@ -60,6 +60,7 @@ export function TextField({
           autoCorrect={false}
           spellCheck={false}
           importantForAutofill="no"
+          maxFontSizeMultiplier={2}
           keyboardAppearance={colorScheme}
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.accent}

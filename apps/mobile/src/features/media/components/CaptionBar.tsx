@@ -32,7 +32,6 @@ export function CaptionBar({ caption, isEditable, canSend, onChange, onSend }: C
           autoCorrect
           spellCheck
           editable={isEditable}
-          maxFontSizeMultiplier={2}
           value={caption}
           onChangeText={onChange}
           errorMessage={isTooLong ? lengthError : undefined}

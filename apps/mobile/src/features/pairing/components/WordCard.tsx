@@ -1,6 +1,5 @@
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
-import { AppText } from '@/shared/components';
 import { useStyles } from '@/shared/hooks';
 
 import { useLayoutSize } from '../hooks/useLayoutSize';
@@ -23,16 +22,16 @@ export function WordCard({ index, word }: WordCardProps) {
       {word === undefined ? (
         <View style={styles.placeholder} />
       ) : (
-        <AppText
+        <Text
           testID="code-word"
           aria-label={`${index + 1}: ${word}`}
-          variant="headline"
+          maxFontSizeMultiplier={2}
           numberOfLines={1}
           adjustsFontSizeToFit
           style={[styles.word, !isNarrow && styles.largeWord]}
         >
           {word}
-        </AppText>
+        </Text>
       )}
     </View>
   );

@@ -17,8 +17,18 @@ export const buildStyles = ({ colors }: Theme) =>
       backgroundColor: colors.surface,
     },
     compactContainer: { minHeight: sizes.touchTarget, gap: spacing.sm, paddingStart: spacing.md },
-    word: { flex: 1 },
-    largeWord: { ...typography.subtitle, fontFamily: fontFamilies.semiBold },
+    // No `lineHeight`: with one, `adjustsFontSizeToFit` on iOS can shrink a word to 4 points.
+    // https://github.com/react/react-native/issues/52642
+    word: {
+      flex: 1,
+      fontFamily: fontFamilies.semiBold,
+      fontSize: typography.headline.fontSize,
+      color: colors.text,
+    },
+    largeWord: {
+      fontSize: typography.subtitle.fontSize,
+      letterSpacing: typography.subtitle.letterSpacing,
+    },
     placeholder: {
       width: '55%',
       height: 12,

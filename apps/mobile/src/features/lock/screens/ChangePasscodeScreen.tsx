@@ -17,7 +17,8 @@ export function ChangePasscodeScreen({ navigation }: RootScreenProps<'ChangePass
     const result = await lock.changePasscode(currentPasscode, newPasscode);
     invariant(result === 'accepted', `changePasscode returned ${result} for a verified passcode`);
     showSuccessToast('Your passcode is changed.');
-    navigation.popTo('Settings');
+    // The user can navigate back during key derivation, and `popTo` could then replace Chat.
+    if (navigation.isFocused()) navigation.popTo('Settings');
   }
 
   if (verifiedPasscode === null) {

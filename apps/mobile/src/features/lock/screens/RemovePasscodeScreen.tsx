@@ -9,7 +9,8 @@ export function RemovePasscodeScreen({ navigation }: RootScreenProps<'RemovePass
 
   function returnToSettings() {
     showSuccessToast('Your passcode is removed.');
-    navigation.popTo('Settings');
+    // The user can navigate back during key derivation, and `popTo` could then replace Chat.
+    if (navigation.isFocused()) navigation.popTo('Settings');
   }
 
   return (

@@ -2,7 +2,7 @@ import { createMediaClients, createStalledUpload, loadTimelineMessages } from '.
 import {
   countRoomEnvelopes,
   readMessageColumn,
-  setUpDedicatedRelay,
+  setUpSharedRelay,
   waitUntil,
   type TestClient,
 } from '../support';
@@ -16,7 +16,7 @@ import {
   waitForEmptyQueues,
 } from './helpers';
 
-const relay = setUpDedicatedRelay();
+const relay = setUpSharedRelay();
 
 const EDIT = {
   name: 'an edit',

@@ -5,7 +5,7 @@ import {
   ACKNOWLEDGEMENT_TIMEOUT_MS,
   readNotifications,
   readPushToken,
-  setUpDedicatedRelay,
+  setUpSharedRelay,
   waitForNotification,
   waitForPushToken,
   type TestClient,
@@ -14,7 +14,7 @@ import { deliverText } from './helpers';
 
 type Action = (conversation: Conversation, messageId: string) => Promise<void> | void;
 
-const relay = setUpDedicatedRelay();
+const relay = setUpSharedRelay();
 
 /** Runs `action` against a closed app, and returns its client once the relay has answered `event`. */
 async function sendToClosedApp(event: string, action: Action): Promise<TestClient> {

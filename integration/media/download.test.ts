@@ -1,7 +1,7 @@
 import {
   readMessageColumn,
   sendTexts,
-  setUpDedicatedRelay,
+  setUpSharedRelay,
   waitForOutgoingStatus,
   waitUntil,
   type TestClient,
@@ -15,7 +15,7 @@ import {
 } from './helpers';
 import { createPhoto } from './sampleFiles';
 
-const relay = setUpDedicatedRelay();
+const relay = setUpSharedRelay();
 
 function findAcknowledgements(client: TestClient) {
   return client.proxy.findPackets({ kind: 'request', event: 'envelope:ack' });

@@ -1,7 +1,7 @@
 import {
   readMessageColumn,
   sendTexts,
-  setUpDedicatedRelay,
+  setUpSharedRelay,
   waitForMessageCount,
   waitForOutgoingStatus,
   waitUntil,
@@ -21,7 +21,7 @@ import {
 } from './helpers';
 import { createPhoto, createVideo, MEBIBYTE, PHOTO_CHUNK_COUNT } from './sampleFiles';
 
-const relay = setUpDedicatedRelay();
+const relay = setUpSharedRelay();
 
 describe('a stalled video upload', () => {
   async function createStalledVideoUpload() {

@@ -1,9 +1,11 @@
+import { MAX_SKIPPED_KEYS } from '@/crypto/ratchet/skippedKeys';
+
 import {
   createPairedClients,
   createTexts,
   readMessageColumn,
   sendTexts,
-  setUpDedicatedRelay,
+  setUpSharedRelay,
   waitForMessageCount,
   waitForOutgoingStatus,
 } from '../support';
@@ -13,7 +15,7 @@ const BACKLOG_SIZE = 5_000;
 const BACKLOG_TEST_TIMEOUT_MS = 180_000;
 const ENVELOPE_LIFETIME_MS = 30 * 24 * 60 * 60_000;
 
-const relay = setUpDedicatedRelay();
+const relay = setUpSharedRelay();
 
 /** Returns a pair whose joiner is offline, with `texts` waiting on the relay. */
 async function createBacklog(texts: string[]) {
@@ -42,9 +44,9 @@ it(
 );
 
 it(
-  'decrypts a retried message after 5,000 envelopes have expired',
+  'decrypts a retried message after more than MAX_SKIPPED_KEYS envelopes have expired',
   async () => {
-    const { initiator, joiner } = await createBacklog(createTexts(BACKLOG_SIZE));
+    const { initiator, joiner } = await createBacklog(createTexts(MAX_SKIPPED_KEYS + 1));
     await relay.advanceClock(ENVELOPE_LIFETIME_MS);
     await waitForOutgoingStatus(initiator, 'failed');
     const [firstId = ''] = readMessageColumn(initiator, 'id');

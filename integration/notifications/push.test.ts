@@ -10,7 +10,7 @@ import {
   readPushToken,
   sendNotification,
   sendTexts,
-  setUpDedicatedRelay,
+  setUpSharedRelay,
   waitForNotification,
   waitForOutgoingStatus,
   waitForPushToken,
@@ -18,7 +18,7 @@ import {
   type TestClient,
 } from '../support';
 
-const relay = setUpDedicatedRelay();
+const relay = setUpSharedRelay();
 
 /** Changes the permission as the system settings do, while the app is in the background. */
 async function changePermission(client: TestClient, status: 'granted' | 'denied'): Promise<void> {

@@ -2,7 +2,7 @@ import {
   createJoinedClients,
   joinClients,
   pairClientsByHandshake,
-  setUpDedicatedRelay,
+  setUpSharedRelay,
   SHARED_SECRET,
   submitSecrets,
   waitForPairingStatus,
@@ -21,7 +21,7 @@ import {
   waitForPacket,
 } from './helpers';
 
-const relay = setUpDedicatedRelay();
+const relay = setUpSharedRelay();
 
 async function createMismatchedClients() {
   const clients = await createJoinedClients(relay);

@@ -4,7 +4,7 @@ import {
   createJoinedClients,
   joinClients,
   pairClientsByHandshake,
-  setUpDedicatedRelay,
+  setUpSharedRelay,
   SHARED_SECRET,
   submitSecrets,
   waitForPairingStatus,
@@ -27,7 +27,7 @@ import {
 } from './helpers';
 import { createManInTheMiddle, interceptHandshake } from './manInTheMiddle';
 
-const relay = setUpDedicatedRelay();
+const relay = setUpSharedRelay();
 
 function flipLastBit(step: Payload): Payload {
   const bytes = base64.decode(String(step.payload));

@@ -3,7 +3,7 @@ import {
   createIdleClients,
   createJoinedClients,
   pairClientsByHandshake,
-  setUpDedicatedRelay,
+  setUpSharedRelay,
   submitSecrets,
   waitForPairingStatus,
   waitUntil,
@@ -22,7 +22,7 @@ import {
   waitForPacket,
 } from './helpers';
 
-const relay = setUpDedicatedRelay();
+const relay = setUpSharedRelay();
 
 it('invalidates the code of an initiator that was killed while showing it', async () => {
   const { initiator, joiner } = await createIdleClients(relay);

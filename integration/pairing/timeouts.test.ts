@@ -6,7 +6,7 @@ import {
   createCode,
   createIdleClients,
   createJoinedClients,
-  setUpDedicatedRelay,
+  setUpSharedRelay,
   SHARED_SECRET,
   waitForPairingStatus,
   waitUntil,
@@ -19,7 +19,7 @@ import {
   waitForPacket,
 } from './helpers';
 
-const relay = setUpDedicatedRelay();
+const relay = setUpSharedRelay();
 
 describe('by the relay clock', () => {
   it('expires a code after 10 minutes', async () => {

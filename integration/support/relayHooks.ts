@@ -1,20 +1,28 @@
+import { invariant } from 'es-toolkit';
 import type { QueryResultRow } from 'pg';
 
-import { createPool, type Relay } from './relay';
+import { createPool, postJson, type Relay } from './relay';
 import { RelayProcess, type RelayProcessOptions } from './relayProcess';
 
-/** Returns the relay that `globalSetup` started for the whole run. */
+/** Returns the relay that `globalSetup` started for the files of this Jest worker. */
 export function setUpSharedRelay(): Relay {
-  const pool = createPool(process.env.SHARED_RELAY_DATABASE_URL);
+  const workerId = process.env.JEST_WORKER_ID;
+  const url = process.env[`RELAY_URL_${workerId}`];
+  const databaseUrl = process.env[`RELAY_DATABASE_URL_${workerId}`];
+  invariant(url && databaseUrl, `globalSetup started no relay for worker ${workerId}`);
+
+  const pool = createPool(databaseUrl);
+  beforeAll(() => postJson(`${url}/dev/clock/reset`));
   afterAll(() => pool.end());
   return {
-    url: process.env.SHARED_RELAY_URL,
+    url,
+    advanceClock: (durationMs) => postJson(`${url}/dev/clock/advance`, { durationMs }),
     queryDatabase: async <Row extends QueryResultRow>(sql: string, parameters?: unknown[]) =>
       (await pool.query<Row>(sql, parameters)).rows,
   };
 }
 
-/** For a file that advances the relay's clock, changes its settings or reads whole tables. */
+/** For a file that changes the relay's settings, restarts it or reads whole tables. */
 export function setUpDedicatedRelay(options?: RelayProcessOptions): RelayProcess {
   const relay = new RelayProcess(options);
   beforeAll(async () => {

@@ -6,7 +6,7 @@ import { createInterface } from 'node:readline';
 
 import { Client, type QueryResultRow } from 'pg';
 
-import { createPool, type Relay } from './relay';
+import { createPool, postJson, type Relay } from './relay';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../apps/server');
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/sotto';
@@ -73,13 +73,8 @@ export class RelayProcess implements Relay {
     await this.queryDatabase(`ALTER DATABASE ${this.databaseName} SET synchronous_commit = off`);
   }
 
-  async advanceClock(durationMs: number): Promise<void> {
-    const response = await fetch(`${this.url}/dev/clock/advance`, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ durationMs }),
-    });
-    if (!response.ok) throw new Error(`POST /dev/clock/advance returned status ${response.status}`);
+  advanceClock(durationMs: number): Promise<void> {
+    return postJson(`${this.url}/dev/clock/advance`, { durationMs });
   }
 
   private getServer() {

@@ -2,7 +2,7 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 
 import type { Clock } from '../src/shared/utils/clock.js';
 
-/** Follows `baseClock`, plus an offset that only grows. */
+/** Follows `baseClock`, plus an offset. */
 export class AdjustableClock implements Clock {
   private offsetMs = 0;
 
@@ -14,5 +14,9 @@ export class AdjustableClock implements Clock {
 
   advanceBy(durationMs: number): void {
     this.offsetMs += durationMs;
+  }
+
+  resetOffset(): void {
+    this.offsetMs = 0;
   }
 }

@@ -38,6 +38,11 @@ export function createDevRouter(
     response.json({ serverTime: clock.now().toISOString() });
   });
 
+  router.post('/dev/clock/reset', (_request, response) => {
+    clock.resetOffset();
+    response.json({ serverTime: clock.now().toISOString() });
+  });
+
   router.get('/dev/push-notifications', (request, response) => {
     const { token } = notificationQuerySchema.parse(request.query);
     response.json({ notifications: notificationLog.listNotifications(token) });

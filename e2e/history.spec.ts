@@ -63,6 +63,16 @@ test('the list keeps its position when a message arrives while the reader is 200
   expect(await joiner.getMessageRow('Old 20.').boundingBox()).toEqual(expectedBox);
 });
 
+test('the list keeps its position during a visit to Settings', async ({ createPairedPhone }) => {
+  const joiner = await createPairedPhone('joiner', { history: buildHistory(45) });
+  await scrollToMessage(joiner, 'Old 20.', 'up');
+  await joiner.pressButton('Settings');
+
+  await joiner.pressButton('Back');
+
+  await expect(joiner.getMessageRow('Old 20.')).toBeInViewport();
+});
+
 test('sending from further up scrolls to the sent message', async ({ createPairedPhone }) => {
   const joiner = await createPairedPhone('joiner', { history: buildHistory(60) });
   await scrollToMessage(joiner, 'Old 1.', 'up');
@@ -88,7 +98,9 @@ test.describe('with messages sent while the app was closed', () => {
 
     await joiner.relaunch();
 
-    await expect(joiner.page.getByRole('button', { name: /\d unread/ })).toBeVisible();
+    // Six messages fit on the screen, and count as read only once the list is at rest.
+    await expect(joiner.getMessageRow('message 10.')).toBeAttached();
+    await expect(joiner.getButton('Jump to latest, 4 unread')).toBeVisible();
     await expect(getUnreadMarker(joiner)).toBeInViewport();
     await expect(joiner.getMessageRow('message 1.')).toBeInViewport();
   });

@@ -74,3 +74,16 @@ div:has(+ input[role='switch']:checked) {
 img {
   -webkit-user-drag: none;
 }
+
+/*
+ * A phone keeps the layout of a covered screen. The web navigator sets `display: none`, in which
+ * FlashList measures rows as zero and loses its scroll position.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+}
+
+[aria-hidden='true'][style*='display: none'],
+[aria-hidden='true'][style*='display: none'] [style*='visibility'] {
+  visibility: hidden !important;
+}

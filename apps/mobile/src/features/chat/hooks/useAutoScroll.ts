@@ -49,7 +49,8 @@ export function useAutoScroll({ items, hasNewer, isSuspended }: AutoScrollOption
     if (!list || !isEnabled || hasNewer || isSuspended) return;
     const stopOffset = hasBacklog(items) ? findMarkerStopOffset(list, items) : null;
     if (stopOffset === null) {
-      scrollToEnd();
+      // FlashList defers its own scrollToEnd, which could then undo a later stop at the marker.
+      list.getNativeScrollRef()?.scrollToEnd({ animated: true });
     } else {
       setIsEnabled(false);
       list.scrollToOffset({ offset: stopOffset, animated: false });

@@ -10,7 +10,6 @@ import { cancelClicksAfterGestures } from './device/cancelClicksAfterGestures';
 import { DeviceApp } from './device/DeviceApp';
 import { DeviceControls } from './device/DeviceControls';
 import { keepFocusOnSubmit } from './device/keepFocusOnSubmit';
-import { pollPushes } from './device/pollPushes';
 import { setDocumentColorScheme } from './device/setDocumentColorScheme';
 import { PreviewPage } from './page/PreviewPage';
 
@@ -22,17 +21,16 @@ const relayUrl =
   query.get('relay') ?? `${location.protocol}//${location.hostname}:${DEFAULT_RELAY_PORT}`;
 
 if (deviceName) {
-  const controls = new DeviceControls(() => createBrowserDevice(deviceName));
+  const controls = new DeviceControls(createBrowserDevice(deviceName), relayUrl);
   window.deviceControls = controls;
   Appearance.setColorScheme = setDocumentColorScheme;
   window.addEventListener('keydown', keepFocusOnSubmit, { capture: true });
   cancelClicksAfterGestures();
   // Permissions are not stored, and a page reload must not revoke them.
   controls.device.permissions.statuses.set(GRANTED_PERMISSIONS);
-  pollPushes(controls, relayUrl);
   // `launch=manual` lets a test prepare the storage first.
   if (query.get('launch') !== 'manual') controls.launchApp();
-  registerRootComponent(() => createElement(DeviceApp, { controls, relayUrl }));
+  registerRootComponent(() => createElement(DeviceApp, { controls }));
 } else {
   registerRootComponent(() => createElement(PreviewPage, { relayUrl }));
 }

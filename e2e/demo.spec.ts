@@ -1,5 +1,8 @@
 import { expect, test } from './support/fixtures';
 
+// One worker runs both tests, so the demo conversation is built once.
+test.describe.configure({ mode: 'default' });
+
 test('both demo phones hold every kind of message', async ({ createDemoPhones }) => {
   const { theo, mira } = await createDemoPhones();
 

@@ -37,7 +37,7 @@ test.describe('with notifications granted', () => {
 
     await relay.advanceClock(ACKNOWLEDGEMENT_TIMEOUT_MS);
 
-    expect(await joiner.countReceivedPushes(relay.url)).toBe(0);
+    expect(await joiner.countReceivedPushes()).toBe(0);
   });
 
   test('the tray clears when Chat opens after three notifications', async ({

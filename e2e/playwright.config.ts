@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/findChromium';
 
 export default defineConfig({
-  globalSetup: './support/servePreview.ts',
+  globalSetup: ['../integration/support/bundleRelay.ts', './support/servePreview.ts'],
   // Playwright empties this directory at start-up, so concurrent runs must not share it.
   outputDir: `test-results/${(process.env.E2E_RUN_ID ??= String(process.pid))}`,
   fullyParallel: true,

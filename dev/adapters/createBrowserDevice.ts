@@ -3,10 +3,23 @@ import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import { FakeDevice } from './FakeDevice';
+import { createMemoryStore } from './keyValueStore';
 import { createBlob } from './media/blobs';
 import { browserCodec } from './media/browserCodec';
 import { browserMicrophone } from './media/browserMicrophone';
 import { chooseBrowserFiles } from './media/chooseBrowserFiles';
+import type { MediaBackend } from './media/mediaBackend';
+import { deriveLowCostArgon2id } from './sodiumCrypto';
+
+const BROWSER_MEDIA: MediaBackend = {
+  uriRegistry: {
+    createUri: ({ bytes, mediaType }) => URL.createObjectURL(createBlob(bytes, mediaType)),
+    revokeUri: (uri) => URL.revokeObjectURL(uri),
+  },
+  codec: browserCodec,
+  microphone: browserMicrophone,
+  chooseFiles: chooseBrowserFiles,
+};
 
 export function loadBrowserSqlJs() {
   return initSqlJs({ locateFile: () => sqlWasmUrl });
@@ -25,14 +38,18 @@ export function createBrowserDevice(deviceName: string): FakeDevice {
     },
     loadSqlJs: loadBrowserSqlJs,
     flushOn: 'commit',
-    media: {
-      uriRegistry: {
-        createUri: ({ bytes, mediaType }) => URL.createObjectURL(createBlob(bytes, mediaType)),
-        revokeUri: (uri) => URL.revokeObjectURL(uri),
-      },
-      codec: browserCodec,
-      microphone: browserMicrophone,
-      chooseFiles: chooseBrowserFiles,
-    },
+    media: BROWSER_MEDIA,
   });
+}
+
+/** A device for end-to-end tests: its storage is in memory, and its Argon2id is low-cost. */
+export function createBrowserTestDevice(): FakeDevice {
+  const device = new FakeDevice({
+    store: createMemoryStore(),
+    loadSqlJs: loadBrowserSqlJs,
+    flushOn: 'close',
+    media: BROWSER_MEDIA,
+  });
+  device.deriveArgon2id = deriveLowCostArgon2id;
+  return device;
 }

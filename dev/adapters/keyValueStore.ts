@@ -1,4 +1,4 @@
-/** The disk of a fake device: a Map in Node, IndexedDB in the browser. */
+/** The disk of a fake device: IndexedDB in the preview, a Map in tests. */
 export interface KeyValueStore {
   get(key: string): Promise<Uint8Array | undefined>;
   set(key: string, value: Uint8Array): Promise<void>;
@@ -8,6 +8,17 @@ export interface KeyValueStore {
 }
 
 export type StorageEntry = [key: string, value: Uint8Array];
+
+export function createMemoryStore(): KeyValueStore {
+  const values = new Map<string, Uint8Array>();
+  return {
+    get: async (key) => values.get(key),
+    set: async (key, value) => void values.set(key, value),
+    delete: async (key) => void values.delete(key),
+    keys: async () => [...values.keys()],
+    entries: async () => [...values],
+  };
+}
 
 /** Returns the keys that start with `prefix`, without it. */
 export async function listKeySuffixes(store: KeyValueStore, prefix: string): Promise<string[]> {

@@ -6,13 +6,8 @@ import { App } from '@/App';
 
 import type { DeviceControls } from './DeviceControls';
 
-interface DeviceAppProps {
-  controls: DeviceControls;
-  relayUrl: string;
-}
-
-export function DeviceApp({ controls, relayUrl }: DeviceAppProps) {
+export function DeviceApp({ controls }: { controls: DeviceControls }) {
   const launch = useStore(controls.currentLaunch);
   if (!launch) return null;
-  return <App key={launch.launchId} adapters={launch.adapters} relayUrl={relayUrl} />;
+  return <App key={launch.launchId} adapters={launch.adapters} relayUrl={controls.relayUrl} />;
 }

@@ -1,9 +1,10 @@
+import { base64 } from '@scure/base';
 import { atom } from 'nanostores';
 
 import type { PlatformAdapters } from '@/platform';
 
 import type { FakeDevice, PermissionStatuses, StorageEntry } from '../adapters';
-import { deriveLowCostArgon2id } from '../adapters/sodiumCrypto';
+import { createBrowserTestDevice } from '../adapters/createBrowserDevice';
 
 declare global {
   interface Window {
@@ -21,11 +22,13 @@ interface Launch {
 export class DeviceControls {
   /** Null while the app is not running. */
   readonly currentLaunch = atom<Launch | null>(null);
-  device: FakeDevice;
   private launchCount = 0;
 
-  constructor(private readonly createDevice: () => FakeDevice) {
-    this.device = this.createObservedDevice();
+  constructor(
+    public device: FakeDevice,
+    readonly relayUrl: string,
+  ) {
+    this.observeDevice();
   }
 
   /** Kills the app if it is running, then starts it in the foreground. */
@@ -46,21 +49,29 @@ export class DeviceControls {
     this.launchApp();
   }
 
-  /** Launches the app on a new device that holds `entries`, so tests can reuse a loaded page. */
-  async replaceDevice(entries: StorageEntry[], permissions?: PermissionStatuses): Promise<void> {
+  /** Launches the app on a new test device with that storage, so tests can reuse a loaded page. */
+  async replaceDevice(
+    base64Entries: (readonly [key: string, value: string])[],
+    permissions?: PermissionStatuses,
+  ): Promise<void> {
     this.device.kill();
-    this.device = this.createObservedDevice();
-    this.device.deriveArgon2id = deriveLowCostArgon2id;
+    this.device = createBrowserTestDevice();
+    this.observeDevice();
     if (permissions) this.device.permissions.statuses.set(permissions);
-    await this.device.replaceStorage(entries);
+    await this.device.replaceStorage(
+      base64Entries.map(([key, value]) => [key, base64.decode(value)]),
+    );
     this.launchApp();
   }
 
-  private createObservedDevice(): FakeDevice {
-    const device = this.createDevice();
-    device.isRunning.listen((isRunning) => {
+  /** Receives the pushes that the relay has recorded, unless the device is offline. */
+  async fetchPushes(): Promise<void> {
+    if (this.device.isConnected.get()) await this.device.notifications.fetchPushes(this.relayUrl);
+  }
+
+  private observeDevice(): void {
+    this.device.isRunning.listen((isRunning) => {
       if (!isRunning) this.currentLaunch.set(null);
     });
-    return device;
   }
 }

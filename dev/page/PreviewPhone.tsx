@@ -2,6 +2,7 @@ import type { DeviceControls } from '../device/DeviceControls';
 import { ControlPanel } from './ControlPanel';
 import { PhoneFrame } from './PhoneFrame';
 import { SystemOverlay } from './SystemOverlay';
+import { usePushPolling } from './usePushPolling';
 
 interface PreviewPhoneProps {
   deviceName: string;
@@ -21,6 +22,7 @@ export function PreviewPhone({
   controls,
   onLoad,
 }: PreviewPhoneProps) {
+  usePushPolling(controls);
   const query = new URLSearchParams({ device: deviceName, relay: relayUrl });
 
   return (

@@ -40,9 +40,14 @@ export class Phone extends PhoneScreen {
 
   /** Launches the app on a new device that holds `entries`. */
   async replaceDevice(entries: StorageEntry[], permissions?: PermissionStatuses): Promise<void> {
+    // Playwright serializes a string far faster than a Uint8Array.
+    const base64Entries = entries.map(
+      ([key, value]) => [key, Buffer.from(value).toString('base64')] as const,
+    );
     await this.page.evaluate(
-      ({ entries, permissions }) => window.deviceControls.replaceDevice(entries, permissions),
-      { entries, permissions },
+      ({ base64Entries, permissions }) =>
+        window.deviceControls.replaceDevice(base64Entries, permissions),
+      { base64Entries, permissions },
     );
   }
 
@@ -111,19 +116,19 @@ export class Phone extends PhoneScreen {
   }
 
   /** Includes the pushes that were not displayed. */
-  countReceivedPushes(relayUrl: string): Promise<number> {
-    return this.page.evaluate(async (relayUrl) => {
-      const { notifications } = window.deviceControls.device;
-      await notifications.fetchPushes(relayUrl);
-      return notifications.receivedCount;
-    }, relayUrl);
+  countReceivedPushes(): Promise<number> {
+    return this.page.evaluate(async () => {
+      await window.deviceControls.fetchPushes();
+      return window.deviceControls.device.notifications.receivedCount;
+    });
   }
 
   /** Returns the body of each notification in the tray. */
   readNotifications(): Promise<string[]> {
-    return this.page.evaluate(() =>
-      window.deviceControls.device.notifications.tray.get().map(({ body }) => body),
-    );
+    return this.page.evaluate(async () => {
+      await window.deviceControls.fetchPushes();
+      return window.deviceControls.device.notifications.tray.get().map(({ body }) => body);
+    });
   }
 
   /** Sets the result of the next picker or camera. An empty list cancels it. */

@@ -60,6 +60,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   relay: [
     async ({}, provide) => {
       const relay = await startRelayProcess();
+      await relay.disableSynchronousCommit();
       await provide(relay);
       await relay.stop();
     },

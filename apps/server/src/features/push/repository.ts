@@ -15,11 +15,14 @@ export async function listUnnotifiedSequences(
   const { rows } = await batchPool.query<{ deviceId: string; sequence: number }>({
     name: 'list_unnotified_sequences',
     text: `
-      select recipient_device_id as "deviceId", max(sequence)::float8 as sequence
-      from envelopes
-      -- Always true. event_name is the first column of the index on created_at.
-      where event_name = any(enum_range(null::envelope_event))
-        and created_at between $1 and $2 and is_silent is not true
+      -- Materialized, because the grouping could otherwise be planned as a primary key scan.
+      with overdue as materialized (
+        select recipient_device_id, sequence from envelopes
+        -- Always true. event_name is the first column of the index on created_at.
+        where event_name = any(enum_range(null::envelope_event))
+          and created_at between $1 and $2 and is_silent is not true
+      )
+      select recipient_device_id as "deviceId", max(sequence)::float8 as sequence from overdue
       group by recipient_device_id
       having max(sequence) > (
         select notified_envelope_sequence from devices where devices.id = recipient_device_id

@@ -33,6 +33,8 @@ export function createPool(
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    // Releases the locks of a process that became unreachable during a transaction.
+    idle_in_transaction_session_timeout: CHECKOUT_TIMEOUT_MS,
     keepAlive: true,
     ...config,
   });

@@ -98,8 +98,8 @@ test.describe('with messages sent while the app was closed', () => {
 
     await joiner.relaunch();
 
+    await expect.poll(() => joiner.queryDatabase('SELECT id FROM messages')).toHaveLength(30);
     // Six messages fit on the screen, and count as read only once the list is at rest.
-    await expect(joiner.getMessageRow('message 10.')).toBeAttached();
     await expect(joiner.getButton('Jump to latest, 4 unread')).toBeVisible();
     await expect(getUnreadMarker(joiner)).toBeInViewport();
     await expect(joiner.getMessageRow('message 1.')).toBeInViewport();

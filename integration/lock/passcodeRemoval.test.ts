@@ -1,11 +1,13 @@
 import { AppService } from '@/services';
 
 import { createNodeDevice } from '../../dev/adapters/createNodeDevice';
+import { registerCleanup } from '../support/cleanup';
 
 const PASSCODE = 'abc123';
 
 async function createOfflineAppThatLocksOnBackground() {
   const device = createNodeDevice();
+  registerCleanup(async () => device.kill());
   device.isConnected.set(false);
   const app = new AppService({ adapters: device.createAdapters(), relayUrl: 'http://localhost' });
   await app.launch();

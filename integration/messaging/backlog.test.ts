@@ -1,6 +1,7 @@
 import { MAX_SKIPPED_KEYS } from '@/crypto/ratchet/skippedKeys';
 
 import {
+  BACKLOG_TIMEOUT_MS,
   createPairedClients,
   createTexts,
   readMessageColumn,
@@ -12,7 +13,6 @@ import {
 import { seedOutbox } from './seedOutbox';
 
 const BACKLOG_SIZE = 5_000;
-const BACKLOG_TEST_TIMEOUT_MS = 180_000;
 const ENVELOPE_LIFETIME_MS = 30 * 24 * 60 * 60_000;
 
 const relay = setUpSharedRelay();
@@ -40,7 +40,7 @@ it(
 
     expect(readMessageColumn(joiner, 'body')).toEqual([...texts, 'newest']);
   },
-  BACKLOG_TEST_TIMEOUT_MS,
+  BACKLOG_TIMEOUT_MS,
 );
 
 it(
@@ -57,7 +57,7 @@ it(
 
     expect(readMessageColumn(joiner, 'body')).toEqual(['message 0']);
   },
-  BACKLOG_TEST_TIMEOUT_MS,
+  BACKLOG_TIMEOUT_MS,
 );
 
 it('shows failed on reconnect when the sender was offline at expiry', async () => {

@@ -1,14 +1,16 @@
 import bundleRelay from './bundleRelay';
 import { registerCleanup } from './cleanup';
+import type { RelayUrls } from './relay';
 import { startRelayProcess } from './relayProcess';
 
 export default async function startSharedRelays(config: { maxWorkers: number }): Promise<void> {
   await bundleRelay();
-  for (let workerId = 1; workerId <= config.maxWorkers; workerId++) {
+  const relayUrls: RelayUrls[] = [];
+  while (relayUrls.length < config.maxWorkers) {
     const relay = await startRelayProcess();
     registerCleanup(() => relay.stop());
     await relay.disableSynchronousCommit();
-    process.env[`RELAY_URL_${workerId}`] = relay.url;
-    process.env[`RELAY_DATABASE_URL_${workerId}`] = relay.databaseUrl;
+    relayUrls.push({ url: relay.url, databaseUrl: relay.databaseUrl });
   }
+  process.env.WORKER_RELAY_URLS = JSON.stringify(relayUrls);
 }

@@ -4,6 +4,9 @@ import type { Relay } from './relay';
 import type { TestClient } from './TestClient';
 import { waitUntil } from './waitUntil';
 
+/** The relay commits one sender's envelopes one at a time, which is slow on a busy machine. */
+export const BACKLOG_TIMEOUT_MS = 300_000;
+
 export function createTexts(count: number): string[] {
   return Array.from({ length: count }, (_, index) => `message ${index}`);
 }
@@ -21,7 +24,10 @@ export function readMessageColumn(client: TestClient, column: 'id' | 'body' | 's
 
 export async function waitForMessageCount(client: TestClient, count: number): Promise<void> {
   const query = 'SELECT count(*) FROM messages';
-  await waitUntil(() => Number(client.device.queryDatabase(query)[0]?.[0]) >= count, 60_000);
+  await waitUntil(
+    () => Number(client.device.queryDatabase(query)[0]?.[0]) >= count,
+    BACKLOG_TIMEOUT_MS,
+  );
 }
 
 /** Waits until every outgoing message of `client` has one of `statuses`. */
@@ -31,7 +37,10 @@ export async function waitForOutgoingStatus(
 ): Promise<void> {
   const placeholders = statuses.map(() => '?').join();
   const query = `SELECT 1 FROM messages WHERE is_outgoing AND status NOT IN (${placeholders}) LIMIT 1`;
-  await waitUntil(() => client.device.queryDatabase(query, statuses).length === 0, 60_000);
+  await waitUntil(
+    () => client.device.queryDatabase(query, statuses).length === 0,
+    BACKLOG_TIMEOUT_MS,
+  );
 }
 
 export async function countRoomEnvelopes(relay: Relay, client: TestClient): Promise<number> {

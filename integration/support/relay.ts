@@ -7,6 +7,11 @@ export interface Relay {
   advanceClock(durationMs: number): Promise<void>;
 }
 
+export interface RelayUrls {
+  url: string;
+  databaseUrl: string;
+}
+
 export function createPool(databaseUrl: string): Pool {
   // A fault test can terminate an idle connection, which the pool then replaces.
   return new Pool({ connectionString: databaseUrl }).on('error', () => {});

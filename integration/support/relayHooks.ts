@@ -1,16 +1,16 @@
 import { invariant } from 'es-toolkit';
 import type { QueryResultRow } from 'pg';
 
-import { createPool, postJson, type Relay } from './relay';
+import { createPool, postJson, type Relay, type RelayUrls } from './relay';
 import { RelayProcess, type RelayProcessOptions } from './relayProcess';
 
 /** Returns the relay that `globalSetup` started for the files of this Jest worker. */
 export function setUpSharedRelay(): Relay {
-  const workerId = process.env.JEST_WORKER_ID;
-  const url = process.env[`RELAY_URL_${workerId}`];
-  const databaseUrl = process.env[`RELAY_DATABASE_URL_${workerId}`];
-  invariant(url && databaseUrl, `globalSetup started no relay for worker ${workerId}`);
+  const workerIndex = Number(process.env.JEST_WORKER_ID) - 1;
+  const relayUrls = (JSON.parse(process.env.WORKER_RELAY_URLS) as RelayUrls[])[workerIndex];
+  invariant(relayUrls, `WORKER_RELAY_URLS has no entry at index ${workerIndex}`);
 
+  const { url, databaseUrl } = relayUrls;
   const pool = createPool(databaseUrl);
   beforeAll(() => postJson(`${url}/dev/clock/reset`));
   afterAll(() => pool.end());

@@ -47,8 +47,19 @@ function toPermissionStatus({ status, canAskAgain }: PermissionState): Permissio
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
+async function getStatus(name: PermissionName): Promise<PermissionStatus> {
+  return toPermissionStatus(await PERMISSION_APIS[name].getPermission());
+}
+
+async function requestPermission(name: PermissionName): Promise<PermissionStatus> {
+  const status = await getStatus(name);
+  // On Android, even a request that shows no prompt pauses the activity, which can lock the app.
+  if (status !== 'undetermined') return status;
+  return toPermissionStatus(await PERMISSION_APIS[name].requestPermission());
+}
+
 export const permissions: Permissions = {
-  getStatus: (name) => PERMISSION_APIS[name].getPermission().then(toPermissionStatus),
-  requestPermission: (name) => PERMISSION_APIS[name].requestPermission().then(toPermissionStatus),
+  getStatus,
+  requestPermission,
   openSystemSettings: () => Linking.openSettings(),
 };

@@ -9,15 +9,15 @@ jest.mock('react-native', () => ({
 }));
 jest.mock('expo-notifications', () => ({
   getPermissionsAsync: async () => mockResponse,
-  requestPermissionsAsync: () => mockRespond('requestPermissions'),
+  requestPermissionsAsync: () => mockGrantPermission('requestPermissions'),
 }));
 jest.mock('expo-image-picker', () => ({
   getCameraPermissionsAsync: () => mockRespond('getCamera'),
-  requestCameraPermissionsAsync: () => mockRespond('requestCamera'),
+  requestCameraPermissionsAsync: () => mockGrantPermission('requestCamera'),
 }));
 jest.mock('expo-audio', () => ({
   getRecordingPermissionsAsync: () => mockRespond('getRecording'),
-  requestRecordingPermissionsAsync: () => mockRespond('requestRecording'),
+  requestRecordingPermissionsAsync: () => mockGrantPermission('requestRecording'),
 }));
 jest.mock('../notifications', () => ({
   createNotificationChannel: async () => mockCalls.push('createChannel'),
@@ -28,8 +28,13 @@ async function mockRespond(callName: string) {
   return mockResponse;
 }
 
-beforeEach(() => {
+function mockGrantPermission(callName: string) {
   mockResponse = { status: 'granted', canAskAgain: true };
+  return mockRespond(callName);
+}
+
+beforeEach(() => {
+  mockResponse = { status: 'undetermined', canAskAgain: true };
   mockCalls = [];
 });
 
@@ -51,6 +56,14 @@ it('resolves a request to the new status', async () => {
   await expect(permissions.requestPermission('notifications')).resolves.toBe('granted');
 });
 
+it.each(['granted', 'denied'])('does not request a permission that is %s', async (status) => {
+  mockResponse = { status, canAskAgain: false };
+
+  await expect(permissions.requestPermission('camera')).resolves.toBe(status);
+
+  expect(mockCalls).toEqual(['getCamera']);
+});
+
 it('creates the notification channel before the prompt', async () => {
   await permissions.requestPermission('notifications');
 
@@ -63,7 +76,6 @@ it.each([
 ] as const)(
   'reads and requests the %s permission through its library',
   async (name, expectedCalls) => {
-    await permissions.getStatus(name);
     await permissions.requestPermission(name);
 
     expect(mockCalls).toEqual(expectedCalls);

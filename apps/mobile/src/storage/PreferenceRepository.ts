@@ -23,6 +23,7 @@ export interface UnpairRecord {
 export interface Preferences {
   draftText: string;
   draftReplyToId: string | null;
+  draftEdit: { messageId: string; text: string } | null;
   voiceDraft: StoredFile | null;
   nickname: string | null;
   isTypingIndicatorEnabled: boolean;
@@ -34,6 +35,7 @@ export interface Preferences {
 const DEFAULT_PREFERENCES: Preferences = {
   draftText: '',
   draftReplyToId: null,
+  draftEdit: null,
   voiceDraft: null,
   nickname: null,
   isTypingIndicatorEnabled: true,

@@ -2,22 +2,14 @@ import { atom } from 'nanostores';
 import { createContext, createRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import type { Message } from '@/services';
-
 type Overlay =
   | { type: 'menu'; messageId: string; bubbleTop: number }
   | { type: 'emojiPicker' | 'deleteSheet'; messageId: string };
-
-interface PendingEdit {
-  message: Message;
-  text: string;
-}
 
 /** Shared by the rows, the overlays and the composer. Rows only write, so a change renders none. */
 export function createInteractionState() {
   return {
     overlay: atom<Overlay | null>(null),
-    pendingEdit: atom<PendingEdit | null>(null),
     inputRef: createRef<TextInput>(),
   };
 }

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { setStringAsync } from 'expo-clipboard';
 
 import type { Message } from '@/services';
@@ -12,8 +13,8 @@ const UNSAVED_EDIT_MESSAGE = 'Save or cancel your edit first.';
 
 /** Runs an action on `message`, whether it came from the menu, a swipe or a screen reader. */
 export function useActionRunner(message: Message): (name: ActionName) => void {
-  const { voiceRecorder } = useConversation();
-  const { overlay, pendingEdit, inputRef } = useInteractionState();
+  const { drafts, voiceRecorder } = useConversation();
+  const { overlay, inputRef } = useInteractionState();
   const { setAsReplyTarget, setStarred } = useMessageMutations(message);
   const { showErrorToast, showSuccessToast } = useToast();
   const text = message.body ?? '';
@@ -21,13 +22,14 @@ export function useActionRunner(message: Message): (name: ActionName) => void {
   const hasRecording = () => voiceRecorder.state.get().status !== 'idle';
 
   function hasUnsavedEdit() {
-    const edit = pendingEdit.get();
+    const edit = drafts.pendingEdit.get();
     return edit !== null && edit.text !== edit.message.body;
   }
 
   function startReply() {
     if (hasUnsavedEdit()) return showErrorToast(UNSAVED_EDIT_MESSAGE);
-    pendingEdit.set(null);
+    // A failed write loses nothing while the text of the edit is unchanged.
+    drafts.setPendingEdit(null).catch(noop);
     setAsReplyTarget();
     if (!hasRecording()) focusInput(inputRef.current);
   }
@@ -35,7 +37,7 @@ export function useActionRunner(message: Message): (name: ActionName) => void {
   function startEdit() {
     if (hasUnsavedEdit()) return showErrorToast(UNSAVED_EDIT_MESSAGE);
     if (hasRecording()) return showErrorToast('Finish your recording to edit this message.');
-    pendingEdit.set({ message, text });
+    drafts.setPendingEdit({ message, text }).catch(noop);
     focusInput(inputRef.current);
   }
 

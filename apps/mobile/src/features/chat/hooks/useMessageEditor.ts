@@ -1,27 +1,29 @@
 import { useStore } from '@nanostores/react';
 
-import { useConversation, useDeletionListener, useWriteFailureReporter } from '@/shared/hooks';
+import { useConversation, useWriteFailureReporter } from '@/shared/hooks';
 
-import { useInteractionState } from './useInteractionState';
+const SAVE_ERROR_MESSAGE = "Your edit couldn't be saved.";
 
 /** The edit in progress, or null. Its text is separate from the draft, which returns afterwards. */
 export function useMessageEditor() {
-  const { actions } = useConversation();
-  const { pendingEdit } = useInteractionState();
+  const { actions, drafts } = useConversation();
   const reportFailure = useWriteFailureReporter();
-  const edit = useStore(pendingEdit);
-  const closeEditor = () => pendingEdit.set(null);
-  useDeletionListener(edit?.message.id, closeEditor);
+  const edit = useStore(drafts.pendingEdit);
 
   if (edit === null) return null;
 
   return {
     ...edit,
-    closeEditor,
-    changeText: (text: string) => pendingEdit.set({ ...edit, text }),
+    closeEditor: () =>
+      reportFailure(drafts.setPendingEdit(null), "Your edit couldn't be discarded."),
+    changeText: (text: string) =>
+      reportFailure(drafts.setPendingEdit({ ...edit, text }), SAVE_ERROR_MESSAGE),
     saveEdit: () => {
-      const write = actions.editText(edit.message.id, edit.text).then(closeEditor);
-      reportFailure(write, "Your edit couldn't be saved.");
+      const write = actions.editText(edit.message.id, edit.text);
+      reportFailure(
+        write.then(() => drafts.setPendingEdit(null)),
+        SAVE_ERROR_MESSAGE,
+      );
     },
   };
 }

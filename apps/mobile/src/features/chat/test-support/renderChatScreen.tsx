@@ -17,6 +17,7 @@ function createAsyncMock() {
 }
 
 export function createMockConversation(messages: Message[] = []) {
+  const pendingEdit = atom<unknown>(null);
   return {
     timeline: {
       state: atom<TimelineState>({
@@ -38,6 +39,8 @@ export function createMockConversation(messages: Message[] = []) {
       saveDraft: createAsyncMock(),
       replyTarget: atom<Message | null>(null),
       setReplyTarget: createAsyncMock(),
+      pendingEdit,
+      setPendingEdit: (edit: unknown) => Promise.resolve(pendingEdit.set(edit)),
     },
     actions: { editText: createAsyncMock(), setStarred: createAsyncMock() },
     history: { changeCount: atom(0), findMessage: jest.fn<Promise<Message | null>, [string]>() },

@@ -51,8 +51,11 @@ export class TransferWorker {
 
   private async runNextTransfer(): Promise<boolean> {
     const { database, relay, attachmentApi } = this.context;
+    const isConnected = () => relay.status.get() === 'connected';
+    if (!isConnected()) return false;
     const next = await database.runTransaction(({ transfers }) => transfers.findNext(this.queue));
-    if (!next || relay.status.get() !== 'connected') return false;
+    // The connection can drop during the query.
+    if (!next || !isConnected()) return false;
 
     const { transfer, message } = next;
     const abortController = new AbortController();

@@ -52,9 +52,9 @@ async function getStatus(name: PermissionName): Promise<PermissionStatus> {
 }
 
 async function requestPermission(name: PermissionName): Promise<PermissionStatus> {
-  const status = await getStatus(name);
   // On Android, even a request that shows no prompt pauses the activity, which can lock the app.
-  if (status !== 'undetermined') return status;
+  if ((await getStatus(name)) === 'granted') return 'granted';
+  // A `denied` permission is still requested: Expo also reports a dismissed prompt that way.
   return toPermissionStatus(await PERMISSION_APIS[name].requestPermission());
 }
 

@@ -28,6 +28,7 @@ import type { Limits } from './shared/config/limits.js';
 import {
   ACKNOWLEDGEMENT_CHECK_INTERVAL_MS,
   EXPIRY_INTERVAL_MS,
+  KEEP_ALIVE_TIMEOUT_MS,
   RECONCILIATION_INTERVAL_MS,
 } from './shared/config/timeouts.js';
 import { createBatchPool, createQueryPool } from './shared/database/client.js';
@@ -116,7 +117,7 @@ export function createRelay({
     middleware,
     logger,
   });
-  const httpServer = createServer(httpApp);
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, httpApp);
   attachRealtimeServer(socketServer, httpServer, { devices, connections, dispatcher, logger });
   const closeServers = prepareGracefulClose(httpServer, socketServer);
 

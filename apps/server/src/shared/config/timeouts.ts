@@ -11,6 +11,8 @@ export const COMPARISON_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** From storing an envelope for a connected recipient to notifying it by push. */
 export const ACKNOWLEDGEMENT_TIMEOUT_MS = 5_000;
+/** With Node's default of 5 seconds, a busy client can reuse an HTTP connection as it closes. */
+export const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 export const PUSH_REQUEST_TIMEOUT_MS = 10_000;
 /** The maximum age of an envelope for which a starting process sends a missed notification. */
 export const PUSH_RECOVERY_WINDOW_MS = HOUR_MS;

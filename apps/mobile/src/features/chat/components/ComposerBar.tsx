@@ -5,7 +5,7 @@ import { AttachButton, CameraButton } from '@/features/media';
 import { RecordButton, RecordingPanel, useRecordingControls } from '@/features/voice';
 import { FieldError, SendButton } from '@/shared/components';
 import { useIsShortWindow, usePeerName, useStyles } from '@/shared/hooks';
-import { focusInput } from '@/shared/utils/focusInput';
+import { openKeyboard } from '@/shared/utils/openKeyboard';
 import { spacing, useTheme } from '@/theme';
 
 import { useComposer } from '../hooks/useComposer';
@@ -88,7 +88,7 @@ export function ComposerBar({ onSent }: { onSent: () => void }) {
           <Pressable
             accessible={false}
             tabIndex={-1}
-            onPress={() => focusInput(inputRef.current)}
+            onPress={() => openKeyboard(inputRef.current)}
             style={[styles.field, errorMessage !== null && styles.invalidField]}
           >
             <TextInput

@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 
 import type { Message } from '@/services';
 import { useConversation, useToast } from '@/shared/hooks';
-import { focusInput } from '@/shared/utils/focusInput';
+import { openKeyboard } from '@/shared/utils/openKeyboard';
 
 import type { ActionName } from '../utils/availableActions';
 import { useInteractionState } from './useInteractionState';
@@ -31,14 +31,14 @@ export function useActionRunner(message: Message): (name: ActionName) => void {
     // A failed write loses nothing while the text of the edit is unchanged.
     drafts.setPendingEdit(null).catch(noop);
     setAsReplyTarget();
-    if (!hasRecording()) focusInput(inputRef.current);
+    if (!hasRecording()) openKeyboard(inputRef.current);
   }
 
   function startEdit() {
     if (hasUnsavedEdit()) return showErrorToast(UNSAVED_EDIT_MESSAGE);
     if (hasRecording()) return showErrorToast('Finish your recording to edit this message.');
     drafts.setPendingEdit({ message, text }).catch(noop);
-    focusInput(inputRef.current);
+    openKeyboard(inputRef.current);
   }
 
   async function copyText() {

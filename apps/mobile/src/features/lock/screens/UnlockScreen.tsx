@@ -6,7 +6,7 @@ import { View, type TextInput } from 'react-native';
 import type { RootScreenProps } from '@/navigation/routes';
 import { AppText, Button, Notice, Screen, SealLogo } from '@/shared/components';
 import { useAppService, useIsShortWindow } from '@/shared/hooks';
-import { focusInput } from '@/shared/utils/focusInput';
+import { openKeyboard } from '@/shared/utils/openKeyboard';
 
 import { BiometricButton } from '../components/BiometricButton';
 import { PasscodeField } from '../components/PasscodeField';
@@ -26,7 +26,7 @@ export function UnlockScreen({ navigation }: RootScreenProps<'Unlock'>) {
 
   // `autoFocus` would open the keyboard in the background, where this screen usually mounts.
   useEffect(() => {
-    if (shouldFocusInput) focusInput(inputRef.current);
+    if (shouldFocusInput) openKeyboard(inputRef.current);
   }, [shouldFocusInput]);
 
   const footer = (

@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 
 import { Icon, IconButton } from '@/shared/components';
 import { useStyles } from '@/shared/hooks';
-import { focusInput } from '@/shared/utils/focusInput';
+import { openKeyboard } from '@/shared/utils/openKeyboard';
 import { useTheme } from '@/theme';
 
 import { buildStyles } from './styles/SearchBar.styles';
@@ -21,7 +21,7 @@ export function SearchBar({ text, onChangeText, onBack }: SearchBarProps) {
 
   function clearText() {
     onChangeText('');
-    focusInput(inputRef.current);
+    openKeyboard(inputRef.current);
   }
 
   return (

@@ -1,7 +1,7 @@
 import type { TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { focusInput } from '../focusInput';
+import { openKeyboard } from '../openKeyboard';
 
 jest.mock('react-native-keyboard-controller', () => ({
   KeyboardController: { setFocusTo: jest.fn() },
@@ -15,7 +15,7 @@ function createInput({ isFocused }: { isFocused: boolean }) {
 it('focuses an input that is not focused', () => {
   const { input, focus } = createInput({ isFocused: false });
 
-  focusInput(input);
+  openKeyboard(input);
 
   expect(focus).toHaveBeenCalledTimes(1);
 });
@@ -23,7 +23,7 @@ it('focuses an input that is not focused', () => {
 it('reopens the keyboard for an input that is still focused', () => {
   const { input } = createInput({ isFocused: true });
 
-  focusInput(input);
+  openKeyboard(input);
 
   expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('current');
 });

@@ -5,7 +5,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
  * Focuses `input` and opens the keyboard. Android's back button closes the keyboard but leaves the
  * input focused, and `focus()` does nothing for a focused input.
  */
-export function focusInput(input: TextInput | null): void {
+export function openKeyboard(input: TextInput | null): void {
   if (input?.isFocused()) KeyboardController.setFocusTo('current');
   else input?.focus();
 }

@@ -125,6 +125,8 @@ export class FakeDevice {
       mediaPicker: this.mediaPicker.createAdapter(process),
       mediaProcessor: this.mediaProcessor.createAdapter(process),
       audioRecorder: this.audioRecorder.createAdapter(process),
+      // The simulated phone has no headphones.
+      audioOutputMonitor: { onHeadphonesDisconnected: () => () => {} },
       networkMonitor: { isConnected: process.bindNetwork(this.isConnected) },
       appStateMonitor: { visibility: process.bindAtom(this.visibility) },
       clock: process.bindClock(this.clock),

@@ -2,7 +2,7 @@ import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { PrivateFiles, TemporaryFiles } from './fileStorage';
 import type { AudioRecorder, MediaPicker, MediaProcessor } from './media';
-import type { AppStateMonitor, NetworkMonitor } from './monitors';
+import type { AppStateMonitor, AudioOutputMonitor, NetworkMonitor } from './monitors';
 import type { NativeCrypto } from './nativeCrypto';
 import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
@@ -33,6 +33,7 @@ export interface PlatformAdapters {
   mediaPicker: MediaPicker;
   mediaProcessor: MediaProcessor;
   audioRecorder: AudioRecorder;
+  audioOutputMonitor: AudioOutputMonitor;
   networkMonitor: NetworkMonitor;
   appStateMonitor: AppStateMonitor;
   clock: Clock;

@@ -5,9 +5,17 @@ export interface NetworkMonitor {
   readonly isConnected: ReadableAtom<boolean>;
 }
 
-/** `inactive` is iOS only: a system prompt or the app switcher covers the app. */
+/** `inactive` is behind a permission prompt, or on iOS any system prompt or the app switcher. */
 export type AppVisibility = 'active' | 'inactive' | 'background';
 
 export interface AppStateMonitor {
   readonly visibility: ReadableAtom<AppVisibility>;
+}
+
+export interface AudioOutputMonitor {
+  /**
+   * Calls `listener` just before audio moves from headphones to the loudspeaker, and returns its
+   * unsubscribe function. Android only: on iOS, the players pause themselves.
+   */
+  onHeadphonesDisconnected(listener: () => void): () => void;
 }

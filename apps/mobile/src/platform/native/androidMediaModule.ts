@@ -6,6 +6,7 @@ interface AndroidMediaModule {
   flattenTransparency(image: ImageRef): Promise<void>;
   /** True while a telephone or internet call is ringing or in progress. */
   isCallActive(): boolean;
+  addListener(eventName: 'onAudioBecomingNoisy', listener: () => void): { remove(): void };
 }
 
 /** Implemented in modules/sotto-media, for Android only. */

@@ -1,5 +1,6 @@
 import type { PlatformAdapters } from '..';
 import { createAppStateMonitor } from './appStateMonitor';
+import { audioOutputMonitor } from './audioOutputMonitor';
 import { createAudioRecorder } from './audioRecorder';
 import { biometrics } from './biometrics';
 import { encodeJpeg } from './imageEncoding';
@@ -32,6 +33,7 @@ export function createNativeAdapters(): PlatformAdapters {
     mediaPicker,
     mediaProcessor: { encodeJpeg, readVideoDurationMs, extractVideoFrame, compressVideo },
     audioRecorder: createAudioRecorder(),
+    audioOutputMonitor,
     networkMonitor: createNetworkMonitor(appStateMonitor),
     appStateMonitor,
     clock: systemClock,

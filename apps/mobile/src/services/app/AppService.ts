@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { atom, type ReadableAtom } from 'nanostores';
 
-import type { AppVisibility, Clock, PlatformAdapters } from '@/platform';
+import type { AppVisibility, AudioOutputMonitor, Clock, PlatformAdapters } from '@/platform';
 import {
   createSecureItems,
   KeyMissingError,
@@ -31,6 +31,7 @@ export class AppService {
   readonly state = atom<AppState>({ status: 'launching' });
   readonly clock: Clock;
   readonly visibility: ReadableAtom<AppVisibility>;
+  readonly audioOutputMonitor: AudioOutputMonitor;
   readonly lock: LockService;
   readonly appearance: AppearanceService;
   readonly mediaSelection: MediaSelection;
@@ -48,6 +49,7 @@ export class AppService {
     const { adapters } = options;
     this.clock = adapters.clock;
     this.visibility = adapters.appStateMonitor.visibility;
+    this.audioOutputMonitor = adapters.audioOutputMonitor;
     this.mediaSelection = new MediaSelection(adapters);
     this.secureItems = createSecureItems(adapters.secureStorage);
     this.appearance = new AppearanceService(this.secureItems);

@@ -77,6 +77,7 @@ export async function renderChatScreen(
     state: atom({ status: 'ready', session }),
     mediaSelection: { state: atom({ items: [], caption: '' }) },
     visibility: atom('active'),
+    audioOutputMonitor: { onHeadphonesDisconnected: () => jest.fn() },
     clock: { now: () => NOON, startTimer: () => jest.fn() },
   } as unknown as AppService;
 

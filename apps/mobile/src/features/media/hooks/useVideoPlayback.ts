@@ -8,7 +8,7 @@ const END_TOLERANCE_SECONDS = 0.1;
 
 /** `player` must not change while the caller is mounted: `useEvent` keeps its last value. */
 export function useVideoPlayback(player: VideoPlayer, playsOnMount: boolean) {
-  const { visibility } = useAppService();
+  const { visibility, audioOutputMonitor } = useAppService();
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: false });
   const statusEvent = useEvent(player, 'statusChange');
   const [positionSeconds, setPositionSeconds] = useState(0);
@@ -20,6 +20,11 @@ export function useVideoPlayback(player: VideoPlayer, playsOnMount: boolean) {
       if (nextVisibility !== 'active') player.pause();
     });
   }, [player, playsOnMount, visibility]);
+
+  useEffect(
+    () => audioOutputMonitor.onHeadphonesDisconnected(() => player.pause()),
+    [audioOutputMonitor, player],
+  );
 
   function togglePlayback() {
     const hasEnded = player.duration - player.currentTime < END_TOLERANCE_SECONDS;

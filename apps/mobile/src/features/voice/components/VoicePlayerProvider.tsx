@@ -1,6 +1,6 @@
 import { useStore } from '@nanostores/react';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, type ReactNode } from 'react';
 
 import { useAppService, useConversation, useToast, useWakeLock } from '@/shared/hooks';
 
@@ -13,7 +13,7 @@ const PLAYBACK_ERROR_MESSAGE =
 
 /** Owns the screen's player, so playback continues when the list recycles a row. */
 export function VoicePlayerProvider({ children }: { children: ReactNode }) {
-  const { visibility } = useAppService();
+  const { visibility, audioOutputMonitor } = useAppService();
   const { mediaReader } = useConversation();
   const { showErrorToast } = useToast();
   const voicePlayer = useMemo(
@@ -22,6 +22,11 @@ export function VoicePlayerProvider({ children }: { children: ReactNode }) {
   );
   useStopOnDeletion(voicePlayer);
   useWakeLock(useStore(voicePlayer.playingFileId) !== undefined);
+
+  useEffect(
+    () => audioOutputMonitor.onHeadphonesDisconnected(() => voicePlayer.pausePlayback()),
+    [audioOutputMonitor, voicePlayer],
+  );
 
   useFocusEffect(
     useCallback(() => {

@@ -28,9 +28,16 @@ it('links the Recents listener on Android', async () => {
   });
 });
 
-it('links the background timer on Android', async () => {
+it('links the activity stop event and the background timer on Android', async () => {
   await expect(resolveLocalModule('sotto-privacy', 'android')).resolves.toMatchObject({
-    projects: [{ modules: [{ classifier: 'app.sotto.privacy.BackgroundTimerModule' }] }],
+    projects: [
+      {
+        modules: [
+          { classifier: 'app.sotto.privacy.ActivityStopModule' },
+          { classifier: 'app.sotto.privacy.BackgroundTimerModule' },
+        ],
+      },
+    ],
   });
 });
 

@@ -41,6 +41,12 @@ const PERMISSION_APIS: Record<PermissionName, PermissionApi> = {
   },
 };
 
+let pendingRequestCount = 0;
+
+export function isPermissionRequestPending(): boolean {
+  return pendingRequestCount > 0;
+}
+
 // Android reports `denied` for notifications before the first prompt, so `canAskAgain` decides.
 function toPermissionStatus({ status, canAskAgain }: PermissionState): PermissionStatus {
   if (status === ExpoPermissionStatus.GRANTED) return 'granted';
@@ -52,10 +58,15 @@ async function getStatus(name: PermissionName): Promise<PermissionStatus> {
 }
 
 async function requestPermission(name: PermissionName): Promise<PermissionStatus> {
-  // On Android, even a request that shows no prompt pauses the activity, which can lock the app.
+  // On Android, even a request that shows no prompt pauses the activity.
   if ((await getStatus(name)) === 'granted') return 'granted';
-  // A `denied` permission is still requested: Expo also reports a dismissed prompt that way.
-  return toPermissionStatus(await PERMISSION_APIS[name].requestPermission());
+  pendingRequestCount += 1;
+  try {
+    // A `denied` permission is still requested: Expo also reports a dismissed prompt that way.
+    return toPermissionStatus(await PERMISSION_APIS[name].requestPermission());
+  } finally {
+    pendingRequestCount -= 1;
+  }
 }
 
 export const permissions: Permissions = {

@@ -1,7 +1,10 @@
-import { permissions } from '../permissions';
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
+
+import { isPermissionRequestPending, permissions } from '../permissions';
 
 let mockResponse: { status: string; canAskAgain: boolean };
 let mockCalls: string[];
+let wasPendingDuringPrompt: boolean;
 
 jest.mock('expo', () => ({ PermissionStatus: { GRANTED: 'granted' } }));
 jest.mock('react-native', () => ({
@@ -13,7 +16,7 @@ jest.mock('expo-notifications', () => ({
 }));
 jest.mock('expo-image-picker', () => ({
   getCameraPermissionsAsync: () => mockRespond('getCamera'),
-  requestCameraPermissionsAsync: () => mockGrantPermission('requestCamera'),
+  requestCameraPermissionsAsync: jest.fn(() => mockGrantPermission('requestCamera')),
 }));
 jest.mock('expo-audio', () => ({
   getRecordingPermissionsAsync: () => mockRespond('getRecording'),
@@ -29,6 +32,7 @@ async function mockRespond(callName: string) {
 }
 
 function mockGrantPermission(callName: string) {
+  wasPendingDuringPrompt = isPermissionRequestPending();
   mockResponse = { status: 'granted', canAskAgain: true };
   return mockRespond(callName);
 }
@@ -36,6 +40,7 @@ function mockGrantPermission(callName: string) {
 beforeEach(() => {
   mockResponse = { status: 'undetermined', canAskAgain: true };
   mockCalls = [];
+  wasPendingDuringPrompt = false;
 });
 
 it.each([
@@ -92,6 +97,26 @@ it('grants the photo library without a prompt', async () => {
   await expect(permissions.requestPermission('photoLibrary')).resolves.toBe('granted');
 
   expect(mockCalls).toEqual([]);
+});
+
+it('reports a pending request while the prompt is open', async () => {
+  await permissions.requestPermission('camera');
+
+  expect(wasPendingDuringPrompt).toBe(true);
+});
+
+it('reports no pending request after the answer', async () => {
+  await permissions.requestPermission('camera');
+
+  expect(isPermissionRequestPending()).toBe(false);
+});
+
+it('reports no pending request after a failure', async () => {
+  jest.mocked(requestCameraPermissionsAsync).mockRejectedValueOnce(new Error('no activity'));
+
+  await expect(permissions.requestPermission('camera')).rejects.toThrow('no activity');
+
+  expect(isPermissionRequestPending()).toBe(false);
 });
 
 it('opens the system settings', async () => {

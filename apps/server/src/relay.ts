@@ -108,7 +108,7 @@ export function createRelay({
     ...createEnvelopeHandlers(envelopes, limits),
     ...createTypingHandlers(database, connections, limits),
   };
-  const dispatcher = new EventDispatcher(handlers, logger);
+  const dispatcher = new EventDispatcher(handlers, limits.maxQueuedEventBytes, logger);
   const httpApp = buildHttpApp({
     database,
     devices,

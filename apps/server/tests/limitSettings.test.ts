@@ -5,6 +5,7 @@ describe.each([
   ['MAX_CIPHERTEXT_LENGTH', 'maxCiphertextLength', 131_072],
   ['MAX_PENDING_ENVELOPES', 'maxPendingEnvelopes', 20_000],
   ['MAX_PENDING_BYTES', 'maxPendingBytes', 2_147_483_648],
+  ['MAX_QUEUED_EVENT_BYTES', 'maxQueuedEventBytes', 67_108_864],
   ['RATE_LIMIT_ENVELOPES_PER_MINUTE', 'envelopesPerMinute', 6_000],
   ['RATE_LIMIT_JOINS_PER_MINUTE', 'joinsPerMinute', 10],
   ['RATE_LIMIT_REGISTRATIONS_PER_HOUR', 'registrationsPerHour', 60],

@@ -10,12 +10,14 @@ import {
 } from '../contract/events.js';
 import type { SendOrderGuard } from '../features/envelopes/SendOrderGuard.js';
 import { EventError, getErrorCode } from '../shared/utils/errors.js';
-import { KeyedMutex } from '../shared/utils/KeyedMutex.js';
+import { EventQueue } from './EventQueue.js';
 
 /** The state of one authenticated connection. */
 export interface Session {
   deviceId: string;
   sendOrderGuard: SendOrderGuard;
+  /** Discards the connection's later events. The client then reconnects and repeats them. */
+  closeTransport: () => void;
 }
 
 /** A handler receives a validated payload, and rejects the event by throwing an EventError. */
@@ -39,18 +41,27 @@ function isAckCallback(value: unknown): value is (result: EventResult) => void {
   return typeof value === 'function';
 }
 
-/** The path of every client event: ordering, validation, its handler, and the acknowledgement. */
+function parsePayload<Name extends ClientEventName>(
+  eventName: Name,
+  input: unknown,
+): ClientPayload<Name> | undefined {
+  return schemas[eventName].payload.safeParse(input).data;
+}
+
+/** The path of every client event: validation, ordering, its handler, and the acknowledgement. */
 export class EventDispatcher {
-  // Keyed by device, so that a new connection's events wait for those of the one it replaced.
-  private readonly deviceMutex = new KeyedMutex();
+  private readonly queue: EventQueue;
   private isStopped = false;
 
   constructor(
     private readonly handlers: EventHandlers,
+    private readonly maxQueuedBytes: number,
     private readonly logger: Logger,
-  ) {}
+  ) {
+    this.queue = new EventQueue(maxQueuedBytes);
+  }
 
-  async dispatchEvent(session: Session, eventName: unknown, args: unknown[]): Promise<void> {
+  dispatchEvent(session: Session, eventName: unknown, args: unknown[]): void {
     const acknowledge = args.at(-1);
     if (!isAckCallback(acknowledge)) {
       this.logger.debug({ code: 'invalid_payload' }, 'event has no acknowledgement callback');
@@ -60,32 +71,40 @@ export class EventDispatcher {
       acknowledge({ ok: false, error: 'invalid_payload' });
       return;
     }
+    // Parsed before it is queued, so that the queue retains no unknown field or argument.
+    const payload = parsePayload(eventName, args[0]);
+    if (!payload) {
+      acknowledge(this.reportError(eventName, new EventError('invalid_payload')));
+      return;
+    }
 
-    await this.deviceMutex.runExclusive(session.deviceId, async () => {
-      try {
-        acknowledge(await this.runHandler(session, eventName, args[0]));
-      } catch (error) {
-        acknowledge(this.reportError(eventName, error));
-      }
+    const isQueued = this.queue.enqueueEvent(session.deviceId, payload, async () => {
+      acknowledge(await this.runHandler(session, eventName, payload));
     });
+    if (!isQueued) {
+      this.logger.warn(`a device exceeded MAX_QUEUED_EVENT_BYTES ${this.maxQueuedBytes}`);
+      // After an error result, a later event could overtake this one.
+      session.closeTransport();
+    }
   }
 
-  /** Lets running handlers finish, and answers every other event with `unavailable`. */
+  /** Lets running handlers finish, and answers every other valid event with `unavailable`. */
   async stop(): Promise<void> {
     this.isStopped = true;
-    await this.deviceMutex.waitForIdle();
+    await this.queue.waitForIdle();
   }
 
-  private runHandler<Name extends ClientEventName>(
+  private async runHandler<Name extends ClientEventName>(
     session: Session,
     eventName: Name,
-    input: unknown,
-  ): Promise<ClientResult<Name>> {
-    if (this.isStopped) throw new EventError('unavailable');
-
-    const payload = schemas[eventName].payload.safeParse(input);
-    if (!payload.success) throw new EventError('invalid_payload');
-    return this.handlers[eventName](session, payload.data);
+    payload: ClientPayload<Name>,
+  ): Promise<EventResult> {
+    try {
+      if (this.isStopped) throw new EventError('unavailable');
+      return await this.handlers[eventName](session, payload);
+    } catch (error) {
+      return this.reportError(eventName, error);
+    }
   }
 
   private reportError(eventName: ClientEventName, error: unknown): ErrorResult {

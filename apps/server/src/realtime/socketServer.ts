@@ -35,7 +35,11 @@ export function attachRealtimeServer(
     devices.authenticateConnection(token.data).then(
       (deviceId) => {
         if (!deviceId) return next(new Error('unauthorized'));
-        socket.data = { deviceId, sendOrderGuard: new SendOrderGuard() };
+        socket.data = {
+          deviceId,
+          sendOrderGuard: new SendOrderGuard(),
+          closeTransport: () => socket.conn.close(),
+        };
         next();
       },
       (error: unknown) => {
@@ -47,7 +51,9 @@ export function attachRealtimeServer(
 
   socketServer.on('connection', (socket) => {
     socket.onAny((eventName: unknown, ...args: unknown[]) => {
-      void dispatcher.dispatchEvent(socket.data, eventName, args);
+      // After `closeTransport`, Socket.IO still emits the events that it has already decoded.
+      if (socket.conn.readyState !== 'open') return;
+      dispatcher.dispatchEvent(socket.data, eventName, args);
     });
     connections.addConnection(socket.data.deviceId, socket);
   });

@@ -10,7 +10,7 @@ import type { TestRelay } from './TestRelay.js';
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
-interface TestRoom {
+export interface TestRoom {
   initiator: TestClient;
   joiner: TestClient;
   roomId: string;

@@ -24,6 +24,12 @@ describe('HTTP routes', () => {
     expect(response).toMatchObject({ status: 200, body: { status: 'ok' } });
   });
 
+  it('keeps an idle connection open for 75 seconds', async () => {
+    const response = await relay.http.get('/health/live').set('Connection', 'keep-alive');
+
+    expect(response.headers['keep-alive']).toBe('timeout=75');
+  });
+
   it('has no dev routes by default', async () => {
     const response = await relay.http.post('/dev/clock/advance').send({ durationMs: 1 });
 

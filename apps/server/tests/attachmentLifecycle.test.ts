@@ -122,6 +122,15 @@ describe('a sent attachment', () => {
     expect(await countChunks()).toBe(0);
   });
 
+  it('is reported to its sender as failed when its recipient is deleted', async () => {
+    const { room, envelope } = await createSentAttachment(relay);
+
+    await relay.deleteDevice(room.joiner).expect(204);
+
+    const receipts = await room.initiator.waitForPayloads('envelope:failed');
+    expect(receipts).toEqual([{ envelopeId: envelope.id }]);
+  });
+
   it('remains readable after its sender is deleted', async () => {
     const { room, recipientApi, attachmentId } = await createSentAttachment(relay);
 
@@ -157,6 +166,21 @@ describe('an unsent upload', () => {
     const { room } = await createUpload(relay);
 
     await relay.deleteDevice(room[role]).expect(204);
+
+    expect(await countChunks()).toBe(0);
+  });
+});
+
+describe('a device deletion that fails', () => {
+  it.each([
+    ['a sent attachment', createSentAttachment],
+    ['an unsent upload', createUpload],
+  ])('does not roll back the deletion of %s', async (_description, createAttachment) => {
+    const { room } = await createAttachment(relay);
+
+    await relay.database.runWithMissingTable('rooms', async () =>
+      relay.deleteDevice(room.joiner).expect(503),
+    );
 
     expect(await countChunks()).toBe(0);
   });

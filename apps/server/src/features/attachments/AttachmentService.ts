@@ -9,9 +9,6 @@ import type { AuthenticatedDevice } from '../devices/repository.js';
 import * as chunkRepository from './chunkRepository.js';
 import * as repository from './repository.js';
 
-/** Small, because one attachment can hold 100 MiB and a statement has a timeout. */
-const EXPIRY_BATCH_SIZE = 10;
-
 /** An attachment is "sent" once an envelope names it. From then on it is read-only. */
 export class AttachmentService {
   constructor(
@@ -69,9 +66,9 @@ export class AttachmentService {
       deletedCount = await repository.deleteAbandonedAttachments(
         this.database,
         cutoff,
-        EXPIRY_BATCH_SIZE,
+        repository.DELETION_BATCH_SIZE,
       );
-    } while (deletedCount >= EXPIRY_BATCH_SIZE);
+    } while (deletedCount >= repository.DELETION_BATCH_SIZE);
   }
 
   private async assertUnsent(deviceId: string, attachmentId: string): Promise<void> {

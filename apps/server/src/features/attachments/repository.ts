@@ -3,6 +3,9 @@ import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import type { Database } from '../../shared/database/client.js';
 import { attachments } from '../../shared/database/schema.js';
 
+/** Attachments per expiry statement. Deleting one can write 100 MiB of WAL, which takes a second. */
+export const DELETION_BATCH_SIZE = 4;
+
 function matchUpload(senderDeviceId: string, attachmentId: string) {
   return and(eq(attachments.senderDeviceId, senderDeviceId), eq(attachments.id, attachmentId));
 }
@@ -28,6 +31,19 @@ export async function deleteUnsentAttachment(
   await database
     .delete(attachments)
     .where(and(matchUpload(senderDeviceId, attachmentId), isNull(attachments.envelopeId)));
+}
+
+/** Lists the attachments that are deleted with a device: those for it, and its unsent uploads. */
+export function listDependentAttachments(
+  database: Database,
+  deviceId: string,
+): Promise<(typeof attachments.$inferSelect)[]> {
+  const { senderDeviceId, recipientDeviceId, envelopeId } = attachments;
+  const isUnsentUpload = and(eq(senderDeviceId, deviceId), isNull(envelopeId));
+  return database
+    .select()
+    .from(attachments)
+    .where(or(eq(recipientDeviceId, deviceId), isUnsentUpload));
 }
 
 /** Covers the uploads from the device and those for it. */

@@ -11,8 +11,12 @@ import { runTransaction, type PooledDatabase } from '../../shared/database/clien
 import type { Clock } from '../../shared/utils/clock.js';
 import { HttpError, HttpRateLimitError } from '../../shared/utils/errors.js';
 import { RateLimiter } from '../../shared/utils/RateLimiter.js';
-import { deleteUnsentAttachmentsByDevice } from '../attachments/repository.js';
-import { failEnvelopesForRecipient } from '../envelopes/receiptRepository.js';
+import {
+  deleteUnsentAttachment,
+  deleteUnsentAttachmentsByDevice,
+  listDependentAttachments,
+} from '../attachments/repository.js';
+import { failEnvelope, failEnvelopesForRecipient } from '../envelopes/receiptRepository.js';
 import type { PushGateway } from '../push/PushGateway.js';
 import { lockMembership, removeDeletedMember } from '../rooms/membership.js';
 import { getAddressKey } from './addressKey.js';
@@ -102,11 +106,25 @@ export class DeviceService {
     );
   }
 
+  /** Commits each deletion, because a full quota of chunks can exceed the statement timeout. */
+  private async deleteAttachments(deviceId: string): Promise<void> {
+    const attachments = await listDependentAttachments(this.database, deviceId);
+    for (const { id, senderDeviceId, envelopeId } of attachments) {
+      if (envelopeId) {
+        this.connections.deliverReceipts(await failEnvelope(this.database, deviceId, envelopeId));
+      } else {
+        await deleteUnsentAttachment(this.database, senderDeviceId, id);
+      }
+    }
+  }
+
   private async deleteDevice(deviceId: string): Promise<void> {
+    await this.deleteAttachments(deviceId);
+
     const { peer, receipts } = await runTransaction(this.database, async (transaction) => {
       // Locking the room first prevents a deadlock when both members are deleted at once.
       const membership = await lockMembership(transaction, deviceId, this.clock.now());
-      // Attachments are locked before the device, in the same order as by insertEnvelopes.
+      // Covers uploads that began meanwhile. As in insertEnvelopes, their locks precede the device's.
       await deleteUnsentAttachmentsByDevice(transaction, deviceId);
       await repository.lockDevice(transaction, deviceId);
 

@@ -7,7 +7,7 @@ import { ENVELOPE_RETENTION_MS } from '../../shared/config/timeouts.js';
 import type { Database } from '../../shared/database/client.js';
 import type { Clock } from '../../shared/utils/clock.js';
 import { EventError } from '../../shared/utils/errors.js';
-import { findAttachmentStatus } from '../attachments/repository.js';
+import { DELETION_BATCH_SIZE, findAttachmentStatus } from '../attachments/repository.js';
 import { findDevice } from '../devices/repository.js';
 import type { PushDispatcher } from '../push/PushDispatcher.js';
 import { assertRoomMember } from '../rooms/membership.js';
@@ -16,9 +16,6 @@ import type { EnvelopeBatchers } from './batchers.js';
 import { getQuotas } from './quota.js';
 import * as receiptRepository from './receiptRepository.js';
 import { hasEnvelope, type EnvelopeEventName, type NewEnvelope } from './repository.js';
-
-/** Small, because each envelope can cascade to 100 MiB of chunks and a statement has a timeout. */
-const EXPIRY_BATCH_SIZE = 20;
 
 export class EnvelopeService {
   constructor(
@@ -89,10 +86,10 @@ export class EnvelopeService {
       receipts = await receiptRepository.failExpiredEnvelopes(
         this.database,
         cutoff,
-        EXPIRY_BATCH_SIZE,
+        DELETION_BATCH_SIZE,
       );
       this.connections.deliverReceipts(receipts);
-    } while (receipts.length >= EXPIRY_BATCH_SIZE);
+    } while (receipts.length >= DELETION_BATCH_SIZE);
   }
 
   /** Returns if `envelope` was accepted earlier; otherwise throws why it was not inserted. */

@@ -89,6 +89,18 @@ async function failEnvelopes(database: Database, condition: SQL): Promise<Receip
   return rows;
 }
 
+/** Locks the recipient first, as every deletion of an envelope does. */
+export function failEnvelope(
+  database: Database,
+  recipientDeviceId: string,
+  envelopeId: string,
+): Promise<Receipt[]> {
+  const condition = sql`id = ${envelopeId} and recipient_device_id = (
+    select id from devices where id = ${recipientDeviceId} for no key update
+  )`;
+  return failEnvelopes(database, condition);
+}
+
 export function failEnvelopesForRecipient(
   database: Database,
   recipientDeviceId: string,

@@ -1,9 +1,11 @@
 import supertest from 'supertest';
 
 import { createCredentials, DAY_MS } from './support/fixtures.js';
+import { setUpServerBundle } from './support/serverBundle.js';
 import { spawnServer, type ServerProcess } from './support/serverProcess.js';
 import { TestDatabase } from './support/TestDatabase.js';
 
+const bundlePath = setUpServerBundle();
 const database = new TestDatabase();
 let devServer: ServerProcess;
 let devUrl: string;
@@ -56,6 +58,7 @@ describe('the dev entry point', () => {
 
 describe('the production entry point', () => {
   it('exits with code 0 on SIGTERM', async () => {
+    // Not the bundle, so that Node resolves every import as it does in production.
     const server = spawnServer('src/main.ts', { DATABASE_URL: database.url });
     await server.waitForUrl();
 
@@ -65,14 +68,14 @@ describe('the production entry point', () => {
   });
 
   it('requires DATABASE_URL', async () => {
-    const server = spawnServer('src/main.ts', {});
+    const server = spawnServer(bundlePath, {});
 
     expect(await server.exitCode).toBe(1);
     expect(await server.errorOutput).toContain('DATABASE_URL: expected a postgres:// URL');
   });
 
   it('exits with code 1 if the push credentials are partial', async () => {
-    const server = spawnServer('src/main.ts', {
+    const server = spawnServer(bundlePath, {
       DATABASE_URL: database.url,
       APNS_KEY_ID: 'KEY1234567',
     });
@@ -84,7 +87,7 @@ describe('the production entry point', () => {
   it('reports a failed database connection in one line that names the host', async () => {
     const missingDatabase = new TestDatabase();
 
-    const server = spawnServer('src/main.ts', { DATABASE_URL: missingDatabase.url });
+    const server = spawnServer(bundlePath, { DATABASE_URL: missingDatabase.url });
 
     const errorOutput = await server.errorOutput;
     expect(errorOutput).toMatch(/^Cannot connect to PostgreSQL .* DATABASE_URL\.\n$/);
@@ -94,7 +97,7 @@ describe('the production entry point', () => {
   it('reports a port that is in use', async () => {
     const { port } = new URL(devUrl);
 
-    const server = spawnServer('src/main.ts', { DATABASE_URL: database.url, PORT: port });
+    const server = spawnServer(bundlePath, { DATABASE_URL: database.url, PORT: port });
 
     expect(await server.errorOutput).toContain(`Cannot listen on PORT ${port}`);
   });

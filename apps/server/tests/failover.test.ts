@@ -1,5 +1,6 @@
 import { pairAcrossRelays, waitForListeners } from './support/cluster.js';
 import { buildEnvelope, sendEnvelopes } from './support/fixtures.js';
+import { setUpServerBundle } from './support/serverBundle.js';
 import { spawnServer, type ServerProcess } from './support/serverProcess.js';
 import type { TestClient } from './support/TestClient.js';
 import { TestDatabase } from './support/TestDatabase.js';
@@ -8,6 +9,7 @@ import { createFakePushGateway, TestRelay } from './support/TestRelay.js';
 const ENVELOPE_COUNT = 100;
 const COUNT_BEFORE_KILL = 10;
 
+const bundlePath = setUpServerBundle();
 const database = new TestDatabase();
 const processes: ServerProcess[] = [];
 
@@ -21,7 +23,7 @@ async function killProcess(serverProcess: ServerProcess): Promise<void> {
 }
 
 async function spawnRelay() {
-  const serverProcess = spawnServer('src/main.ts', { DATABASE_URL: database.url });
+  const serverProcess = spawnServer(bundlePath, { DATABASE_URL: database.url });
   processes.push(serverProcess);
   // Never started: it only connects clients to the child process.
   const relay = new TestRelay(createFakePushGateway, database);

@@ -12,7 +12,8 @@ export type ServerProcess = ReturnType<typeof spawnServer>;
 
 /** Runs an entry point as a child process, on a free loopback port. */
 export function spawnServer(entryPath: string, environment: NodeJS.ProcessEnv) {
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+  const loaderArguments = entryPath.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  const child = spawn(process.execPath, [...loaderArguments, entryPath], {
     cwd: SERVER_DIRECTORY,
     env: { HOST: '127.0.0.1', PORT: '0', ...environment },
   });

@@ -4,7 +4,6 @@ import { jest } from '@jest/globals';
 
 import { CONTROL_EVENT_NAMES } from '../src/contract/envelopes.js';
 import { CONTROL_ENVELOPE_ALLOWANCE } from '../src/features/envelopes/quota.js';
-import type { Limits } from '../src/shared/config/limits.js';
 import { RateLimiter } from '../src/shared/utils/RateLimiter.js';
 import { CHUNK, createSentAttachment, createUpload } from './support/attachments.js';
 import {
@@ -14,28 +13,32 @@ import {
   DAY_MS,
   sendEnvelope,
 } from './support/fixtures.js';
-import { setUpRelayPerTest } from './support/TestRelay.js';
+import { setUpRelay } from './support/TestRelay.js';
 
 /** Of an envelope from `buildEnvelope`. */
 const CIPHERTEXT_LENGTH = 64;
 
-const relay = setUpRelayPerTest();
+const relay = setUpRelay();
 
 afterEach(() => {
   jest.restoreAllMocks();
 });
 
-async function createRoomWithEnvelope(limits: Partial<Limits>) {
-  await relay.restart({ limits });
+async function createRoomWithEnvelope() {
   const room = await createPairedRoom(relay);
   return { room, envelope: await sendEnvelope(room) };
 }
 
 describe.each([{ maxPendingEnvelopes: 1 }, { maxPendingBytes: CIPHERTEXT_LENGTH }])(
   'a recipient at the quota %j',
-  (limits) => {
+  (quota) => {
+    // The byte allowance of control envelopes is a multiple of maxCiphertextLength.
+    beforeAll(() =>
+      relay.restart({ limits: { ...quota, maxCiphertextLength: CIPHERTEXT_LENGTH } }),
+    );
+
     it('refuses another envelope with quota_exceeded', async () => {
-      const { room } = await createRoomWithEnvelope(limits);
+      const { room } = await createRoomWithEnvelope();
 
       const result = await room.initiator.emitWithAck('envelope:send', buildEnvelope(room));
 
@@ -43,7 +46,7 @@ describe.each([{ maxPendingEnvelopes: 1 }, { maxPendingBytes: CIPHERTEXT_LENGTH 
     });
 
     it('accepts a resend of the pending envelope', async () => {
-      const { room, envelope } = await createRoomWithEnvelope(limits);
+      const { room, envelope } = await createRoomWithEnvelope();
 
       const result = await room.initiator.emitWithAck('envelope:send', envelope);
 
@@ -51,7 +54,7 @@ describe.each([{ maxPendingEnvelopes: 1 }, { maxPendingBytes: CIPHERTEXT_LENGTH 
     });
 
     it('accepts control envelopes', async () => {
-      const { room } = await createRoomWithEnvelope(limits);
+      const { room } = await createRoomWithEnvelope();
 
       const results = await Promise.all(
         CONTROL_EVENT_NAMES.map((name) => room.initiator.emitWithAck(name, buildEnvelope(room))),
@@ -61,8 +64,7 @@ describe.each([{ maxPendingEnvelopes: 1 }, { maxPendingBytes: CIPHERTEXT_LENGTH 
     });
 
     it('refuses only the control envelopes above the allowance', async () => {
-      const maxCiphertextLength = CIPHERTEXT_LENGTH;
-      const { room } = await createRoomWithEnvelope({ ...limits, maxCiphertextLength });
+      const { room } = await createRoomWithEnvelope();
 
       const results = await Promise.all(
         Array.from({ length: CONTROL_ENVELOPE_ALLOWANCE + 1 }, () =>
@@ -74,7 +76,7 @@ describe.each([{ maxPendingEnvelopes: 1 }, { maxPendingBytes: CIPHERTEXT_LENGTH 
     });
 
     it('accepts another envelope after an acknowledgement', async () => {
-      const { room, envelope } = await createRoomWithEnvelope(limits);
+      const { room, envelope } = await createRoomWithEnvelope();
       await room.joiner.emitWithAck('envelope:ack', { id: envelope.id });
 
       const result = await room.initiator.emitWithAck('envelope:send', buildEnvelope(room));
@@ -106,6 +108,7 @@ describe('the byte quota', () => {
   });
 
   it('counts nothing after an envelope with an attachment expires', async () => {
+    await relay.restart();
     await createSentAttachment(relay);
 
     await relay.advanceTime(30 * DAY_MS);
@@ -116,8 +119,10 @@ describe('the byte quota', () => {
 });
 
 describe('the ciphertext limit', () => {
+  beforeAll(() => relay.restart({ limits: { maxCiphertextLength: CIPHERTEXT_LENGTH } }));
+
   it('refuses a longer ciphertext with invalid_payload', async () => {
-    const { room } = await createRoomWithEnvelope({ maxCiphertextLength: CIPHERTEXT_LENGTH });
+    const { room } = await createRoomWithEnvelope();
     const envelope = { ...buildEnvelope(room), ciphertext: 'A'.repeat(CIPHERTEXT_LENGTH + 4) };
 
     const result = await room.initiator.emitWithAck('envelope:send', envelope);
@@ -127,10 +132,10 @@ describe('the ciphertext limit', () => {
 });
 
 describe('a device at the envelope rate limit', () => {
-  const limits = { envelopesPerMinute: 1 };
+  beforeAll(() => relay.restart({ limits: { envelopesPerMinute: 1 } }));
 
   async function createRoomInNextWindow() {
-    const { room } = await createRoomWithEnvelope(limits);
+    const { room } = await createRoomWithEnvelope();
     const refusedEnvelope = buildEnvelope(room);
     await room.initiator.emitWithAck('envelope:send', refusedEnvelope);
     jest.spyOn(RateLimiter.prototype, 'consumePoint').mockResolvedValue({ isAllowed: true });
@@ -138,7 +143,7 @@ describe('a device at the envelope rate limit', () => {
   }
 
   it.each(['envelope:send', 'burn:notice'] as const)('gets rate_limited for %s', async (name) => {
-    const { room } = await createRoomWithEnvelope(limits);
+    const { room } = await createRoomWithEnvelope();
 
     const result = await room.initiator.emitWithAck(name, buildEnvelope(room));
 
@@ -146,7 +151,7 @@ describe('a device at the envelope rate limit', () => {
   });
 
   it('does not limit another device', async () => {
-    await createRoomWithEnvelope(limits);
+    await createRoomWithEnvelope();
     const room = await createPairedRoom(relay);
 
     const result = await room.initiator.emitWithAck('envelope:send', buildEnvelope(room));
@@ -171,7 +176,7 @@ describe('a device at the envelope rate limit', () => {
   });
 
   it('has a separate counter for typing:update', async () => {
-    const { room } = await createRoomWithEnvelope(limits);
+    const { room } = await createRoomWithEnvelope();
     const sendUpdate = () => room.initiator.emitWithAck('typing:update', buildTypingUpdate(room));
 
     const results = [await sendUpdate(), await sendUpdate()];

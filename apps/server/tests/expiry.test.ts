@@ -2,6 +2,7 @@ import { CONTROL_EVENT_NAMES } from '../src/contract/envelopes.js';
 import {
   buildEnvelope,
   buildPairingMessage,
+  completePairing,
   connectClient,
   createCredentials,
   createJoinedRoom,
@@ -124,7 +125,7 @@ describe('room retention', () => {
   });
 
   it('deletes the code hash of a paired room after an hour', async () => {
-    await createPairedRoom(relay);
+    await completePairing(relay);
 
     await relay.advanceTime(60 * MINUTE_MS);
 

@@ -5,12 +5,14 @@ import {
   fetchRoomState,
 } from './support/fixtures.js';
 import type { TestClient } from './support/TestClient.js';
-import { setUpRelayPerTest } from './support/TestRelay.js';
+import { setUpRelay } from './support/TestRelay.js';
 
 const RATE_LIMITED = { ok: false, error: 'rate_limited' };
 const CODE_UNKNOWN = { ok: false, error: 'code_unknown' };
 
-const relay = setUpRelayPerTest();
+const limits = { joinsPerMinute: 2 };
+
+const relay = setUpRelay({ limits });
 
 function joinUnknownRoom(client: TestClient) {
   return client.emitWithAck('room:join', { codeHash: createCodeHash() });
@@ -24,8 +26,6 @@ async function connectClientAtLimit(): Promise<TestClient> {
 }
 
 describe('a limit of 2 joins per minute', () => {
-  beforeEach(() => relay.restart({ limits: { joinsPerMinute: 2 } }));
-
   it('refuses the third attempt', async () => {
     const client = await connectClient(relay);
 
@@ -61,7 +61,7 @@ describe('a limit of 2 joins per minute', () => {
 
   it('is not reset by a change of relay process', async () => {
     const credentials = await connectClientAtLimit();
-    await relay.restart({ limits: { joinsPerMinute: 2 } });
+    await relay.restart({ limits });
 
     const client = await relay.connectDevice(credentials);
 

@@ -1,9 +1,9 @@
 import {
   buildEnvelope,
+  completePairing,
   connectClient,
   createCodeHash,
   createCredentials,
-  createPairedRoom,
   sendEnvelope,
 } from './support/fixtures.js';
 import { setUpRelayPerTest } from './support/TestRelay.js';
@@ -12,7 +12,7 @@ const relay = setUpRelayPerTest();
 
 describe('logs', () => {
   it('hold no identifier or content of a conversation, even when a query fails', async () => {
-    const room = await createPairedRoom(relay);
+    const room = await completePairing(relay);
     const { initiator, joiner, codeHash } = room;
     const delivered = await sendEnvelope(room);
     const failed = buildEnvelope(room);

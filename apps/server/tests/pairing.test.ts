@@ -1,8 +1,8 @@
 import { failureReasonSchema } from '../src/contract/rooms.js';
 import {
   buildPairingMessage,
+  completePairing,
   createJoinedRoom,
-  createPairedRoom,
   createWaitingRoom,
   fetchRoomState,
 } from './support/fixtures.js';
@@ -43,7 +43,7 @@ describe('pair:msg', () => {
   });
 
   it('is accepted but not stored once the room is paired', async () => {
-    const { initiator, roomId } = await createPairedRoom(relay);
+    const { initiator, roomId } = await completePairing(relay);
 
     const result = await initiator.emitWithAck('pair:msg', buildPairingMessage(roomId));
 
@@ -94,7 +94,7 @@ describe('pair:commit', () => {
   });
 
   it('succeeds when repeated in a paired room', async () => {
-    const { initiator, roomId } = await createPairedRoom(relay);
+    const { initiator, roomId } = await completePairing(relay);
 
     const result = await initiator.emitWithAck('pair:commit', { roomId });
 
@@ -141,7 +141,7 @@ describe('room:leave', () => {
   });
 
   it('is refused in a paired room', async () => {
-    const { initiator, roomId } = await createPairedRoom(relay);
+    const { initiator, roomId } = await completePairing(relay);
 
     const result = await initiator.emitWithAck('room:leave', { roomId, reason: 'cancelled' });
 

@@ -31,6 +31,15 @@ describe('a restarted relay', () => {
     expect(notify.mock.calls).toEqual([[room.joiner.deviceId]]);
   });
 
+  it('immediately notifies a recipient that has not reconnected', async () => {
+    const room = await createPairedRoom(relay);
+    await relay.restart();
+
+    await sendEnvelope({ ...room, initiator: await relay.connectDevice(room.initiator) });
+
+    expect(notify.mock.calls).toEqual([[room.joiner.deviceId]]);
+  });
+
   it.each([
     ['connected', createPairedRoom],
     ['disconnected', createRoomWithDisconnectedJoiner],

@@ -4,8 +4,8 @@ import { CONTROL_EVENT_NAMES } from '../src/contract/envelopes.js';
 import { ENVELOPE_RETENTION_MS } from '../src/shared/config/timeouts.js';
 import {
   buildEnvelope,
+  completePairing,
   createCodeHash,
-  createPairedRoom,
   createRoomWithDisconnectedJoiner,
   sendEnvelope,
 } from './support/fixtures.js';
@@ -15,7 +15,7 @@ const relay = setUpRelay();
 
 /** Gives each member a push token, a receipt, a pending envelope and a pending control envelope. */
 async function createRoomWithPendingData() {
-  const room = await createPairedRoom(relay);
+  const room = await completePairing(relay);
   const reversedRoom = { ...room, initiator: room.joiner, joiner: room.initiator };
 
   for (const direction of [room, reversedRoom]) {
@@ -119,7 +119,6 @@ describe('a control envelope whose sender is deleted', () => {
       devices: 1,
       rooms: 1,
       room_members: 1,
-      join_attempts: 1,
     });
   });
 });

@@ -6,7 +6,7 @@ import pg from 'pg';
 import { DEFAULT_DATABASE_URL, prepareDatabase, replaceDatabaseName } from '../../dev/database.js';
 import { runWithClient } from '../../src/shared/database/client.js';
 
-export const POLL_INTERVAL_MS = 10;
+const POLL_INTERVAL_MS = 10;
 
 const SERVER_URL = process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
 
@@ -29,9 +29,21 @@ export class TestDatabase {
     await runAdminQuery(`alter database ${this.name} set synchronous_commit = off`);
   }
 
-  async queryRows<Row extends pg.QueryResultRow>(statement: string): Promise<Row[]> {
-    const { rows } = await this.pool.query<Row>(statement);
+  async queryRows<Row extends pg.QueryResultRow>(
+    statement: string,
+    values?: unknown[],
+  ): Promise<Row[]> {
+    const { rows } = await this.pool.query<Row>(statement, values);
     return rows;
+  }
+
+  /** Repeats `statement` until it returns a row. */
+  async waitForRow<Row extends pg.QueryResultRow>(statement: string): Promise<Row> {
+    const [row] = await this.queryRows<Row>(statement);
+    if (row) return row;
+
+    await setTimeout(POLL_INTERVAL_MS);
+    return this.waitForRow(statement);
   }
 
   /** The other tables follow by cascade. */
@@ -89,13 +101,10 @@ export class TestDatabase {
 
   /** Resolves with the PostgreSQL process id of a statement that waits for a lock. */
   async waitForBlockedStatement(): Promise<number> {
-    const [backend] = await this.queryRows<{ pid: number }>(
+    const { pid } = await this.waitForRow<{ pid: number }>(
       `select pid from pg_stat_activity where datname = '${this.name}' and wait_event_type = 'Lock'`,
     );
-    if (backend) return backend.pid;
-
-    await setTimeout(POLL_INTERVAL_MS);
-    return this.waitForBlockedStatement();
+    return pid;
   }
 
   async terminateBlockedStatement(): Promise<void> {

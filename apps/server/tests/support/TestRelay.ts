@@ -129,7 +129,7 @@ export function setUpRelay(options?: StartOptions): TestRelay {
   return relay;
 }
 
-/** A slower `setUpRelay`, for tests that stop the relay, change its limits or read its logs. */
+/** A slower `setUpRelay`, for tests that stop the relay, or depend on its memory or its logs. */
 export function setUpRelayPerTest(createPushGateway = createFakePushGateway): TestRelay {
   const relay = setUpStoppedRelay(createPushGateway);
   beforeEach(async () => {

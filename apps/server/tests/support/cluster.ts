@@ -1,7 +1,5 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { commitRoom, connectClient, createWaitingRoom } from './fixtures.js';
-import { POLL_INTERVAL_MS, type TestDatabase } from './TestDatabase.js';
+import type { TestDatabase } from './TestDatabase.js';
 import type { TestRelay } from './TestRelay.js';
 
 /** Resolves once `processCount` relays receive each other's signals. */
@@ -9,14 +7,11 @@ export async function waitForListeners(
   database: TestDatabase,
   processCount: number,
 ): Promise<void> {
-  const listeners = await database.queryRows(
+  await database.waitForRow(
     `select from pg_stat_activity
-     where datname = current_database() and state = 'idle' and query like 'LISTEN%'`,
+     where datname = current_database() and state = 'idle' and query like 'LISTEN%'
+     having count(*) = ${processCount}`,
   );
-  if (listeners.length === processCount) return;
-
-  await setTimeout(POLL_INTERVAL_MS);
-  await waitForListeners(database, processCount);
 }
 
 /** The initiator is connected to `firstRelay`, and the joiner to `secondRelay`. */

@@ -1,9 +1,10 @@
 import assert from 'node:assert';
-import { randomBytes, randomUUID } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
 import type { OutgoingEnvelope } from '../../src/contract/envelopes.js';
 import type { PairingMessage } from '../../src/contract/rooms.js';
 import type { TypingUpdate } from '../../src/contract/typing.js';
+import type { Member } from '../../src/features/rooms/repository.js';
 import type { Credentials, TestClient } from './TestClient.js';
 import type { TestRelay } from './TestRelay.js';
 
@@ -54,8 +55,34 @@ export async function createJoinedRoom(relay: TestRelay): Promise<TestRoom> {
   return { ...room, joiner };
 }
 
-export async function createPairedRoom(relay: TestRelay): Promise<TestRoom> {
+/** Pairs two new devices through the relay's routes and events. */
+export async function completePairing(relay: TestRelay): Promise<TestRoom> {
   return commitRoom(await createJoinedRoom(relay));
+}
+
+async function connectInsertedMember(relay: TestRelay, roomId: string, role: Member['role']) {
+  const credentials = createCredentials();
+  const tokenHash = createHash('sha256').update(credentials.token).digest('hex');
+  await relay.database.queryRows(
+    `with device as (insert into devices (id, token_hash, last_seen_at) values ($1, $2, $3))
+     insert into room_members (device_id, room_id, role, has_committed) values ($1, $4, $5, true)`,
+    [credentials.deviceId, tokenHash, relay.clock.now(), roomId, role],
+  );
+  return relay.connectDevice(credentials);
+}
+
+/** Inserts the rows of a paired room, which saves the dozens of queries of `completePairing`. */
+export async function createPairedRoom(relay: TestRelay): Promise<TestRoom> {
+  const roomId = randomUUID();
+  const codeHash = createCodeHash();
+  await relay.database.queryRows(
+    `insert into rooms (id, code_hash, state, created_at, expires_at)
+     values ($1, $2, 'paired', $3, $3)`,
+    [roomId, codeHash, relay.clock.now()],
+  );
+  const initiator = await connectInsertedMember(relay, roomId, 'initiator');
+  const joiner = await connectInsertedMember(relay, roomId, 'joiner');
+  return { initiator, joiner, roomId, codeHash };
 }
 
 /** Sends both members' `pair:commit`, and waits until both see the room as paired. */
@@ -68,11 +95,14 @@ export async function commitRoom(room: TestRoom): Promise<TestRoom> {
   return room;
 }
 
-/** Restarts the relay, because a client cannot observe when the relay registers its disconnect. */
+/** Resolves once the relay has recorded the joiner's disconnect. */
 export async function createRoomWithDisconnectedJoiner(relay: TestRelay): Promise<TestRoom> {
   const room = await createPairedRoom(relay);
-  await relay.restart();
-  return { ...room, initiator: await relay.connectDevice(room.initiator) };
+  room.joiner.socket.disconnect();
+  await relay.database.waitForRow(
+    `select from devices where id = '${room.joiner.deviceId}' and connection_id is null`,
+  );
+  return room;
 }
 
 export function buildPairingMessage(roomId: string, stepIndex = 0): PairingMessage {

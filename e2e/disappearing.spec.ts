@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { sendPickedFiles } from './support/mediaSteps';
 import type { Phone } from './support/Phone';
-import { chooseSetting } from './support/settingsSteps';
+import { arrangeHourTimer, chooseSetting } from './support/settingsSteps';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -46,14 +46,15 @@ test('only later messages disappear', async ({ createPairedPhones }) => {
 });
 
 test.describe('with a timer of 1 hour', () => {
-  test.beforeEach(async ({ pairedPhones: { initiator, joiner } }) => {
-    await chooseSetting(initiator, 'Disappearing messages', '1 hour');
+  let initiator: Phone;
+  let joiner: Phone;
+
+  test.beforeEach(async ({ createPairedPhones }) => {
+    ({ initiator, joiner } = await createPairedPhones({ arrange: arrangeHourTimer }));
     await expect(getHourNotice(joiner)).toBeVisible();
   });
 
-  test('the recipient’s timer starts at first display', async ({
-    pairedPhones: { initiator, joiner },
-  }) => {
+  test('the recipient’s timer starts at first display', async () => {
     await joiner.pressButton('Settings');
     await initiator.sendText('Secret');
     await waitForTimerStart(initiator);
@@ -68,7 +69,7 @@ test.describe('with a timer of 1 hour', () => {
     await expect(joiner.getMessageRow('Secret')).toBeHidden();
   });
 
-  test('a photo’s files are deleted with it', async ({ pairedPhones: { initiator, joiner } }) => {
+  test('a photo’s files are deleted with it', async () => {
     await sendPickedFiles(initiator, ['sunset']);
     await waitForTimerStart(initiator);
 

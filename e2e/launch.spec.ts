@@ -1,7 +1,6 @@
 import type { RelayProcess } from '../integration/support';
 import { createPairedStorage } from './support/createPairedStorage';
 import { expect, test } from './support/fixtures';
-import { setPasscode } from './support/lockSteps';
 
 const MESSAGE_TEXT = 'Still here';
 const HISTORY = [{ sender: 'joiner' as const, text: MESSAGE_TEXT }];
@@ -11,10 +10,8 @@ async function createStorageWithout(relay: RelayProcess, omittedKey: RegExp) {
   return initiator.filter(([key]) => !omittedKey.test(key));
 }
 
-test('a retry after unreadable secure storage opens the history', async ({
-  createPairedPhones,
-}) => {
-  const { initiator: phone } = await createPairedPhones({ history: HISTORY });
+test('a retry after unreadable secure storage opens the history', async ({ createPairedPhone }) => {
+  const phone = await createPairedPhone('initiator', { history: HISTORY });
   await phone.setFault('isSecureStorageUnreadable', true);
   await phone.relaunch();
   await expect(phone.page.getByRole('button')).toHaveText(['Try again']);
@@ -69,11 +66,8 @@ test('a corrupt database can be erased after a failed retry', async ({ relay, cr
 });
 
 test('a forgotten passcode leads through a confirmed erase to Welcome', async ({
-  pairedPhone: phone,
+  lockedPhone: phone,
 }) => {
-  await setPasscode(phone);
-  await phone.relaunch();
-
   await phone.pressButton('Forgot passcode?');
   await phone.pressButton('Erase and start over');
   await phone.pressButton('Erase forever');

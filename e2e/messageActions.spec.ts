@@ -4,18 +4,24 @@ import {
   openMessageMenu,
   selectMessageAction,
 } from './support/actionSteps';
+import type { HistoryMessage } from './support/createPairedStorage';
 import { expect, test as baseTest, type PairedPhones } from './support/fixtures';
-import { getMediaScreen, sendPickedFiles } from './support/mediaSteps';
+import { getMediaScreen } from './support/mediaSteps';
 import { startDrag } from './support/voiceSteps';
 
 const TEXT = 'Dinner at seven?';
 const REPLY = 'See you there';
 const CAPTION = 'Our view for June';
+const HISTORY: HistoryMessage[] = [{ sender: 'initiator', text: TEXT }];
 
-/** `phones` hold one message, TEXT, which the initiator sent. */
-const test = baseTest.extend<{ phones: PairedPhones }>({
+/** Each fixture holds HISTORY. `initiator` and `joiner` launch only that phone. */
+const test = baseTest.extend<PairedPhones & { phones: PairedPhones }>({
   phones: async ({ createPairedPhones }, provide) =>
-    provide(await createPairedPhones({ history: [{ sender: 'initiator', text: TEXT }] })),
+    provide(await createPairedPhones({ history: HISTORY })),
+  initiator: async ({ createPairedPhone }, provide) =>
+    provide(await createPairedPhone('initiator', { history: HISTORY })),
+  joiner: async ({ createPairedPhone }, provide) =>
+    provide(await createPairedPhone('joiner', { history: HISTORY })),
 });
 
 test.describe('reply', () => {
@@ -111,7 +117,7 @@ test.describe('edit', () => {
     await expect(getBubble(joiner, 'Dinner at eight?')).toContainText(/edited/i);
   });
 
-  test('the draft returns after an edit', async ({ phones: { initiator } }) => {
+  test('the draft returns after an edit', async ({ initiator }) => {
     await initiator.getField('Message').fill('Unsent draft');
     await selectMessageAction(getBubble(initiator, TEXT), 'Edit');
     await initiator.getField('Message').fill('Dinner at eight?');
@@ -121,7 +127,7 @@ test.describe('edit', () => {
     await expect(initiator.getField('Message')).toHaveValue('Unsent draft');
   });
 
-  test('an edit ends when its message is deleted', async ({ phones: { initiator } }) => {
+  test('an edit ends when its message is deleted', async ({ initiator }) => {
     await selectMessageAction(getBubble(initiator, TEXT), 'Edit');
     await expect(initiator.getField('Message')).toHaveValue(TEXT);
 
@@ -143,7 +149,7 @@ test.describe('delete', () => {
     await expect(getBubble(joiner, TEXT)).toBeVisible();
   });
 
-  test('an incoming message cannot be deleted for both', async ({ phones: { joiner } }) => {
+  test('an incoming message cannot be deleted for both', async ({ joiner }) => {
     await selectMessageAction(getBubble(joiner, TEXT), 'Delete');
 
     await expect(joiner.getButton('Delete for me')).toBeVisible();
@@ -167,21 +173,9 @@ test.describe('delete', () => {
       await expect.poll(() => phone.listPrivateFiles()).toEqual([]);
     }
   });
-
-  test('deleting a photo cancels its upload', async ({ pairedPhones: { initiator, joiner } }) => {
-    await initiator.stallChunks();
-    await sendPickedFiles(initiator, ['sunset'], CAPTION);
-
-    await deleteMessage(getBubble(initiator, CAPTION), 'both');
-    await initiator.resumeChunks();
-    await initiator.sendText(TEXT);
-
-    await expect(joiner.messageRows).toHaveText([new RegExp(TEXT)]);
-    await expect.poll(() => initiator.listPrivateFiles()).toEqual([]);
-  });
 });
 
-test('Copy writes the text to the clipboard', async ({ phones: { joiner } }) => {
+test('Copy writes the text to the clipboard', async ({ joiner }) => {
   await joiner.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
 
   await selectMessageAction(getBubble(joiner, TEXT), 'Copy');

@@ -7,31 +7,59 @@ import { openPreview } from './support/openPreview';
 
 type PhoneTitle = 'Phone A' | 'Phone B';
 
-function getPhone(page: Page, title: PhoneTitle): PhoneScreen {
+const MESSAGE_KINDS = ['deleted', 'notice', 'photo', 'text', 'video', 'voice'];
+
+let page: Page;
+
+function getPhone(title: PhoneTitle): PhoneScreen {
   return new PhoneScreen(page.getByTitle(title).contentFrame());
 }
 
-async function pressControl(page: Page, title: PhoneTitle, label: string): Promise<void> {
+async function pressControl(title: PhoneTitle, label: string): Promise<void> {
   await page.getByRole('region', { name: title }).getByText(label).click();
 }
 
-async function pairFramedPhones(page: Page) {
-  const initiator = getPhone(page, 'Phone A');
-  const joiner = getPhone(page, 'Phone B');
+async function pairFramedPhones() {
+  const initiator = getPhone('Phone A');
+  const joiner = getPhone('Phone B');
   await pairPhones(initiator, joiner);
   return { initiator, joiner };
 }
 
-test.use({ viewport: { width: 1440, height: 980 } });
-// Every test loads the bundle three times: for the page and for each phone.
+/** Returns one sorted list for each phone. */
+function readMessageKinds() {
+  const sql = 'SELECT DISTINCT kind FROM messages ORDER BY kind';
+  const frames = page.mainFrame().childFrames();
+  return Promise.all(
+    frames.map((frame) =>
+      frame.evaluate((sql) => window.deviceControls.device.queryDatabase(sql).flat(), sql),
+    ),
+  );
+}
+
+// A page load runs the bundle three times, so one worker runs these tests on one page.
+test.describe.configure({ mode: 'default' });
 test.slow();
 
-test.beforeEach(async ({ page, relay }) => {
+test.beforeAll(async ({ browser, relay }) => {
+  page = await browser.newPage({ viewport: { width: 1440, height: 980 } });
   await openPreview(page, { relay: relay.url });
+  await page.getByRole('button', { name: 'Load demo conversation' }).waitFor();
 });
 
-test('two phones pair, chat, and keep their history', async ({ page }) => {
-  const { initiator, joiner } = await pairFramedPhones(page);
+test.afterEach(async () => {
+  expect(await page.pageErrors(), 'uncaught page errors').toEqual([]);
+  await page.unrouteAll();
+  for (const frame of page.mainFrame().childFrames()) {
+    await frame.evaluate(() => window.deviceControls.device.isConnected.set(true));
+    await frame.evaluate(() => window.deviceControls.resetStorage());
+  }
+});
+
+test.afterAll(() => page.close());
+
+test('two phones pair, chat, and keep their history', async () => {
+  const { initiator, joiner } = await pairFramedPhones();
   const expectedRows = [
     expect.stringContaining('Are you there?'),
     expect.stringContaining('Right here'),
@@ -45,7 +73,7 @@ test('two phones pair, chat, and keep their history', async ({ page }) => {
   });
 
   await test.step('open a notification from the home screen', async () => {
-    await pressControl(page, 'Phone B', 'Background');
+    await pressControl('Phone B', 'Background');
     await initiator.sendText('Good night');
     expectedRows.push(expect.stringContaining('Good night'));
     await page.getByRole('button', { name: 'New knock' }).click();
@@ -55,7 +83,7 @@ test('two phones pair, chat, and keep their history', async ({ page }) => {
   await test.step('relaunch one phone from Settings', async () => {
     await initiator.pressButton('Settings');
     await expect(initiator.getField('Message')).toBeHidden();
-    await pressControl(page, 'Phone A', 'Relaunch');
+    await pressControl('Phone A', 'Relaunch');
     await expect(initiator.getField('Message')).toBeVisible();
     await expect.poll(() => initiator.readMessageRows()).toEqual(expectedRows);
   });
@@ -67,34 +95,34 @@ test('two phones pair, chat, and keep their history', async ({ page }) => {
   });
 });
 
-test('Airplane mode takes the phone offline', async ({ page }) => {
-  const phone = getPhone(page, 'Phone A');
+test('Airplane mode takes the phone offline', async () => {
+  const phone = getPhone('Phone A');
   await phone.pressButton('Begin');
 
-  await pressControl(page, 'Phone A', 'Airplane mode');
+  await pressControl('Phone A', 'Airplane mode');
 
   await expect(phone.root.getByText(/offline/i)).toBeVisible();
 });
 
-test('Reset erases only its own phone', async ({ page }) => {
-  const resetPhone = getPhone(page, 'Phone A');
-  const otherPhone = getPhone(page, 'Phone B');
+test('Reset erases only its own phone', async () => {
+  const resetPhone = getPhone('Phone A');
+  const otherPhone = getPhone('Phone B');
   await resetPhone.pressButton('Begin');
   await otherPhone.pressButton('Begin');
   await expect(resetPhone.getButton('Create code')).toBeVisible();
   await expect(otherPhone.getButton('Create code')).toBeVisible();
 
   page.once('dialog', (dialog) => void dialog.accept());
-  await pressControl(page, 'Phone A', 'Reset');
+  await pressControl('Phone A', 'Reset');
   await expect(resetPhone.getButton('Begin')).toBeVisible();
-  await pressControl(page, 'Phone B', 'Relaunch');
+  await pressControl('Phone B', 'Relaunch');
 
   await expect(otherPhone.getButton('Create code')).toBeVisible();
 });
 
-test('the demo conversation loads on both phones and can be continued', async ({ page }) => {
-  const theo = getPhone(page, 'Phone A');
-  const mira = getPhone(page, 'Phone B');
+test('the demo conversation loads on both phones and can be continued', async () => {
+  const theo = getPhone('Phone A');
+  const mira = getPhone('Phone B');
 
   await page.getByRole('button', { name: 'Load demo conversation' }).click();
 
@@ -102,11 +130,12 @@ test('the demo conversation loads on both phones and can be continued', async ({
   await expect(progressBar).toBeVisible();
   await expect(progressBar).toBeHidden({ timeout: 60_000 });
   await expect(theo.getMessageRow('Tell me everything after dinner')).toBeVisible();
+  expect(await readMessageKinds()).toEqual([MESSAGE_KINDS, MESSAGE_KINDS]);
   await mira.sendText('Calling in ten');
   await expect(theo.getMessageRow('Calling in ten')).toBeVisible();
 });
 
-test('the demo reports a relay that it cannot reach', async ({ page, relay }) => {
+test('the demo reports a relay that it cannot reach', async ({ relay }) => {
   await page.route(`${relay.url}/**`, (route) => route.abort());
 
   await page.getByRole('button', { name: 'Load demo conversation' }).click();

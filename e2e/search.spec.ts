@@ -4,7 +4,7 @@ import type { HistoryMessage } from './support/createPairedStorage';
 import { expect, test } from './support/fixtures';
 import { deleteMessage, getBubble } from './support/actionSteps';
 import type { Phone } from './support/Phone';
-import { chooseSetting } from './support/settingsSteps';
+import { arrangeHourTimer } from './support/settingsSteps';
 
 const HOUR_MS = 3_600_000;
 
@@ -96,10 +96,10 @@ test('a message deleted for both leaves the results', async ({ createPairedPhone
 });
 
 test('a message first displayed in the results disappears from them', async ({
-  pairedPhones: { initiator, joiner },
+  createPairedPhones,
 }) => {
+  const { initiator, joiner } = await createPairedPhones({ arrange: arrangeHourTimer });
   await searchMessages(joiner, 'ferry');
-  await chooseSetting(initiator, 'Disappearing messages', '1 hour');
   await initiator.sendText('Ferry at six');
   const timerSql = 'SELECT id FROM messages WHERE expires_at IS NOT NULL';
   await expect.poll(() => joiner.queryDatabase(timerSql)).toHaveLength(1);

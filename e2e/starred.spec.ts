@@ -1,22 +1,20 @@
-import { test as baseTest, expect, type PairedPhones } from './support/fixtures';
+import type { HistoryMessage } from './support/createPairedStorage';
+import { test as baseTest, expect } from './support/fixtures';
 import { deleteMessage, getBubble, selectMessageAction } from './support/actionSteps';
 import type { Phone } from './support/Phone';
 
 const STARRED_TEXT = 'The door code is 4812';
 
-const test = baseTest.extend<{ phones: PairedPhones }>({
-  // The joiner has starred STARRED_TEXT and opened the list.
-  phones: async ({ createPairedPhones }, provide) => {
-    const phones = await createPairedPhones({
-      history: [
-        { sender: 'initiator', text: STARRED_TEXT },
-        { sender: 'initiator', text: 'See you there' },
-      ],
-    });
-    await selectMessageAction(getBubble(phones.joiner, STARRED_TEXT), 'Star');
-    await openStarred(phones.joiner);
-    await expect(getRows(phones.joiner)).not.toHaveCount(0);
-    await provide(phones);
+const HISTORY: HistoryMessage[] = [
+  { sender: 'initiator', text: STARRED_TEXT },
+  { sender: 'initiator', text: 'See you there' },
+];
+
+const test = baseTest.extend<{ joiner: Phone }>({
+  joiner: async ({ createPairedPhone }, provide) => {
+    const joiner = await createPairedPhone('joiner', { history: HISTORY });
+    await starMessageAndOpenList(joiner);
+    await provide(joiner);
   },
 });
 
@@ -28,22 +26,24 @@ function getEmptyHeading(phone: Phone) {
   return phone.page.getByRole('heading', { name: 'Nothing starred yet' });
 }
 
-async function openStarred(phone: Phone): Promise<void> {
+async function starMessageAndOpenList(phone: Phone): Promise<void> {
+  await selectMessageAction(getBubble(phone, STARRED_TEXT), 'Star');
   await phone.pressButton('Settings');
   await phone.pressButton('Starred messages');
+  await expect(getRows(phone)).not.toHaveCount(0);
 }
 
-test('lists only starred messages', async ({ phones: { joiner } }) => {
+test('lists only starred messages', async ({ joiner }) => {
   await expect(getRows(joiner)).toHaveText([new RegExp(STARRED_TEXT)]);
 });
 
-test('unstarring removes the row', async ({ phones: { joiner } }) => {
+test('unstarring removes the row', async ({ joiner }) => {
   await joiner.pressButton('Unstar');
 
   await expect(getEmptyHeading(joiner)).toBeVisible();
 });
 
-test('a failed unstar is reported and keeps the row', async ({ phones: { joiner } }) => {
+test('a failed unstar is reported and keeps the row', async ({ joiner }) => {
   await joiner.setFault('isDiskFull', true);
 
   await joiner.pressButton('Unstar');
@@ -52,13 +52,16 @@ test('a failed unstar is reported and keeps the row', async ({ phones: { joiner 
   await expect(getRows(joiner)).toHaveCount(1);
 });
 
-test('a row jumps to its message', async ({ phones: { joiner } }) => {
+test('a row jumps to its message', async ({ joiner }) => {
   await getRows(joiner).click();
 
   await expect(joiner.getMessageRow(STARRED_TEXT)).toBeInViewport();
 });
 
-test('a message deleted for both leaves the list', async ({ phones: { initiator, joiner } }) => {
+test('a message deleted for both leaves the list', async ({ createPairedPhones }) => {
+  const { initiator, joiner } = await createPairedPhones({ history: HISTORY });
+  await starMessageAndOpenList(joiner);
+
   await deleteMessage(getBubble(initiator, STARRED_TEXT), 'both');
 
   await expect(getEmptyHeading(joiner)).toBeVisible();

@@ -1,9 +1,9 @@
 import type { HistoryMessage } from './support/createPairedStorage';
-import { test as baseTest, expect, type PairedPhones } from './support/fixtures';
+import { test as baseTest, expect } from './support/fixtures';
 import { getMediaScreen, openStorage, sendPickedFiles } from './support/mediaSteps';
 import { deleteMessage, getBubble } from './support/actionSteps';
 import type { Phone } from './support/Phone';
-import { chooseSetting } from './support/settingsSteps';
+import { arrangeHourTimer } from './support/settingsSteps';
 
 const HOUR_MS = 3_600_000;
 
@@ -13,12 +13,12 @@ const HISTORY: HistoryMessage[] = [
   { sender: 'initiator', media: 'sunset', caption: 'Sunset' },
 ];
 
-const test = baseTest.extend<{ phones: PairedPhones }>({
+const test = baseTest.extend<{ joiner: Phone }>({
   // The joiner has received HISTORY and opened the gallery.
-  phones: async ({ createPairedPhones }, provide) => {
-    const phones = await createPairedPhones({ history: HISTORY });
-    await openStorage(phones.joiner);
-    await provide(phones);
+  joiner: async ({ createPairedPhone }, provide) => {
+    const joiner = await createPairedPhone('joiner', { history: HISTORY });
+    await openStorage(joiner);
+    await provide(joiner);
   },
 });
 
@@ -46,19 +46,19 @@ async function openPhoto(phone: Phone): Promise<void> {
   await expect(getMediaScreen(phone).getByTestId('full-photo')).toBeVisible();
 }
 
-test('displays the space that media uses', async ({ phones: { joiner } }) => {
+test('displays the space that media uses', async ({ joiner }) => {
   const expectedLabel = await readSizeLabel(joiner, 'attachment IS NOT NULL');
 
   await expect(joiner.page.getByTestId('space-used')).toHaveText(expectedLabel);
 });
 
-test('the gallery decrypts only thumbnails', async ({ phones: { joiner } }) => {
+test('the gallery decrypts only thumbnails', async ({ joiner }) => {
   await expect(joiner.page.getByTestId('gallery-tile').getByTestId('thumbnail')).toHaveCount(2);
 
   expect(await joiner.listTemporaryFiles()).toEqual([]);
 });
 
-test('the largest-first view lists every kind by size', async ({ phones: { joiner } }) => {
+test('the largest-first view lists every kind by size', async ({ joiner }) => {
   const kinds = await joiner.queryDatabase(
     "SELECT kind FROM messages WHERE attachment IS NOT NULL ORDER BY attachment ->> 'sizeBytes' DESC",
   );
@@ -69,7 +69,7 @@ test('the largest-first view lists every kind by size', async ({ phones: { joine
   await expect(joiner.page.getByTestId('history-row')).toHaveText(expectedTexts);
 });
 
-test('the confirmation names the space that is freed', async ({ phones: { joiner } }) => {
+test('the confirmation names the space that is freed', async ({ joiner }) => {
   const expectedLabel = await readSizeLabel(joiner, "kind = 'video'");
 
   await requestVideoDeletion(joiner);
@@ -77,9 +77,9 @@ test('the confirmation names the space that is freed', async ({ phones: { joiner
   await expect(joiner.page.getByText(`This frees ${expectedLabel}.`)).toBeVisible();
 });
 
-test('deleting removes the files from this phone only', async ({
-  phones: { initiator, joiner },
-}) => {
+test('deleting removes the files from this phone only', async ({ createPairedPhones }) => {
+  const { initiator, joiner } = await createPairedPhones({ history: HISTORY });
+  await openStorage(joiner);
   const videoId = String(
     await joiner.queryDatabase("SELECT id FROM messages WHERE kind = 'video'"),
   );
@@ -94,7 +94,7 @@ test('deleting removes the files from this phone only', async ({
   expect(await hasVideoFile(initiator)).toBe(true);
 });
 
-test('a failed deletion is reported and keeps the selection', async ({ phones: { joiner } }) => {
+test('a failed deletion is reported and keeps the selection', async ({ joiner }) => {
   await requestVideoDeletion(joiner);
   await joiner.setFault('isDiskFull', true);
 
@@ -104,7 +104,7 @@ test('a failed deletion is reported and keeps the selection', async ({ phones: {
   await expect(getTile(joiner, 'Waves')).toBeChecked();
 });
 
-test('going back ends the selection first', async ({ phones: { joiner } }) => {
+test('going back ends the selection first', async ({ joiner }) => {
   await joiner.pressButton('Select');
 
   await joiner.pressButton('Back');
@@ -113,10 +113,10 @@ test('going back ends the selection first', async ({ phones: { joiner } }) => {
 });
 
 test('a photo first displayed in the gallery disappears from it', async ({
-  pairedPhones: { initiator, joiner },
+  createPairedPhones,
 }) => {
+  const { initiator, joiner } = await createPairedPhones({ arrange: arrangeHourTimer });
   await openStorage(joiner);
-  await chooseSetting(initiator, 'Disappearing messages', '1 hour');
   await sendPickedFiles(initiator, ['sunset']);
   const timerSql = 'SELECT kind FROM messages WHERE expires_at IS NOT NULL';
   await expect.poll(() => joiner.queryDatabase(timerSql)).toEqual([['photo']]);
@@ -127,9 +127,9 @@ test('a photo first displayed in the gallery disappears from it', async ({
 });
 
 test.describe('with a photo opened from the gallery', () => {
-  test.beforeEach(({ phones: { joiner } }) => openPhoto(joiner));
+  test.beforeEach(({ joiner }) => openPhoto(joiner));
 
-  test('the viewer has no save or share action', async ({ phones: { joiner } }) => {
+  test('the viewer has no save or share action', async ({ joiner }) => {
     const labels = await joiner.page
       .getByRole('button')
       .evaluateAll((buttons) => buttons.map((button) => button.ariaLabel));
@@ -137,20 +137,31 @@ test.describe('with a photo opened from the gallery', () => {
     expect(labels).toEqual(['Close', 'Show in chat']);
   });
 
-  test('"Show in chat" jumps to the message', async ({ phones: { joiner } }) => {
+  test('"Show in chat" jumps to the message', async ({ joiner }) => {
     await joiner.pressButton('Show in chat');
 
     await expect(joiner.getMessageRow('Sunset')).toBeInViewport();
   });
+});
 
-  test('its deletion closes the viewer', async ({ phones: { initiator, joiner } }) => {
+test.describe('with a photo open while the peer deletes for both', () => {
+  let initiator: Phone;
+  let joiner: Phone;
+
+  test.beforeEach(async ({ createPairedPhones }) => {
+    ({ initiator, joiner } = await createPairedPhones({ history: HISTORY }));
+    await openStorage(joiner);
+    await openPhoto(joiner);
+  });
+
+  test('its deletion closes the viewer', async () => {
     await deleteMessage(getBubble(initiator, 'Sunset'), 'both');
 
     await expect(getTile(joiner, 'Waves')).toBeVisible();
     await expect.poll(() => joiner.listTemporaryFiles()).toEqual([]);
   });
 
-  test('the deletion of another item keeps it open', async ({ phones: { initiator, joiner } }) => {
+  test('the deletion of another item keeps it open', async () => {
     await deleteMessage(getBubble(initiator, 'Waves'), 'both');
 
     await expect(joiner.page.getByLabel('Photos and videos')).toHaveAttribute(

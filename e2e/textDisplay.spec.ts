@@ -3,7 +3,7 @@ import type { Locator } from '@playwright/test';
 import { getBubble, openMessageMenu, selectMessageAction } from './support/actionSteps';
 import { expect, test } from './support/fixtures';
 import { sendPickedFiles } from './support/mediaSteps';
-import { chooseSetting, setNickname } from './support/settingsSteps';
+import { arrangeHourTimer, setNickname } from './support/settingsSteps';
 
 /** True if any line of `text` intersects the footer of `row`. */
 async function isFooterOverlapping(row: Locator, text: string): Promise<boolean> {
@@ -46,21 +46,19 @@ test.describe('a link', () => {
     expect(requests.map((request) => request.url())).not.toContain(`${url}/unopened`);
   });
 
-  test('works in a caption', async ({ pairedPhones: { initiator, joiner } }) => {
-    await sendPickedFiles(initiator, ['sunset'], `From ${url}`);
+  test('works in a caption', async ({ pairedPhone: phone }) => {
+    await sendPickedFiles(phone, ['sunset'], `From ${url}`);
 
-    await expect(joiner.page.getByRole('link')).toHaveText(url);
+    await expect(phone.page.getByRole('link')).toHaveText(url);
   });
 
-  test('opens the message menu on a long press', async ({
-    pairedPhones: { initiator, joiner },
-  }) => {
-    await initiator.sendText(url);
+  test('opens the message menu on a long press', async ({ pairedPhone: phone }) => {
+    await phone.sendText(url);
 
-    await openMessageMenu(joiner.page.getByRole('link'));
+    await openMessageMenu(phone.page.getByRole('link'));
 
-    await expect(joiner.page.getByRole('menuitem', { name: 'Copy' })).toBeVisible();
-    expect(joiner.page.context().pages()).toHaveLength(1);
+    await expect(phone.page.getByRole('menuitem', { name: 'Copy' })).toBeVisible();
+    expect(phone.page.context().pages()).toHaveLength(1);
   });
 });
 
@@ -85,8 +83,10 @@ test('each line of a mixed message has its own direction', async ({
 });
 
 test('a footer with marks never covers the text', async ({ createPairedPhones }) => {
-  const { initiator, joiner } = await createPairedPhones({ viewport: { width: 320, height: 568 } });
-  await chooseSetting(initiator, 'Disappearing messages', '1 day');
+  const { initiator, joiner } = await createPairedPhones({
+    viewport: { width: 320, height: 568 },
+    arrange: arrangeHourTimer,
+  });
 
   for (const text of ['See you soon', 'أراك عند البحر غدا', 'They said שלום']) {
     await initiator.sendText(text);

@@ -1,7 +1,11 @@
-import { expect, test as baseTest, type PairedPhones } from './support/fixtures';
-import { setPasscode, submitPasscode, submitWrongPasscodes } from './support/lockSteps';
+import { finishErase, waitForRelayCleanup, type ClientPair } from '../integration/support';
+import { ANSWER_TIMEOUT_MS, waitForUnpairStatus } from '../integration/unpair/helpers';
+import type { HistoryMessage } from './support/createPairedStorage';
+import { expect, test } from './support/fixtures';
+import { PASSCODE, setPasscode, submitPasscode, submitWrongPasscodes } from './support/lockSteps';
 import type { Phone } from './support/Phone';
 import {
+  arrangeUnpairRequest,
   completeHold,
   HOLD_TO_END,
   HOLD_TO_ERASE,
@@ -10,32 +14,15 @@ import {
   startHold,
 } from './support/unpairSteps';
 
-const DAY_MS = 24 * 60 * 60_000;
+const PENDING_BANNER = 'You asked to end the pairing';
 
-const test = baseTest.extend({
-  pairedPhones: async ({ createPairedPhones }, provide) => {
-    const phones = await createPairedPhones({
-      history: [
-        { sender: 'initiator', text: 'Did you make the ferry?' },
-        { sender: 'joiner', text: 'Only just' },
-      ],
-    });
-    await provide(phones);
-  },
-});
+const HISTORY: HistoryMessage[] = [
+  { sender: 'initiator', text: 'Did you make the ferry?' },
+  { sender: 'joiner', text: 'Only just' },
+];
 
 function getHeading(phone: Phone, name: string) {
   return phone.page.getByRole('heading', { name, exact: true });
-}
-
-/** The joiner's app is closed throughout, and is launched at the end. */
-async function eraseInitiatorAlone({ initiator, joiner }: PairedPhones) {
-  await joiner.kill();
-  await requestUnpair(initiator);
-  await initiator.advanceClock(7 * DAY_MS);
-  await completeHold(initiator, HOLD_TO_ERASE);
-  await expectErased(initiator);
-  await joiner.relaunch();
 }
 
 async function expectErased(phone: Phone) {
@@ -43,8 +30,8 @@ async function expectErased(phone: Phone) {
   await expect.poll(() => phone.readStorageKeys()).toEqual([]);
 }
 
-test('acceptance 11: a confirmed request erases both phones', async ({ pairedPhones }) => {
-  const { initiator, joiner } = pairedPhones;
+test('acceptance 11: a confirmed request erases both phones', async ({ createPairedPhones }) => {
+  const { initiator, joiner } = await createPairedPhones({ history: HISTORY });
   await requestUnpair(initiator);
 
   await Promise.all([
@@ -57,7 +44,9 @@ test('acceptance 11: a confirmed request erases both phones', async ({ pairedPho
   await expectErased(joiner);
 });
 
-test('the explanation counts the messages', async ({ pairedPhones: { initiator } }) => {
+test('the explanation counts the messages', async ({ createPairedPhone }) => {
+  const initiator = await createPairedPhone('initiator', { history: HISTORY });
+
   await openUnpair(initiator);
 
   await expect(initiator.page.getByText('2 messages')).toBeVisible();
@@ -83,34 +72,40 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
   });
 }
 
-test('the incoming sheet ignores back, a backdrop tap and a swipe', async ({ pairedPhones }) => {
-  const { initiator, joiner } = pairedPhones;
-  await requestUnpair(initiator);
-  await getHeading(joiner, 'Your person wants to end the pairing').hover();
+test.describe('the incoming sheet', () => {
+  let joiner: Phone;
 
-  await joiner.page.mouse.down();
-  await joiner.page.mouse.move(195, 840, { steps: 8 });
-  await joiner.page.mouse.up();
-  await joiner.page.mouse.click(195, 100);
-  await joiner.page.keyboard.press('Escape');
+  test.beforeEach(async ({ createPairedPhone }) => {
+    joiner = await createPairedPhone('joiner', { arrange: arrangeUnpairRequest });
+  });
 
-  // A trial click waits until the button is at rest and can receive the press.
-  await joiner.getButton('Decline').click({ trial: true });
-  await expect(joiner.getButton('Decline')).toBeInViewport({ ratio: 1 });
+  test('ignores back, a backdrop tap and a swipe', async () => {
+    await getHeading(joiner, 'Your person wants to end the pairing').hover();
+
+    await joiner.page.mouse.down();
+    await joiner.page.mouse.move(195, 840, { steps: 8 });
+    await joiner.page.mouse.up();
+    await joiner.page.mouse.click(195, 100);
+    await joiner.page.keyboard.press('Escape');
+
+    // A trial click waits until the button is at rest and can receive the press.
+    await joiner.getButton('Decline').click({ trial: true });
+    await expect(joiner.getButton('Decline')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('does not focus its confirm button', async () => {
+    await joiner.getButton('Decline').click({ trial: true });
+
+    await expect(joiner.getButton('Confirm ending')).not.toBeFocused();
+  });
 });
 
-test('the incoming sheet does not focus its confirm button', async ({ pairedPhones }) => {
-  const { initiator, joiner } = pairedPhones;
-
-  await requestUnpair(initiator);
-
-  await joiner.getButton('Decline').click({ trial: true });
-  await expect(joiner.getButton('Confirm ending')).not.toBeFocused();
-});
-
-test('a declined request leaves both histories, with a notice', async ({ pairedPhones }) => {
-  const { initiator, joiner } = pairedPhones;
-  await requestUnpair(initiator);
+test('a declined request leaves both histories, with a notice', async ({ createPairedPhones }) => {
+  const { initiator, joiner } = await createPairedPhones({
+    history: HISTORY,
+    arrange: arrangeUnpairRequest,
+  });
+  await initiator.pressButton(PENDING_BANNER);
 
   await joiner.pressButton('Decline');
 
@@ -122,13 +117,13 @@ test('a declined request leaves both histories, with a notice', async ({ pairedP
   await expect(joiner.messageRows).toHaveCount(2);
 });
 
-test('a withdrawal through the chat banner closes the incoming sheet', async ({ pairedPhones }) => {
-  const { initiator, joiner } = pairedPhones;
-  await requestUnpair(initiator);
+test('a withdrawal through the chat banner closes the incoming sheet', async ({
+  createPairedPhones,
+}) => {
+  const { initiator, joiner } = await createPairedPhones({ arrange: arrangeUnpairRequest });
   await expect(joiner.getButton('Confirm ending')).toBeVisible();
-  await initiator.pressButton('Back to chat');
 
-  await initiator.pressButton('You asked to end the pairing');
+  await initiator.pressButton(PENDING_BANNER);
   await initiator.pressButton('Withdraw request');
 
   await expect(getHeading(initiator, 'Request withdrawn')).toBeVisible();
@@ -137,15 +132,17 @@ test('a withdrawal through the chat banner closes the incoming sheet', async ({ 
 });
 
 test.describe('simultaneous requests', () => {
-  test.beforeEach(async ({ pairedPhones: { initiator, joiner } }) => {
-    const phones = [initiator, joiner];
-    await Promise.all(phones.map((phone) => phone.setAirplaneMode(true)));
-    await Promise.all(phones.map(requestUnpair));
-    await Promise.all(phones.map((phone) => phone.setAirplaneMode(false)));
-    await Promise.all(phones.map((phone) => phone.getButton('Confirm ending').waitFor()));
-  });
+  /** The joiner's request is queued offline, so the two cross when its app launches. */
+  async function arrangeCrossingRequests({ initiator, joiner }: ClientPair) {
+    await joiner.goOffline();
+    await joiner.conversation.unpair.requestUnpair();
+    await initiator.conversation.unpair.requestUnpair();
+  }
 
-  test('one confirmation erases both phones', async ({ pairedPhones: { initiator, joiner } }) => {
+  test('one confirmation erases both phones', async ({ createPairedPhones }) => {
+    const { initiator, joiner } = await createPairedPhones({ arrange: arrangeCrossingRequests });
+    await expect(initiator.getButton('Confirm ending')).toBeVisible();
+
     await joiner.pressButton('Confirm ending');
 
     await expectErased(initiator);
@@ -153,22 +150,48 @@ test.describe('simultaneous requests', () => {
   });
 
   test('one decline clears both requests', async ({ pairedPhones: { initiator, joiner } }) => {
+    const phones = [initiator, joiner];
+    await Promise.all(phones.map((phone) => phone.setAirplaneMode(true)));
+    await Promise.all(phones.map(requestUnpair));
+    await Promise.all(phones.map((phone) => phone.setAirplaneMode(false)));
+    await expect(initiator.getButton('Confirm ending')).toBeVisible();
+
     await joiner.pressButton('Decline');
 
-    for (const phone of [initiator, joiner]) {
+    for (const phone of phones) {
       await expect(phone.getButton('Confirm ending')).toBeHidden();
       await expect(phone.page.getByText("You're still paired")).toBeVisible();
     }
   });
 });
 
-test.describe('one-sided erase', () => {
-  test('the peer is told on its next connection, and can keep reading', async ({
-    pairedPhones,
-  }) => {
-    const { joiner } = pairedPhones;
-    await eraseInitiatorAlone(pairedPhones);
+test('the requester can erase alone after seven days', async ({ createPairedPhone }) => {
+  const initiator = await createPairedPhone('initiator', { arrange: arrangeUnpairRequest });
+  await initiator.pressButton(PENDING_BANNER);
+  await initiator.advanceClock(ANSWER_TIMEOUT_MS);
 
+  await completeHold(initiator, HOLD_TO_ERASE);
+
+  await expectErased(initiator);
+});
+
+test.describe('the requester erased alone while the app was closed', () => {
+  let joiner: Phone;
+
+  async function arrangeOneSidedErase({ initiator, joiner }: ClientPair) {
+    await joiner.goOffline();
+    await initiator.conversation.unpair.requestUnpair();
+    initiator.device.clock.advance(ANSWER_TIMEOUT_MS);
+    await initiator.conversation.unpair.eraseAlone();
+    await finishErase(initiator);
+    await waitForRelayCleanup(initiator);
+  }
+
+  test.beforeEach(async ({ createPairedPhone }) => {
+    joiner = await createPairedPhone('joiner', { history: HISTORY, arrange: arrangeOneSidedErase });
+  });
+
+  test('the notice lets the user keep reading', async () => {
     await joiner.pressButton('Keep reading');
 
     await expect(getHeading(joiner, 'Your person has ended the pairing')).toBeHidden();
@@ -177,30 +200,36 @@ test.describe('one-sided erase', () => {
     await expect(joiner.getField('Message')).toBeHidden();
   });
 
-  test('the peer can erase its copy from the notice', async ({ pairedPhones }) => {
-    await eraseInitiatorAlone(pairedPhones);
+  test('the notice lets the user erase their copy', async () => {
+    await joiner.pressButton('Erase my copy');
 
-    await pairedPhones.joiner.pressButton('Erase my copy');
-
-    await expectErased(pairedPhones.joiner);
+    await expectErased(joiner);
   });
 });
 
 test.describe('the other phone has erased itself', () => {
-  test.beforeEach(async ({ pairedPhones: { joiner } }) => {
+  async function arrangePeerDeletion({ initiator, joiner }: ClientPair) {
+    await joiner.app.lock.setPasscode(PASSCODE);
+    await joiner.relaunch();
+    await joiner.app.eraseAndStartOver();
+    await waitForUnpairStatus(initiator, 'peerDeleted');
+  }
+
+  test('the history becomes read-only', async ({ createPairedPhones }) => {
+    const { initiator, joiner } = await createPairedPhones({ history: HISTORY });
     await setPasscode(joiner);
     await joiner.relaunch();
+
     await submitWrongPasscodes(joiner, 9);
     await submitPasscode(joiner, 'wrong passcode');
-  });
 
-  test('the history becomes read-only', async ({ pairedPhones: { initiator } }) => {
     await expect(initiator.page.getByText("Your person's phone is no longer paired")).toBeVisible();
     await expect(initiator.messageRows).toHaveCount(2);
     await expect(initiator.getField('Message')).toBeHidden();
   });
 
-  test('ending the pairing erases without waiting', async ({ pairedPhones: { initiator } }) => {
+  test('ending the pairing erases without waiting', async ({ createPairedPhone }) => {
+    const initiator = await createPairedPhone('initiator', { arrange: arrangePeerDeletion });
     await initiator.pressButton('End pairing');
 
     await completeHold(initiator, HOLD_TO_ERASE);

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures';
+import { expect, test } from './fixtures';
 import { scrollToMessage } from '../support/historySteps';
 import { setPasscode, submitPasscode, submitWrongPasscodes } from '../support/lockSteps';
 import type { Phone } from '../support/Phone';

@@ -1,7 +1,7 @@
 import { MAX_TEXT_LENGTH } from '@/services';
 
 import { getBubble, selectMessageAction } from '../support/actionSteps';
-import { expect, test } from '../support/fixtures';
+import { expect, test } from './fixtures';
 import { holdRecordButton, startDrag, startLockedRecording } from '../support/voiceSteps';
 import { captureState } from './captureState';
 

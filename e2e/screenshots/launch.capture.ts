@@ -1,5 +1,5 @@
 import { createPairedStorage } from '../support/createPairedStorage';
-import { expect, test } from '../support/fixtures';
+import { expect, test } from './fixtures';
 import { captureState, captureStateWithText } from './captureState';
 
 test('Welcome and Privacy', async ({ createPhone }) => {

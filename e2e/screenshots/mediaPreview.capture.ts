@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures';
+import { expect, test } from './fixtures';
 import { getMediaScreen, pickMedia } from '../support/mediaSteps';
 import { readOverLimitVideo } from '../support/samples';
 import { captureState } from './captureState';

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures';
+import { expect, test } from './fixtures';
 import { getMediaScreen, openStorage, readPositionSeconds } from '../support/mediaSteps';
 import { captureState } from './captureState';
 

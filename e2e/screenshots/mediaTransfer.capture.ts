@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures';
+import { expect, test } from './fixtures';
 import { sendPickedFiles } from '../support/mediaSteps';
 import type { Phone } from '../support/Phone';
 import { captureState } from './captureState';

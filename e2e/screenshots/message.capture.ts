@@ -6,7 +6,7 @@ import {
   openMessageMenu,
   selectMessageAction,
 } from '../support/actionSteps';
-import { expect, test } from '../support/fixtures';
+import { expect, test } from './fixtures';
 import { sendPickedFiles } from '../support/mediaSteps';
 import type { Phone } from '../support/Phone';
 import { applyVariant, captureState, getScreenshotPath, VARIANTS } from './captureState';

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures';
+import { expect, test } from './fixtures';
 import { joinPhones, SHARED_SECRET, submitSecret } from '../support/pairingSteps';
 import { getScreenshotPath } from './captureState';
 

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures';
+import { expect, test } from './fixtures';
 import { captureState } from './captureState';
 
 test('search', async ({ createDemoPhones }) => {

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures';
+import { expect, test } from './fixtures';
 import { setPasscode } from '../support/lockSteps';
 import { enterNickname, getSettingsRow } from '../support/settingsSteps';
 import { captureState } from './captureState';

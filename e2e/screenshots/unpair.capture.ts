@@ -1,6 +1,6 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 
-import { expect, test } from '../support/fixtures';
+import { expect, test } from './fixtures';
 import {
   completeHold,
   HOLD_TO_END,

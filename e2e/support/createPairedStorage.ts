@@ -1,9 +1,10 @@
-import { createScriptedCodec } from '../../dev/adapters';
+import { createScriptedCodec, type MediaCodec } from '../../dev/adapters';
 import { sendContent, type ScriptedContent } from '../../dev/demo/sendContent';
 import {
   createPairedClients,
   runCleanups,
   waitUntil,
+  type ClientPair,
   type RelayProcess,
   type TestClient,
 } from '../../integration/support';
@@ -11,15 +12,23 @@ import { readSample } from './samples';
 
 export type HistoryMessage = ScriptedContent & { sender: 'initiator' | 'joiner' };
 
+export interface StorageOptions {
+  /** The number of leading messages that are read. The default is all of them. */
+  readCount?: number;
+  /** A photo or a video can be displayed only if this is a real codec. */
+  codec?: MediaCodec;
+  /** Runs after the history is exchanged, to set up any other state. */
+  arrange?: (clients: ClientPair) => Promise<void>;
+}
+
 /**
  * Pairs two devices and exchanges `history` through the real services in Node, which is faster
- * than through the screens. Returns each device's storage, with the first `readCount` messages read.
- * A photo or a video can be displayed only if `codec` is a real one.
+ * than through the screens. Returns each device's storage.
  */
 export async function createPairedStorage(
   relay: RelayProcess,
   history: HistoryMessage[],
-  { readCount = history.length, codec = createScriptedCodec() } = {},
+  { readCount = history.length, codec = createScriptedCodec(), arrange }: StorageOptions = {},
 ) {
   try {
     const clients = await createPairedClients(relay);
@@ -36,6 +45,7 @@ export async function createPairedStorage(
     }
     await clients.initiator.conversation.timeline.markRead(readCount);
     await clients.joiner.conversation.timeline.markRead(readCount);
+    await arrange?.(clients);
     return {
       initiator: await clients.initiator.device.readStorage(),
       joiner: await clients.joiner.device.readStorage(),

@@ -4,10 +4,14 @@ import type { PairingRole } from '@/crypto';
 
 import { GRANTED_PERMISSIONS, type StorageEntry } from '../../dev/adapters';
 import { startRelayProcess, type RelayProcess } from '../../integration/support/relayProcess';
-import { createDemoSnapshot, type DemoSnapshot } from './createDemoSnapshot';
 import { createPageCodec } from './createPageCodec';
-import { createPairedStorage, type HistoryMessage } from './createPairedStorage';
+import {
+  createPairedStorage,
+  type HistoryMessage,
+  type StorageOptions,
+} from './createPairedStorage';
 import { DevicePagePool, type PhoneOptions } from './DevicePagePool';
+import { PASSCODE } from './lockSteps';
 import { joinPhones } from './pairingSteps';
 import { Phone } from './Phone';
 
@@ -18,7 +22,9 @@ export interface PairedPhones {
   joiner: Phone;
 }
 
-type PairedPhoneOptions = PhoneOptions & { history?: HistoryMessage[] };
+interface PairedPhoneOptions extends PhoneOptions, Pick<StorageOptions, 'arrange'> {
+  history?: HistoryMessage[];
+}
 
 interface TestFixtures {
   /** Uncaught errors from the test's pages. Any entry fails the test. */
@@ -35,17 +41,21 @@ interface TestFixtures {
   pairedPhones: PairedPhones;
   /** A phone in Chat, whose peer's app is not running. */
   pairedPhone: Phone;
+  /** A paired phone at Unlock, whose passcode is `PASSCODE`. */
+  lockedPhone: Phone;
   /** Two phones at Shared Secret, and the code that joined them. */
   joinedPhones: PairedPhones & { words: string[] };
-  /** Returns two phones in Chat with the demo conversation. It resets the relay, so call it first. */
-  createDemoPhones: (options?: PhoneOptions) => Promise<{ theo: Phone; mira: Phone }>;
 }
 
 interface WorkerFixtures {
   /** Shared by the worker's tests, so its tables also hold the rows of earlier tests. */
   relay: RelayProcess;
   pagePool: DevicePagePool;
-  demoSnapshot: DemoSnapshot;
+}
+
+/** Locates by label, because an open sheet hides Chat from locators by role. */
+async function waitForChat(phone: Phone): Promise<void> {
+  await expect(phone.page.getByLabel('Settings', { exact: true })).toBeVisible();
 }
 
 /** Chat opens before the socket does, and the relay does not queue typing updates. */
@@ -73,23 +83,10 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
-  demoSnapshot: [
-    async ({ relay, pagePool }, provide) => {
-      const codec = createPageCodec(await pagePool.getIdlePage({}));
-      await provide(await createDemoSnapshot(relay, codec));
-    },
-    { scope: 'worker' },
-  ],
-
   pageErrors: async ({}, provide) => {
     const pageErrors: string[] = [];
     await provide(pageErrors);
     expect(pageErrors, 'uncaught page errors').toEqual([]);
-  },
-
-  page: async ({ page, pageErrors }, provide) => {
-    page.on('pageerror', (error) => pageErrors.push(`page: ${error.stack}`));
-    await provide(page);
   },
 
   createPhone: async ({ pagePool, pageErrors }, provide) => {
@@ -103,46 +100,35 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   },
 
   createPairedPhones: async ({ relay, pagePool, createPhone }, provide) => {
-    await provide(async ({ history = [], ...options } = {}) => {
+    await provide(async ({ history = [], arrange, ...options } = {}) => {
       const codec = createPageCodec(await pagePool.getIdlePage(options));
-      const storage = await createPairedStorage(relay, history, { codec });
+      const storage = await createPairedStorage(relay, history, { codec, arrange });
       const [initiator, joiner] = await Promise.all([
         createPhone('initiator', { ...options, storage: storage.initiator }),
         createPhone('joiner', { ...options, storage: storage.joiner }),
       ]);
-      await expect(initiator.getField('Message')).toBeVisible();
-      await expect(joiner.getField('Message')).toBeVisible();
+      await waitForChat(initiator);
+      await waitForChat(joiner);
       await waitForRoomConnections(relay, initiator);
       return { initiator, joiner };
     });
   },
 
   createPairedPhone: async ({ relay, pagePool, createPhone }, provide) => {
-    await provide(async (role, { history = [], ...options } = {}) => {
+    await provide(async (role, { history = [], arrange, ...options } = {}) => {
       const codec = createPageCodec(await pagePool.getIdlePage(options));
-      const storage = await createPairedStorage(relay, history, { codec });
+      const storage = await createPairedStorage(relay, history, { codec, arrange });
       const phone = await createPhone(role, { ...options, storage: storage[role] });
-      await expect(phone.getField('Message')).toBeVisible();
+      await waitForChat(phone);
       return phone;
     });
   },
 
-  createDemoPhones: async ({ demoSnapshot, createPhone }, provide) => {
-    async function createDemoPhone(name: 'theo' | 'mira', options?: PhoneOptions) {
-      const phone = await createPhone(name, { ...options, storage: demoSnapshot.storage[name] });
-      await phone.setClockSkew(demoSnapshot.now - Date.now());
-      await expect(phone.getField('Message')).toBeVisible();
-      return phone;
-    }
-
-    await provide(async (options) => {
-      await demoSnapshot.restoreRelay();
-      const [theo, mira] = await Promise.all([
-        createDemoPhone('theo', options),
-        createDemoPhone('mira', options),
-      ]);
-      return { theo, mira };
+  lockedPhone: async ({ relay, createPhone }, provide) => {
+    const storage = await createPairedStorage(relay, [], {
+      arrange: ({ initiator }) => initiator.app.lock.setPasscode(PASSCODE),
     });
+    await provide(await createPhone('initiator', { storage: storage.initiator }));
   },
 
   joinedPhones: async ({ createPhone }, provide) => {

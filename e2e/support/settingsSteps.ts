@@ -1,8 +1,14 @@
 import { expect, type Locator } from '@playwright/test';
 
+import type { ClientPair } from '../../integration/support';
 import type { PhoneScreen } from './PhoneScreen';
 
 type ChoiceLabel = 'Appearance' | 'Disappearing messages';
+
+/** An `arrange` option by which the initiator's later messages disappear after 1 hour. */
+export function arrangeHourTimer({ initiator }: ClientPair): Promise<void> {
+  return initiator.conversation.disappearing.changeSetting('hour');
+}
 
 /** Matches the row whatever its current value. */
 export function getSettingsRow(phone: PhoneScreen, label: string): Locator {

@@ -1,7 +1,15 @@
+import type { ClientPair } from '../../integration/support';
+import { waitForUnpairStatus } from '../../integration/unpair/helpers';
 import type { Phone } from './Phone';
 
 export const HOLD_TO_END = 'Hold to end pairing';
 export const HOLD_TO_ERASE = 'Hold to erase my copy';
+
+/** An `arrange` option that leaves the initiator's request unanswered. */
+export async function arrangeUnpairRequest({ initiator, joiner }: ClientPair): Promise<void> {
+  await initiator.conversation.unpair.requestUnpair();
+  await waitForUnpairStatus(joiner, 'incoming');
+}
 
 /** Starts at Chat. */
 export async function openUnpair(phone: Phone): Promise<void> {

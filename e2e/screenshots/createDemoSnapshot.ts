@@ -2,7 +2,7 @@ import type { MediaCodec } from '../../dev/adapters';
 import { createNodeDevice } from '../../dev/adapters/createNodeDevice';
 import { createDemoStorage, type DemoStorage } from '../../dev/demo/createDemoStorage';
 import type { RelayProcess } from '../../integration/support';
-import { readSample } from './samples';
+import { readSample } from '../support/samples';
 
 /** In the order that their foreign keys require. */
 const PAIRING_TABLES = ['devices', 'rooms', 'room_members'];

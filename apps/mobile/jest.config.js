@@ -34,7 +34,8 @@ function createComponentProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 30_000,
+  // With a cold cache, the first test of a screen also compiles the modules that it imports lazily.
+  testTimeout: 120_000,
   projects: [
     { ...nodeConfig, displayName: 'core', testMatch: ['<rootDir>/src/**/*.test.ts'] },
     createComponentProject('ios'),

@@ -18,6 +18,11 @@ function createTransformer({ platform }) {
           optimizer: { simplify: false, globals: { envs: { EXPO_OS: `'${platform}'` } } },
         },
       },
+      // Imports run at first use, so a test loads only the part of an index file that it needs.
+      module: { type: 'commonjs', lazy: { patterns: ['.*'] } },
+      // The default, `inline`, makes each test file read and parse every module's source map.
+      sourceMaps: true,
+      inlineSourcesContent: false,
     });
   const flowTransformer = createSwcTransformer(FLOW_PARSER);
   // SWC selects the TypeScript parser by file extension.

@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
-
-import { setUpTests } from 'react-native-reanimated';
+// Registers its matchers and its cleanup hook, which a lazy import would do inside a test.
+import '@testing-library/react-native';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn() }));
 jest.mock('react-native-keyboard-controller', () =>
@@ -18,5 +18,3 @@ jest.mock('expo-font', () => ({
 }));
 // jest-expo has no mock of this native module, and importing the package without one throws.
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: jest.fn(() => null) }));
-
-setUpTests();

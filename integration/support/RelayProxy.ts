@@ -1,14 +1,18 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
-import type { Duplex } from 'node:stream';
+import { pipeline, type Duplex } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
+import { noop } from 'es-toolkit';
 import isMatch from 'es-toolkit/compat/isMatch';
 import { WebSocket, WebSocketServer } from 'ws';
 
 import { ChunkTraffic } from './ChunkTraffic';
 import { SocketTunnel, type Packet, type PacketHandler, type Payload } from './SocketTunnel';
+
+/** As on the relay. With Node's 5 s, a busy client can reuse a connection as the proxy closes it. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 /** Matches a packet that has all of the given fields. `payload` is matched as a subset. */
 export type PacketFilter = Partial<Packet>;
@@ -26,9 +30,12 @@ export class RelayProxy {
   private readonly packets: Packet[] = [];
   private readonly rules = new Set<{ filter: PacketFilter; handler: PacketHandler }>();
   private readonly tunnels = new Set<SocketTunnel>();
+  private readonly relayAgent = new http.Agent({ keepAlive: true });
   private readonly socketServer = new WebSocketServer({ noServer: true });
   private readonly httpServer = http
-    .createServer((request, response) => this.handleHttpRequest(request, response))
+    .createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, (request, response) =>
+      this.handleHttpRequest(request, response),
+    )
     .on('upgrade', (request, socket, head) => this.openTunnel(request, socket, head));
 
   constructor(private readonly relayUrl: string) {}
@@ -42,6 +49,7 @@ export class RelayProxy {
   async stop(): Promise<void> {
     this.httpServer.close();
     this.closeAllConnections();
+    this.relayAgent.destroy();
     await once(this.httpServer, 'close');
   }
 
@@ -144,11 +152,16 @@ export class RelayProxy {
     response: http.ServerResponse,
   ): void {
     const { method, headers, url: path } = request;
-    const relayRequest = http.request(this.relayUrl, { method, headers, path, agent: false });
+    const relayRequest = http.request(this.relayUrl, {
+      method,
+      headers,
+      path,
+      agent: this.relayAgent,
+    });
     relayRequest.on('response', (relayResponse) => {
-      relayResponse.pipe(
-        response.writeHead(relayResponse.statusCode ?? 502, relayResponse.headers),
-      );
+      response.writeHead(relayResponse.statusCode ?? 502, relayResponse.headers);
+      // Unlike `pipe`, this closes each connection when the other closes early.
+      pipeline(relayResponse, response, noop);
     });
     relayRequest.on('error', () => response.destroy());
     relayRequest.end(body);

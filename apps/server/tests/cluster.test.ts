@@ -17,23 +17,33 @@ import {
   sendEnvelope,
   sendEnvelopes,
 } from './support/fixtures.js';
-import { setUpRelayPerTest, TestRelay } from './support/TestRelay.js';
+import { TestDatabase } from './support/TestDatabase.js';
+import { TestRelay } from './support/TestRelay.js';
 
 const notify = jest.fn<PushGateway['notify']>();
 const createPushGateway = () => ({ register: () => Promise.resolve(), notify });
-const firstRelay = setUpRelayPerTest(createPushGateway);
-const { database } = firstRelay;
+const database = new TestDatabase();
+const firstRelay = new TestRelay(createPushGateway, database);
 const secondRelay = new TestRelay(createPushGateway, database);
 
-beforeEach(async () => {
-  notify.mockReset().mockResolvedValue();
-  await secondRelay.resetState();
-  await secondRelay.start();
-  await waitForListeners(database, 2);
+beforeAll(async () => {
+  await database.create();
+  await Promise.all([firstRelay.start(), secondRelay.start()]);
 });
-afterEach(async () => {
+beforeEach(async () => {
+  await firstRelay.resetState();
+  await secondRelay.resetState();
+  await waitForListeners(database, 2);
+  // Moves the time of the last acknowledgement check back with the clock.
+  await advanceBothRelays(0);
+  notify.mockReset().mockResolvedValue();
+});
+afterEach(() => {
   jest.restoreAllMocks();
-  await secondRelay.stop();
+});
+afterAll(async () => {
+  await Promise.all([firstRelay.stop(), secondRelay.stop()]);
+  await database.drop();
 });
 
 async function advanceBothRelays(durationMs: number): Promise<void> {

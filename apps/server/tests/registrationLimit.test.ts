@@ -1,9 +1,9 @@
 import { createCredentials } from './support/fixtures.js';
-import { setUpRelayPerTest } from './support/TestRelay.js';
+import { setUpRelay } from './support/TestRelay.js';
 
 const limits = { registrationsPerHour: 1 };
 
-const relay = setUpRelayPerTest();
+const relay = setUpRelay();
 
 function registerForwardedDevice(forwardedFor: string) {
   return relay.putDevice(createCredentials()).set('X-Forwarded-For', forwardedFor);

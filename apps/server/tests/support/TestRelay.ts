@@ -122,8 +122,11 @@ function setUpStoppedRelay(createPushGateway: PushGatewayFactory): TestRelay {
 }
 
 /** Registers Jest hooks that run one relay for a file. Each test starts with empty tables. */
-export function setUpRelay(options?: StartOptions): TestRelay {
-  const relay = setUpStoppedRelay(createFakePushGateway);
+export function setUpRelay({
+  createPushGateway = createFakePushGateway,
+  ...options
+}: StartOptions & { createPushGateway?: PushGatewayFactory } = {}): TestRelay {
+  const relay = setUpStoppedRelay(createPushGateway);
   beforeAll(() => relay.start(options));
   beforeEach(() => relay.resetState());
   return relay;

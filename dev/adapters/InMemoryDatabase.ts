@@ -11,8 +11,8 @@ export class InMemoryDatabase {
   private readonly statementsBySql = new Map<string, Statement>();
 
   constructor(private readonly database: Database) {
-    // Avoids emulated file locking on every transaction.
-    database.run('PRAGMA locking_mode = EXCLUSIVE');
+    // Avoids an emulated file lock and journal file for every transaction.
+    database.run('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY');
   }
 
   get isInTransaction(): boolean {

@@ -6,12 +6,21 @@ import {
   expectPolledValue,
   sendFiles,
 } from '../media/helpers';
-import { createPhoto } from '../media/sampleFiles';
-import { createPairedClients, setUpDedicatedRelay, waitForOutgoingStatus } from '../support';
+import { createPhoto, MEBIBYTE } from '../media/sampleFiles';
+import {
+  createPairedClients,
+  readMessageColumn,
+  setUpDedicatedRelay,
+  waitForOutgoingStatus,
+} from '../support';
 import { getUnpairStatus, waitForUnpairStatus } from '../unpair/helpers';
 import { findMessage, queueText, waitForEmptyQueues } from './helpers';
 
-const relay = setUpDedicatedRelay({ environment: { MAX_PENDING_ENVELOPES: '1' } });
+const QUOTA_BYTES = 3 * MEBIBYTE;
+
+const relay = setUpDedicatedRelay({
+  environment: { MAX_PENDING_ENVELOPES: '1', MAX_PENDING_BYTES: String(QUOTA_BYTES) },
+});
 
 /** One text fills the offline recipient's quota, so the relay has refused its edit. */
 async function createRefusedEdit() {
@@ -66,4 +75,15 @@ describe('a photo whose envelope is refused with quota_exceeded', () => {
 
     await expectPolledValue(() => countRelayChunks(relay, recipient), 0);
   });
+});
+
+it("releases the relay's quota when an upload exceeds it", async () => {
+  const { sender, recipient } = await createMediaClients(relay);
+
+  await sendFiles(sender, [createPhoto(2 * QUOTA_BYTES)]);
+  await waitForOutgoingStatus(sender, 'failed');
+  await sendFiles(sender, [createPhoto()], 'the smaller photo');
+  await waitForOutgoingStatus(sender, 'failed', 'delivered');
+
+  expect(readMessageColumn(recipient, 'body')).toEqual(['the smaller photo']);
 });

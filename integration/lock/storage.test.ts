@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { KeyStore } from '@/storage';
 
+import { computeDigest } from '../media/sampleFiles';
 import {
   createClient,
   createPairedClients,
@@ -98,15 +99,19 @@ describe('data at rest', () => {
 });
 
 describe('when secure storage is unreadable at launch', () => {
+  async function readStorageDigests({ device }: TestClient) {
+    return (await device.readStorage()).map(([key, value]) => [key, computeDigest(value)]);
+  }
+
   it('erases and replaces nothing', async () => {
     const client = await createLockedClient(relay);
-    const expectedEntries = await client.device.readStorage();
+    const expectedDigests = await readStorageDigests(client);
     client.device.faults.isSecureStorageUnreadable.set(true);
 
     await client.relaunch();
 
     expect(client.app.state.get()).toEqual({ status: 'launchFailed', reason: 'storageUnreadable' });
-    expect(await client.device.readStorage()).toEqual(expectedEntries);
+    expect(await readStorageDigests(client)).toEqual(expectedDigests);
   });
 
   it('launches on a retry', async () => {

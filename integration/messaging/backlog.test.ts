@@ -33,6 +33,8 @@ it(
   async () => {
     const texts = createTexts(BACKLOG_SIZE);
     const { initiator, joiner } = await createBacklog(texts);
+    // The sender's handling of 5,000 receipts is slow and does not affect the order.
+    initiator.proxy.dropAll({ event: 'envelope:delivered' });
 
     await joiner.goOnline();
     await sendTexts(initiator, ['newest']);

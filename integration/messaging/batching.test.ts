@@ -10,6 +10,7 @@ import {
   waitForMessageCount,
   waitUntil,
 } from '../support';
+import { seedOutbox } from './seedOutbox';
 
 const relay = setUpSharedRelay();
 
@@ -61,7 +62,9 @@ describe('an open timeline during a backlog', () => {
   async function receiveBacklog() {
     const { initiator, joiner } = await createPairedClients(relay);
     await joiner.conversation.timeline.open();
-    await sendTexts(initiator, texts);
+    await initiator.goOffline();
+    seedOutbox(initiator, texts);
+    await initiator.goOnline();
     await waitForMessageCount(joiner, texts.length);
     return joiner.conversation.timeline;
   }

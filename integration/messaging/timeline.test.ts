@@ -16,10 +16,25 @@ const HISTORY = createTexts(PAGE_SIZE * 2 + 10);
 
 const relay = setUpSharedRelay();
 
+function insertMessages(
+  { device }: TestClient,
+  texts: string[],
+  { isOutgoing }: { isOutgoing: boolean },
+): void {
+  const createdAt = device.clock.now();
+  device.queryDatabase(
+    `INSERT INTO messages (id, body, is_outgoing, created_at, read_at, kind, status)
+     SELECT key, value, ?, ?, ?, 'text', 'delivered' FROM json_each(?)`,
+    [Number(isOutgoing), createdAt, isOutgoing ? createdAt : null, JSON.stringify(texts)],
+  );
+}
+
 /** The initiator has written HISTORY, the joiner has not read it, and both timelines are open. */
 async function createOpenTimelines() {
   const { initiator, joiner } = await createPairedClients(relay);
-  await sendTexts(initiator, HISTORY);
+  insertMessages(initiator, HISTORY.slice(0, -1), { isOutgoing: true });
+  insertMessages(joiner, HISTORY.slice(0, -1), { isOutgoing: false });
+  await sendTexts(initiator, HISTORY.slice(-1));
   await waitForOutgoingStatus(initiator, 'delivered');
   await Promise.all([initiator.conversation.timeline.open(), joiner.conversation.timeline.open()]);
   return { initiator, joiner };

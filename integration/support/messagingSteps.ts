@@ -36,7 +36,9 @@ export async function waitForOutgoingStatus(
   ...statuses: Message['status'][]
 ): Promise<void> {
   const placeholders = statuses.map(() => '?').join();
-  const query = `SELECT 1 FROM messages WHERE is_outgoing AND status NOT IN (${placeholders}) LIMIT 1`;
+  // The newest message changes last, so this order ends the scan at its first row.
+  const query = `SELECT 1 FROM messages WHERE is_outgoing AND status NOT IN (${placeholders})
+    ORDER BY sequence DESC LIMIT 1`;
   await waitUntil(
     () => client.device.queryDatabase(query, statuses).length === 0,
     BACKLOG_TIMEOUT_MS,

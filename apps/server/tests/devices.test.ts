@@ -1,11 +1,14 @@
 import { createHash } from 'node:crypto';
 
+import { ENVELOPE_DELETION_BATCH_SIZE } from '../src/features/devices/DeviceService.js';
 import {
   connectClient,
   createCredentials,
   createJoinedRoom,
   createPairedRoom,
+  createRoomWithDisconnectedJoiner,
   sendEnvelope,
+  sendEnvelopes,
 } from './support/fixtures.js';
 import { setUpRelay } from './support/TestRelay.js';
 
@@ -135,6 +138,17 @@ describe('DELETE /v1/devices/:deviceId', () => {
     await relay.deleteDevice(room.joiner);
 
     expect(await room.initiator.waitForPayloads('envelope:failed')).toEqual([{ envelopeId: id }]);
+  });
+
+  it('leaves only one batch of a backlog to its last transaction', async () => {
+    const room = await createRoomWithDisconnectedJoiner(relay);
+    await sendEnvelopes(room, 2 * ENVELOPE_DELETION_BATCH_SIZE + 1);
+
+    await relay.database.runWithMissingTable('rooms', async () =>
+      relay.deleteDevice(room.joiner).expect(503),
+    );
+
+    expect(await relay.database.countRows('envelopes')).toBe(ENVELOPE_DELETION_BATCH_SIZE);
   });
 
   it('keeps the envelopes that the device sent', async () => {

@@ -16,11 +16,18 @@ import {
   deleteUnsentAttachmentsByDevice,
   listDependentAttachments,
 } from '../attachments/repository.js';
-import { failEnvelope, failEnvelopesForRecipient } from '../envelopes/receiptRepository.js';
+import {
+  failEnvelope,
+  failEnvelopesForRecipient,
+  failExcessEnvelopes,
+} from '../envelopes/receiptRepository.js';
 import type { PushGateway } from '../push/PushGateway.js';
 import { lockMembership, removeDeletedMember } from '../rooms/membership.js';
 import { getAddressKey } from './addressKey.js';
 import * as repository from './repository.js';
+
+/** At most 63 MiB of ciphertext, which one statement deletes well within its timeout. */
+export const ENVELOPE_DELETION_BATCH_SIZE = 500;
 
 const EXPIRY_BATCH_SIZE = 100;
 
@@ -118,8 +125,18 @@ export class DeviceService {
     }
   }
 
+  /** Leaves one batch for the transaction that deletes the device. */
+  private async deleteExcessEnvelopes(deviceId: string): Promise<void> {
+    let receipts;
+    do {
+      receipts = await failExcessEnvelopes(this.database, deviceId, ENVELOPE_DELETION_BATCH_SIZE);
+      this.connections.deliverReceipts(receipts);
+    } while (receipts.length >= ENVELOPE_DELETION_BATCH_SIZE);
+  }
+
   private async deleteDevice(deviceId: string): Promise<void> {
     await this.deleteAttachments(deviceId);
+    await this.deleteExcessEnvelopes(deviceId);
 
     const { peer, receipts } = await runTransaction(this.database, async (transaction) => {
       // Locking the room first prevents a deadlock when both members are deleted at once.

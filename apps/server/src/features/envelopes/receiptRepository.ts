@@ -90,13 +90,30 @@ async function failEnvelopes(database: Database, condition: SQL): Promise<Receip
 }
 
 /** Locks the recipient first, as every deletion of an envelope does. */
+function matchLockedRecipient(recipientDeviceId: string): SQL {
+  return sql`recipient_device_id = (
+    select id from devices where id = ${recipientDeviceId} for no key update
+  )`;
+}
+
 export function failEnvelope(
   database: Database,
   recipientDeviceId: string,
   envelopeId: string,
 ): Promise<Receipt[]> {
-  const condition = sql`id = ${envelopeId} and recipient_device_id = (
-    select id from devices where id = ${recipientDeviceId} for no key update
+  const condition = sql`id = ${envelopeId} and ${matchLockedRecipient(recipientDeviceId)}`;
+  return failEnvelopes(database, condition);
+}
+
+/** Fails up to `batchSize` of the envelopes that follow the recipient's first `batchSize`. */
+export function failExcessEnvelopes(
+  database: Database,
+  recipientDeviceId: string,
+  batchSize: number,
+): Promise<Receipt[]> {
+  const condition = sql`${matchLockedRecipient(recipientDeviceId)} and id in (
+    select id from envelopes where recipient_device_id = ${recipientDeviceId}
+    order by sequence offset ${batchSize} limit ${batchSize}
   )`;
   return failEnvelopes(database, condition);
 }

@@ -66,9 +66,9 @@ export class AttachmentService {
       deletedCount = await repository.deleteAbandonedAttachments(
         this.database,
         cutoff,
-        repository.DELETION_BATCH_SIZE,
+        repository.EXPIRY_BATCH_SIZE,
       );
-    } while (deletedCount >= repository.DELETION_BATCH_SIZE);
+    } while (deletedCount >= repository.EXPIRY_BATCH_SIZE);
   }
 
   private async assertUnsent(deviceId: string, attachmentId: string): Promise<void> {

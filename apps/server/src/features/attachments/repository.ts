@@ -4,7 +4,7 @@ import type { Database } from '../../shared/database/client.js';
 import { attachments } from '../../shared/database/schema.js';
 
 /** Attachments per expiry statement. Deleting one can write 100 MiB of WAL, which takes a second. */
-export const DELETION_BATCH_SIZE = 4;
+export const EXPIRY_BATCH_SIZE = 4;
 
 function matchUpload(senderDeviceId: string, attachmentId: string) {
   return and(eq(attachments.senderDeviceId, senderDeviceId), eq(attachments.id, attachmentId));

@@ -21,6 +21,7 @@ import {
   failEnvelopesForRecipient,
   failExcessEnvelopes,
 } from '../envelopes/receiptRepository.js';
+import { countPendingEnvelopes } from '../envelopes/repository.js';
 import type { PushGateway } from '../push/PushGateway.js';
 import { lockMembership, removeDeletedMember } from '../rooms/membership.js';
 import { getAddressKey } from './addressKey.js';
@@ -127,11 +128,11 @@ export class DeviceService {
 
   /** Leaves one batch for the transaction that deletes the device. */
   private async deleteExcessEnvelopes(deviceId: string): Promise<void> {
-    let receipts;
-    do {
-      receipts = await failExcessEnvelopes(this.database, deviceId, ENVELOPE_DELETION_BATCH_SIZE);
-      this.connections.deliverReceipts(receipts);
-    } while (receipts.length >= ENVELOPE_DELETION_BATCH_SIZE);
+    while ((await countPendingEnvelopes(this.database, deviceId)) > ENVELOPE_DELETION_BATCH_SIZE) {
+      this.connections.deliverReceipts(
+        await failExcessEnvelopes(this.database, deviceId, ENVELOPE_DELETION_BATCH_SIZE),
+      );
+    }
   }
 
   private async deleteDevice(deviceId: string): Promise<void> {

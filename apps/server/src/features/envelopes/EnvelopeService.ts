@@ -7,7 +7,7 @@ import { ENVELOPE_RETENTION_MS } from '../../shared/config/timeouts.js';
 import type { Database } from '../../shared/database/client.js';
 import type { Clock } from '../../shared/utils/clock.js';
 import { EventError } from '../../shared/utils/errors.js';
-import { DELETION_BATCH_SIZE, findAttachmentStatus } from '../attachments/repository.js';
+import { EXPIRY_BATCH_SIZE, findAttachmentStatus } from '../attachments/repository.js';
 import { findDevice } from '../devices/repository.js';
 import type { PushDispatcher } from '../push/PushDispatcher.js';
 import { assertRoomMember } from '../rooms/membership.js';
@@ -86,10 +86,10 @@ export class EnvelopeService {
       receipts = await receiptRepository.failExpiredEnvelopes(
         this.database,
         cutoff,
-        DELETION_BATCH_SIZE,
+        EXPIRY_BATCH_SIZE,
       );
       this.connections.deliverReceipts(receipts);
-    } while (receipts.length >= DELETION_BATCH_SIZE);
+    } while (receipts.length >= EXPIRY_BATCH_SIZE);
   }
 
   /** Returns if `envelope` was accepted earlier; otherwise throws why it was not inserted. */

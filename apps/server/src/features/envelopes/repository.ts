@@ -40,3 +40,10 @@ export function listEnvelopes(
     .orderBy(envelopes.sequence)
     .limit(limit);
 }
+
+export function countPendingEnvelopes(
+  database: Database,
+  recipientDeviceId: string,
+): Promise<number> {
+  return database.$count(envelopes, eq(envelopes.recipientDeviceId, recipientDeviceId));
+}

@@ -11,6 +11,11 @@ async function pickInvalidPhoto(phone: Phone, sizeBytes: number): Promise<void> 
   await phone.pressButton('Photo library');
 }
 
+async function expectPhotoSent(phone: Phone): Promise<void> {
+  await expect(phone.getButton('Photo')).toBeVisible();
+  await expect(phone.page.getByRole('img', { name: 'Sent', exact: true })).toBeVisible();
+}
+
 /** From top to bottom. */
 function readPhotoOrientations(phone: Phone): Promise<string[]> {
   return phone.getButton('Photo').evaluateAll((buttons) =>
@@ -59,7 +64,7 @@ test.describe('sending', () => {
     await phone.pressButton('Camera');
     await phone.pressButton('Send');
 
-    await expect(phone.getButton('Photo')).toBeEnabled();
+    await expectPhotoSent(phone);
   });
 
   test('a photo that a full phone could not prepare is sent once there is space', async ({
@@ -74,6 +79,7 @@ test.describe('sending', () => {
     await phone.setFault('isDiskFull', false);
     await phone.pressButton('Send');
 
+    await expectPhotoSent(phone);
     await expect(phone.getMessageRow(CAPTION)).toBeVisible();
   });
 });
@@ -106,6 +112,7 @@ test.describe('the preview', () => {
     await phone.pressButton('Photo library');
     await phone.pressButton('Send');
 
+    await expectPhotoSent(phone);
     await expect(phone.getMessageRow(CAPTION)).toBeVisible();
   });
 
@@ -137,7 +144,7 @@ test.describe('the preview', () => {
     await submitPasscode(phone);
     await phone.pressButton('Send');
 
-    await expect(phone.getButton('Photo')).toBeEnabled();
+    await expectPhotoSent(phone);
   });
 });
 

@@ -30,7 +30,7 @@ export function useBiometricUnlock() {
   useEffect(() => {
     if (!isAvailable) return;
     return visibility.subscribe((value) => {
-      // iOS reports the prompt as `inactive`. Android has no such state and can report `background`.
+      // iOS reports the prompt as `inactive`. Android can report it as `background`.
       const isCausedByPrompt = Platform.OS === 'android' && isPromptOpen.current;
       if (value === 'background' && !isCausedByPrompt) isAutomaticPromptPending.current = true;
       if (value === 'active' && isAutomaticPromptPending.current) {

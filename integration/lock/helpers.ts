@@ -1,4 +1,10 @@
-import { createClient, type Relay, type TestClient } from '../support';
+import {
+  createClient,
+  readPushToken,
+  waitForPushToken,
+  type Relay,
+  type TestClient,
+} from '../support';
 
 export const PASSCODE = 'abc123';
 export const NEW_PASSCODE = 'def456';
@@ -23,6 +29,8 @@ export async function createLockedClient(
     ...(await readPasscodeRecord(client)),
     failedAttempts,
   });
+  // An upload that is in flight at the kill could reach the relay after the test's erase.
+  await waitForPushToken(relay, readPushToken(client));
   await client.relaunch();
   return client;
 }

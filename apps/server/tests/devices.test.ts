@@ -104,6 +104,23 @@ describe('DELETE /v1/devices/:deviceId', () => {
     expect(response.status).toBe(204);
   });
 
+  it('does not overtake a registration that waits for the database', async () => {
+    const credentials = createCredentials();
+    const requests: Promise<unknown>[] = [];
+
+    await relay.database.runWithLockedTable('devices', async () => {
+      // A supertest request is sent only once it is awaited or wrapped in a promise.
+      requests.push(Promise.resolve(relay.putDevice(credentials).expect(204)));
+      await relay.database.waitForBlockedStatement();
+      requests.push(Promise.resolve(relay.deleteDevice(credentials).expect(204)));
+      // The relay has read the DELETE by the time it answers a later request.
+      await relay.http.get('/health/ready');
+    });
+    await Promise.all(requests);
+
+    expect(await relay.database.countRows('devices')).toBe(0);
+  });
+
   it('disconnects the device', async () => {
     const client = await connectClient(relay);
 

@@ -10,6 +10,7 @@ import { INACTIVE_DEVICE_RETENTION_MS } from '../../shared/config/timeouts.js';
 import { runTransaction, type PooledDatabase } from '../../shared/database/client.js';
 import type { Clock } from '../../shared/utils/clock.js';
 import { HttpError, HttpRateLimitError } from '../../shared/utils/errors.js';
+import { KeyedMutex } from '../../shared/utils/KeyedMutex.js';
 import { RateLimiter } from '../../shared/utils/RateLimiter.js';
 import {
   deleteUnsentAttachment,
@@ -39,6 +40,8 @@ function hashToken(token: string): string {
 export class DeviceService {
   private readonly findDeviceByTokenHash: repository.DeviceLookup;
   private readonly registrationLimiter: RateLimiter;
+  /** Keyed by token. A registration that a deletion overtook would create the device again. */
+  private readonly requestMutex = new KeyedMutex();
 
   constructor(
     private readonly database: PooledDatabase,
@@ -52,23 +55,25 @@ export class DeviceService {
     this.registrationLimiter = new RateLimiter(limits.registrationsPerHour, secondsInHour);
   }
 
-  async registerDevice(
+  registerDevice(
     deviceId: string,
     token: string,
     pushToken: PushToken | null,
     clientAddress: string | undefined,
   ): Promise<void> {
-    // Updates are not counted, so that other clients at the same address cannot block a device.
-    const existingDevice = await repository.findDevice(this.database, deviceId);
-    if (!existingDevice) await this.enforceRegistrationLimit(clientAddress);
+    return this.requestMutex.runExclusive(token, async () => {
+      // Updates are not counted, so that other clients at the same address cannot block a device.
+      const existingDevice = await repository.findDevice(this.database, deviceId);
+      if (!existingDevice) await this.enforceRegistrationLimit(clientAddress);
 
-    const isStored = await repository.upsertDevice(this.database, {
-      id: deviceId,
-      tokenHash: hashToken(token),
-      lastSeenAt: this.clock.now(),
+      const isStored = await repository.upsertDevice(this.database, {
+        id: deviceId,
+        tokenHash: hashToken(token),
+        lastSeenAt: this.clock.now(),
+      });
+      if (!isStored) throw new HttpError('unauthorized', 'The token does not match deviceId');
+      await this.pushGateway.register(deviceId, pushToken);
     });
-    if (!isStored) throw new HttpError('unauthorized', 'The token does not match deviceId');
-    await this.pushGateway.register(deviceId, pushToken);
   }
 
   /** Returns the id of the device that owns `token`, if any, and restarts its retention period. */
@@ -83,13 +88,15 @@ export class DeviceService {
   }
 
   /** Succeeds for an unknown device, so that a client can repeat the request. */
-  async unregisterDevice(deviceId: string, token: string): Promise<void> {
-    const device = await repository.findDevice(this.database, deviceId);
-    if (!device) return;
-    if (device.tokenHash !== hashToken(token)) {
-      throw new HttpError('unauthorized', 'The token does not match deviceId');
-    }
-    await this.deleteDevice(deviceId);
+  unregisterDevice(deviceId: string, token: string): Promise<void> {
+    return this.requestMutex.runExclusive(token, async () => {
+      const device = await repository.findDevice(this.database, deviceId);
+      if (!device) return;
+      if (device.tokenHash !== hashToken(token)) {
+        throw new HttpError('unauthorized', 'The token does not match deviceId');
+      }
+      await this.deleteDevice(deviceId);
+    });
   }
 
   async expireDevices(): Promise<void> {
